@@ -1,0 +1,37 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const ESM_PACKAGES =
+  '@noble|@scure|@exodus|htmlparser2|dom|entities|pbf|quick-lru|fast-check|pure-rand';
+
+function createNodeProject(displayName, testMatch) {
+  return {
+    displayName,
+    testMatch,
+    testEnvironment: 'node',
+    transform: {'\\.(m?js|ts)$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
+    transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES}))`],
+    modulePathIgnorePatterns: ['<rootDir>/functions/dist'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createNodeProject('unit', ['**/__tests__/**/*.test.ts', '!**/*.(emulator|system).test.ts']),
+    createNodeProject('emulator', ['**/*.emulator.test.ts']),
+    createNodeProject('system', ['**/*.system.test.ts']),
+    {
+      displayName: 'component',
+      testMatch: ['**/__tests__/**/*.test.tsx'],
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['./jest.setup.js'],
+      transform: {'\\.mjs$': expoPreset.transform['\\.[jt]sx?$']},
+      transformIgnorePatterns: [
+        `/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|@?firebase|react-error-boundary|@hookform|${ESM_PACKAGES}))`,
+      ],
+      modulePathIgnorePatterns: ['<rootDir>/functions/dist'],
+    },
+  ],
+};
