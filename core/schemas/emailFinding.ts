@@ -1,0 +1,46 @@
+import {z} from 'zod';
+import {idSchema, timestampSchema} from './fields';
+import {riskSchema} from './risk';
+
+export const EMAIL_REASONS = [
+  'phishing',
+  'fake_invoice',
+  'payment_request',
+  'suspicious_sender',
+  'bad_link',
+  'bad_attachment',
+] as const;
+
+export const emailReasonSchema = z.enum(EMAIL_REASONS);
+export type EmailReason = z.infer<typeof emailReasonSchema>;
+
+export const userVerdictSchema = z.enum(['none', 'safe', 'scam']);
+export type UserVerdict = z.infer<typeof userVerdictSchema>;
+
+export const MAX_HEADER_TEXT_LENGTH = 254;
+export const MAX_SIGNAL_COUNT = 24;
+
+const headerTextSchema = z.string().max(MAX_HEADER_TEXT_LENGTH);
+
+/** Everything about a message that leaves the phone. `at` is the provider's time of receipt. */
+export const reportedFindingSchema = z.strictObject({
+  message_ref: z.string().regex(/^[\w+/=-]{1,512}$/),
+  sender: headerTextSchema,
+  sender_name: headerTextSchema,
+  subject: headerTextSchema,
+  reasons: z.array(emailReasonSchema).min(1).max(EMAIL_REASONS.length),
+  signals: z.array(z.string().regex(/^\w{1,40}$/)).max(MAX_SIGNAL_COUNT),
+  risk: riskSchema.exclude(['none']),
+  partly_checked: z.boolean(),
+  at: timestampSchema,
+});
+export type ReportedFinding = z.infer<typeof reportedFindingSchema>;
+
+/** `users/{userId}/email_findings/{findingId}`. Its owner writes only `user_verdict`. */
+export const emailFindingSchema = z.object({
+  ...reportedFindingSchema.shape,
+  id: idSchema,
+  mailbox_id: idSchema,
+  user_verdict: userVerdictSchema,
+});
+export type EmailFinding = z.infer<typeof emailFindingSchema>;
