@@ -1,0 +1,80 @@
+import {z} from 'zod';
+import {BLOCKLIST_FUNCTION_NAME, checkUrlCallable, type CloudBucket} from '../api/blocklist';
+import {MINUTE_MS, SECOND_MS} from '../time';
+
+export interface HttpRequest {
+  url: string;
+  method: 'GET' | 'POST';
+  headers: Record<string, string>;
+  body: string | null;
+  timeoutMs: number;
+}
+
+export interface HttpResponse {
+  status: number;
+  body: Uint8Array;
+}
+
+/** Rejects on a network failure or timeout, and resolves for every HTTP status. */
+export type SendHttpRequest = (request: HttpRequest) => Promise<HttpResponse>;
+
+export interface BlocklistBackend {
+  /** Returns a list or a delta from `currentListId`, or null if that list is still current. */
+  downloadList(currentListId: string | null): Promise<Uint8Array | null>;
+  fetchBucket(prefix: string): Promise<CloudBucket>;
+}
+
+export interface BlocklistBackendOptions {
+  /** The URL to which `/blocklist` and `/checkUrl` are appended. */
+  functionsUrl: string;
+  /** The download counts as this device's daily contact. Null on a VPN gateway. */
+  deviceId: string | null;
+  sendHttpRequest: SendHttpRequest;
+  /** On a phone: `{Authorization: 'Bearer <Firebase ID token>'}`. */
+  getAuthHeaders: () => Promise<Record<string, string>>;
+}
+
+const DOWNLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
+/** Longer than the filter waits, so that a late reply still fills the cache. */
+const BUCKET_TIMEOUT_MS = 10 * SECOND_MS;
+
+const bucketReplySchema = z.object({result: checkUrlCallable.responseSchema});
+
+/** Bare engines have no TextDecoder, and a bucket is ASCII. */
+function decodeAscii(bytes: Uint8Array): string {
+  return Array.from(bytes, byte => String.fromCharCode(byte)).join('');
+}
+
+export function createBlocklistBackend(options: BlocklistBackendOptions): BlocklistBackend {
+  const {functionsUrl, deviceId, sendHttpRequest, getAuthHeaders} = options;
+  return {
+    async downloadList(currentListId) {
+      const query = deviceId === null ? '' : `?device_id=${encodeURIComponent(deviceId)}`;
+      const {status, body} = await sendHttpRequest({
+        url: `${functionsUrl}/${BLOCKLIST_FUNCTION_NAME}${query}`,
+        method: 'GET',
+        headers: {
+          ...(await getAuthHeaders()),
+          ...(currentListId === null ? {} : {'If-None-Match': `"${currentListId}"`}),
+        },
+        body: null,
+        timeoutMs: DOWNLOAD_TIMEOUT_MS,
+      });
+      if (status === 304 && currentListId !== null) return null;
+      if (status !== 200) throw new Error(`${BLOCKLIST_FUNCTION_NAME} answered HTTP ${status}`);
+      return body;
+    },
+
+    async fetchBucket(prefix) {
+      const {status, body} = await sendHttpRequest({
+        url: `${functionsUrl}/${checkUrlCallable.name}`,
+        method: 'POST',
+        headers: {...(await getAuthHeaders()), 'Content-Type': 'application/json'},
+        body: JSON.stringify({data: {prefix}}),
+        timeoutMs: BUCKET_TIMEOUT_MS,
+      });
+      if (status !== 200) throw new Error(`${checkUrlCallable.name} answered HTTP ${status}`);
+      return bucketReplySchema.parse(JSON.parse(decodeAscii(body))).result;
+    },
+  };
+}

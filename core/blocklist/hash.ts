@@ -1,0 +1,60 @@
+export const HASH_LOW_BIT_COUNT = 20;
+
+const DOT = 0x2e;
+
+/** `high` is the upper 32 bits of a 52-bit hash, unsigned, and `low` the remaining 20. */
+type HashVisitor = (high: number, low: number, suffixIndex: number) => void;
+
+/** The MurmurHash3 finalizer. */
+function avalanche(state: number): number {
+  const first = Math.imul(state ^ (state >>> 16), 0x85ebca6b);
+  const second = Math.imul(first ^ (first >>> 13), 0xc2b2ae35);
+  return second ^ (second >>> 16);
+}
+
+/**
+ * Visits the hash of each suffix of `key` that starts at a label, shortest first, without the last
+ * label alone. Hashing from right to left yields a host's parent domains in the same pass.
+ */
+export function visitSuffixHashes(key: string, visit: HashVisitor): void {
+  let first = 0x243f6a88;
+  let second = 0x13198a2e;
+  let isLastLabel = true;
+  for (let index = key.length - 1; index >= -1; index--) {
+    const charCode = index < 0 ? DOT : key.charCodeAt(index);
+    if (charCode === DOT) {
+      if (!isLastLabel || index < 0) {
+        const high = avalanche(first ^ avalanche(second));
+        visit(high >>> 0, avalanche(second + high) >>> (32 - HASH_LOW_BIT_COUNT), index + 1);
+      }
+      isLastLabel = false;
+    }
+    first = Math.imul(first ^ charCode, 0x9e3779b1);
+    first ^= first >>> 15;
+    second = (Math.imul(second ^ (second >>> 13), 0x27d4eb2f) + first) | 0;
+  }
+}
+
+/** Returns the 52-bit hash of `key`. It is not cryptographic: the builder checks for collisions. */
+export function hashKey(key: string): number {
+  let hash = 0;
+  visitSuffixHashes(key, (high, low) => {
+    hash = high * 2 ** HASH_LOW_BIT_COUNT + low;
+  });
+  return hash;
+}
+
+/** Returns a 32-bit checksum that detects any change confined to one 4-byte word. */
+export function computeChecksum(bytes: Uint8Array): number {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const wordsEnd = bytes.length - (bytes.length % 4);
+  let state = bytes.length;
+  for (let offset = 0; offset < wordsEnd; offset += 4) {
+    state = Math.imul(state ^ view.getInt32(offset, true), 0x9e3779b1);
+    state ^= state >>> 15;
+  }
+  for (let offset = wordsEnd; offset < bytes.length; offset++) {
+    state = Math.imul(state ^ view.getUint8(offset), 0x9e3779b1);
+  }
+  return avalanche(state) >>> 0;
+}
