@@ -33,7 +33,7 @@ export const verifyCodeCallable = defineCallable({
   responseSchema: z.object({custom_token: z.string()}),
 });
 
-/** Ends the caller's session and removes the server state of its device. */
+/** Ends the session of one of the caller's phones, this one or another, and removes its state. */
 export const signOutDeviceCallable = defineCallable({
   name: 'signOutDevice',
   requestSchema: z.strictObject({device_id: idSchema}),

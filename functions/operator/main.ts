@@ -1,0 +1,29 @@
+import {getDependencies} from '../src/shared/dependencies';
+import type {OperatorCommand} from './command';
+
+const COMMANDS: OperatorCommand[] = [];
+
+function formatHelp(): string {
+  const entries = COMMANDS.map(({name, usage, summary}) => `  ${name} ${usage}\n      ${summary}`);
+  return ['Usage: npm run operator -- <command> [arguments]', '', ...entries].join('\n');
+}
+
+async function runCommand([name = '--help', ...args]: string[]): Promise<void> {
+  if (name === '--help' || args.includes('--help')) {
+    console.log(formatHelp());
+    return;
+  }
+  const command = COMMANDS.find(candidate => candidate.name === name);
+  if (!command) {
+    throw new Error(`Unknown command "${name}".\n${formatHelp()}`);
+  }
+  if (!process.env.GOOGLE_CLOUD_PROJECT) {
+    throw new Error('Set GOOGLE_CLOUD_PROJECT to the id of the Firebase project to change.');
+  }
+  await command.run(getDependencies(), args);
+}
+
+runCommand(process.argv.slice(2)).catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+});

@@ -1,0 +1,2 @@
+// Every instance loads this file, so handlers load large libraries with `await import()`.
+export * from './auth/entryPoints';

@@ -1,0 +1,43 @@
+import type {
+  CollectionReference,
+  DocumentReference,
+  DocumentSnapshot,
+  Firestore,
+  Query,
+} from 'firebase-admin/firestore';
+import type {z} from 'zod';
+
+export function getUserReference(firestore: Firestore, userId: string): DocumentReference {
+  return firestore.collection('users').doc(userId);
+}
+
+/** Data stored here is erased with the account; data stored elsewhere needs an `AccountLifecycle`. */
+export function getUserCollection(
+  firestore: Firestore,
+  userId: string,
+  collectionName: string,
+): CollectionReference {
+  return getUserReference(firestore, userId).collection(collectionName);
+}
+
+/** Returns the validated data of `snapshot`, or null if the document does not exist. */
+export function parseDocument<Schema extends z.ZodType>(
+  snapshot: DocumentSnapshot,
+  schema: Schema,
+): z.output<Schema> | null {
+  return snapshot.exists ? schema.parse(snapshot.data()) : null;
+}
+
+export async function readDocuments<Schema extends z.ZodType>(
+  query: Query,
+  schema: Schema,
+): Promise<z.output<Schema>[]> {
+  const {docs} = await query.get();
+  return docs.map(snapshot => schema.parse(snapshot.data()));
+}
+
+/** Deletes every document that `query` matches, without its subcollections. */
+export async function deleteDocuments(query: Query): Promise<void> {
+  const {docs} = await query.select().get();
+  await Promise.all(docs.map(snapshot => snapshot.ref.delete()));
+}
