@@ -1,24 +1,12 @@
 import {z} from 'zod';
+import {EMAIL_REASONS, EMAIL_SIGNALS} from '../email/emailVerdict';
 import {idSchema, timestampSchema} from './fields';
 import {riskSchema} from './risk';
-
-export const EMAIL_REASONS = [
-  'phishing',
-  'fake_invoice',
-  'payment_request',
-  'suspicious_sender',
-  'bad_link',
-  'bad_attachment',
-] as const;
-
-export const emailReasonSchema = z.enum(EMAIL_REASONS);
-export type EmailReason = z.infer<typeof emailReasonSchema>;
 
 export const userVerdictSchema = z.enum(['none', 'safe', 'scam']);
 export type UserVerdict = z.infer<typeof userVerdictSchema>;
 
 export const MAX_HEADER_TEXT_LENGTH = 254;
-export const MAX_SIGNAL_COUNT = 24;
 
 const headerTextSchema = z.string().max(MAX_HEADER_TEXT_LENGTH);
 
@@ -28,8 +16,8 @@ export const reportedFindingSchema = z.strictObject({
   sender: headerTextSchema,
   sender_name: headerTextSchema,
   subject: headerTextSchema,
-  reasons: z.array(emailReasonSchema).min(1).max(EMAIL_REASONS.length),
-  signals: z.array(z.string().regex(/^\w{1,40}$/)).max(MAX_SIGNAL_COUNT),
+  reasons: z.array(z.enum(EMAIL_REASONS)).min(1).max(EMAIL_REASONS.length),
+  signals: z.array(z.enum(EMAIL_SIGNALS)).max(EMAIL_SIGNALS.length),
   risk: riskSchema.exclude(['none']),
   partly_checked: z.boolean(),
   at: timestampSchema,

@@ -1,0 +1,46 @@
+import type {MailProvider} from '@porchlight/core/schemas/mailbox';
+import {z} from 'zod';
+import {SAMPLE_MESSAGE_NAMES} from './sampleMessages';
+import {MAIL_PROVIDERS_PATH} from './settings';
+
+const mailFaultSchema = z.object({
+  type: z.enum(['rate_limit', 'server_error', 'invalid_body', 'connection_reset']),
+  /** The number of requests that fail. Without it, the fault lasts until it is cleared. */
+  requestCount: z.int().positive().optional(),
+  /** Limits the fault to requests whose decoded path contains this text. */
+  pathPart: z.string().optional(),
+  retryAfterSeconds: z.number().optional(),
+});
+export type MailFault = z.infer<typeof mailFaultSchema>;
+
+/** What the control panel and the tests can do to one account. */
+export const mailCommandSchema = z.discriminatedUnion('type', [
+  z.object({type: z.literal('deliver_sample'), name: z.enum(SAMPLE_MESSAGE_NAMES)}),
+  z.object({type: z.literal('deliver'), rawMessage: z.string(), ageMs: z.number().default(0)}),
+  z.object({type: z.literal('set_fault'), fault: mailFaultSchema.nullable()}),
+  z.object({type: z.enum(['inspect', 'expire_access_token', 'expire_grant', 'expire_cursor'])}),
+]);
+export type MailCommand = z.input<typeof mailCommandSchema>;
+
+/** The account as its owner's mail app would show it. */
+export interface AccountSnapshot {
+  hasGrant: boolean;
+  messages: {subject: string; location: 'inbox' | 'junk'; labels: string[]}[];
+}
+
+export async function sendMailCommand(
+  serverUrl: string,
+  {provider, address}: {provider: MailProvider; address: string},
+  command: MailCommand,
+): Promise<AccountSnapshot> {
+  const path = `${MAIL_PROVIDERS_PATH}/accounts/${provider}/${encodeURIComponent(address)}`;
+  const response = await fetch(`${serverUrl}${path}`, {
+    method: 'POST',
+    headers: {'Content-Type': 'application/json'},
+    body: JSON.stringify(command),
+  });
+  if (!response.ok) {
+    throw new Error(`Command ${command.type} returned status ${response.status}`);
+  }
+  return (await response.json()) as AccountSnapshot;
+}

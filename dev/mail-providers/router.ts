@@ -1,0 +1,94 @@
+import {mailProviderSchema} from '@porchlight/core/schemas/mailbox';
+import express, {Router, type ErrorRequestHandler, type RequestHandler} from 'express';
+import {z} from 'zod';
+import {createApiGuard, ProviderError} from './apiGuard';
+import {mailCommandSchema, type AccountSnapshot} from './commands';
+import {createGmailRouter} from './gmailRouter';
+import {createGraphRouter} from './graphRouter';
+import {deliverMessage, expireCursors, MailStore, type MailAccount} from './mailStore';
+import {createOAuthRouter} from './oauthRouter';
+import {REDIRECT_PAGE} from './pages';
+import {formatSampleMessage} from './sampleMessages';
+
+const allowPreviewOrigin: RequestHandler = (request, response, next) => {
+  response.set({
+    'Access-Control-Allow-Origin': '*',
+    'Access-Control-Allow-Methods': 'GET, POST, PATCH',
+    'Access-Control-Allow-Headers': 'Authorization, Cache-Control, Content-Type, Prefer',
+    'Access-Control-Expose-Headers': 'Retry-After',
+  });
+  if (request.method === 'OPTIONS') {
+    response.sendStatus(204);
+  } else {
+    next();
+  }
+};
+
+const sendErrorResponse: ErrorRequestHandler = (error, _request, response, next) => {
+  if (error instanceof ProviderError) {
+    response.status(error.status).json(error.getBody());
+  } else if (error instanceof z.ZodError) {
+    response
+      .status(400)
+      .json({error: 'invalid_request', error_description: z.prettifyError(error)});
+  } else {
+    next(error);
+  }
+};
+
+function runCommand(
+  store: MailStore,
+  account: MailAccount,
+  command: z.infer<typeof mailCommandSchema>,
+): void {
+  switch (command.type) {
+    case 'deliver_sample':
+      deliverMessage(account, formatSampleMessage(command.name, account), Date.now());
+      break;
+    case 'deliver':
+      deliverMessage(account, command.rawMessage, Date.now() - command.ageMs);
+      break;
+    case 'set_fault':
+      account.fault = command.fault;
+      break;
+    case 'expire_access_token':
+      store.expireAccessTokens(account);
+      break;
+    case 'expire_grant':
+      store.revokeGrants(account);
+      break;
+    case 'expire_cursor':
+      expireCursors(account);
+      break;
+    case 'inspect':
+  }
+}
+
+function createSnapshot(store: MailStore, account: MailAccount): AccountSnapshot {
+  return {
+    hasGrant: store.hasGrant(account),
+    messages: account.messages.map(({rawMessage, location, labels}) => ({
+      subject: /^Subject: (.*)/im.exec(rawMessage.toString())?.[1] ?? '',
+      location,
+      labels,
+    })),
+  };
+}
+
+/** A local Gmail and Outlook for the real clients. Mount it at MAIL_PROVIDERS_PATH. */
+export function createMailProvidersRouter(store = new MailStore()): Router {
+  return Router()
+    .use(allowPreviewOrigin, express.json({limit: '50mb'}))
+    .use('/gmail/oauth', createOAuthRouter('gmail', store))
+    .use('/gmail/v1/users/me', createApiGuard('gmail', store), createGmailRouter())
+    .use('/outlook/oauth', createOAuthRouter('outlook', store))
+    .use('/outlook/v1.0/me', createApiGuard('outlook', store), createGraphRouter())
+    .get('/redirect', (_request, response) => response.send(REDIRECT_PAGE))
+    .post('/accounts/:provider/:address', (request, response) => {
+      const provider = mailProviderSchema.parse(request.params.provider);
+      const account = store.getAccount(provider, request.params.address);
+      runCommand(store, account, mailCommandSchema.parse(request.body));
+      response.json(createSnapshot(store, account));
+    })
+    .use(sendErrorResponse);
+}
