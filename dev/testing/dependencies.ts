@@ -1,0 +1,29 @@
+import type {SendMailOptions} from 'nodemailer';
+import {getDependencies, type Dependencies} from '../../functions/src/shared/dependencies';
+
+export interface TestDependencies extends Dependencies {
+  clock: {now(): number; advance(durationMs: number): void};
+  sentMail: SendMailOptions[];
+  enqueuedTasks: {queueName: string; payload: unknown}[];
+}
+
+/**
+ * For calling handlers in process: the emulators' Firestore and Auth, a clock that moves only when
+ * told, and a mailer and task client that record what they are given.
+ */
+export function createTestDependencies(): TestDependencies {
+  let now = Date.now();
+  const sentMail: TestDependencies['sentMail'] = [];
+  const enqueuedTasks: TestDependencies['enqueuedTasks'] = [];
+  return {
+    ...getDependencies(),
+    clock: {now: () => now, advance: durationMs => void (now += durationMs)},
+    mailer: {send: message => Promise.resolve(void sentMail.push(message))},
+    tasks: {
+      enqueue: (queue, payload) =>
+        Promise.resolve(void enqueuedTasks.push({queueName: queue.name, payload})),
+    },
+    sentMail,
+    enqueuedTasks,
+  };
+}
