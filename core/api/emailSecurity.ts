@@ -8,11 +8,10 @@ export const MAX_FINDINGS_PER_REPORT = 25;
 
 export type MailboxErrorReason = 'mailbox_limit' | 'mailbox_not_found' | 'mailbox_on_other_device';
 
-/** Creates the mailbox, or reconnects it and assigns it to `device_id`. */
+/** Creates the mailbox, or reconnects it and assigns it to the calling phone. */
 export const addMailboxCallable = defineCallable({
   name: 'addMailbox',
   requestSchema: z.strictObject({
-    device_id: idSchema,
     provider: mailProviderSchema,
     // The provider reports this value, and a Microsoft sign-in name can be a phone number.
     address: z.string().min(1).max(254).toLowerCase(),
@@ -32,7 +31,6 @@ export const scanMailboxCallable = defineCallable({
   name: 'scanMailbox',
   requestSchema: z.strictObject({
     mailbox_id: idSchema,
-    device_id: idSchema,
     findings: z.array(reportedFindingSchema).max(MAX_FINDINGS_PER_REPORT),
     scan_status: z.enum(['in_progress', 'completed', 'access_expired']),
   }),

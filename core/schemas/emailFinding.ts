@@ -7,6 +7,7 @@ export const userVerdictSchema = z.enum(['none', 'safe', 'scam']);
 export type UserVerdict = z.infer<typeof userVerdictSchema>;
 
 export const MAX_HEADER_TEXT_LENGTH = 254;
+export const FINDING_RETENTION_DAYS = 90;
 
 const headerTextSchema = z.string().max(MAX_HEADER_TEXT_LENGTH);
 

@@ -21,6 +21,7 @@ export const mailboxSchema = z.object({
   provider: mailProviderSchema,
   status: z.enum(['connected', 'expired', 'revoked']),
   last_scanned_at: timestampSchema.nullable(),
+  /** The time of the latest consent. */
   connected_at: timestampSchema,
   created_at: timestampSchema,
 });

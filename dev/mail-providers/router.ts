@@ -1,5 +1,5 @@
 import {mailProviderSchema} from '@porchlight/core/schemas/mailbox';
-import express, {Router, type ErrorRequestHandler, type RequestHandler} from 'express';
+import express, {Router, type ErrorRequestHandler} from 'express';
 import {z} from 'zod';
 import {createApiGuard, ProviderError} from './apiGuard';
 import {mailCommandSchema, type AccountSnapshot} from './commands';
@@ -9,20 +9,6 @@ import {deliverMessage, expireCursors, MailStore, type MailAccount} from './mail
 import {createOAuthRouter} from './oauthRouter';
 import {REDIRECT_PAGE} from './pages';
 import {formatSampleMessage} from './sampleMessages';
-
-const allowPreviewOrigin: RequestHandler = (request, response, next) => {
-  response.set({
-    'Access-Control-Allow-Origin': '*',
-    'Access-Control-Allow-Methods': 'GET, POST, PATCH',
-    'Access-Control-Allow-Headers': 'Authorization, Cache-Control, Content-Type, Prefer',
-    'Access-Control-Expose-Headers': 'Retry-After',
-  });
-  if (request.method === 'OPTIONS') {
-    response.sendStatus(204);
-  } else {
-    next();
-  }
-};
 
 const sendErrorResponse: ErrorRequestHandler = (error, _request, response, next) => {
   if (error instanceof ProviderError) {
@@ -78,7 +64,7 @@ function createSnapshot(store: MailStore, account: MailAccount): AccountSnapshot
 /** A local Gmail and Outlook for the real clients. Mount it at MAIL_PROVIDERS_PATH. */
 export function createMailProvidersRouter(store = new MailStore()): Router {
   return Router()
-    .use(allowPreviewOrigin, express.json({limit: '50mb'}))
+    .use(express.json())
     .use('/gmail/oauth', createOAuthRouter('gmail', store))
     .use('/gmail/v1/users/me', createApiGuard('gmail', store), createGmailRouter())
     .use('/outlook/oauth', createOAuthRouter('outlook', store))
