@@ -16,6 +16,7 @@ export function createLocalMailSettings(
     redirectUri,
   });
   return {
+    aliasDomain: 'alias.example',
     gmail: {
       ...getOAuthSettings('gmail'),
       revocationUrl: `${baseUrl}/gmail/oauth/revoke`,

@@ -1,4 +1,4 @@
-import type {EmailFinding} from '@porchlight/core/schemas/emailFinding';
+import {emailFindingSchema} from '@porchlight/core/schemas/emailFinding';
 import {z} from 'zod';
 import type {MailClient} from '../providers/mailClient';
 import {isMailError} from '../providers/mailError';
@@ -7,7 +7,15 @@ import {isMailError} from '../providers/mailError';
 export const messageMarksSchema = z.object({isLabelled: z.boolean(), isInJunk: z.boolean()});
 export type MessageMarks = z.infer<typeof messageMarksSchema>;
 
-export function getExpectedMarks({risk, user_verdict: verdict}: EmailFinding): MessageMarks {
+/** The fields of a finding that decide the marks of its message. */
+export const markTargetSchema = emailFindingSchema.pick({
+  message_ref: true,
+  risk: true,
+  user_verdict: true,
+});
+type MarkTarget = z.infer<typeof markTargetSchema>;
+
+function getExpectedMarks({risk, user_verdict: verdict}: MarkTarget): MessageMarks {
   return {isLabelled: risk === 'high' && verdict !== 'safe', isInJunk: verdict === 'scam'};
 }
 
@@ -15,8 +23,8 @@ export function getExpectedMarks({risk, user_verdict: verdict}: EmailFinding): M
  * Returns the marks that differ from `appliedMarks`. Without a record, the label of a high-risk
  * message is always written, because another phone may have set it.
  */
-export function getMarkChanges(
-  finding: EmailFinding,
+function getMarkChanges(
+  finding: MarkTarget,
   appliedMarks: MessageMarks | undefined,
 ): Partial<MessageMarks> {
   const {isLabelled, isInJunk} = getExpectedMarks(finding);
@@ -29,14 +37,14 @@ export function getMarkChanges(
   };
 }
 
-export function hasMarkChanges(finding: EmailFinding, appliedMarks?: MessageMarks): boolean {
+export function hasMarkChanges(finding: MarkTarget, appliedMarks?: MessageMarks): boolean {
   return Object.keys(getMarkChanges(finding, appliedMarks)).length > 0;
 }
 
 /** Brings a message in line with its verdict, saving each step. A deleted message counts as done. */
 export async function applyMessageMarks(
   client: MailClient,
-  finding: EmailFinding,
+  finding: MarkTarget,
   appliedMarks: MessageMarks | undefined,
   saveMarks: (marks: MessageMarks) => Promise<void>,
 ): Promise<void> {

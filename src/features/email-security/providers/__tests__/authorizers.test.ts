@@ -85,7 +85,7 @@ it('opens Google in the system browser and Microsoft in the embedded page', asyn
 });
 
 it('derives the iOS redirect URI from the Google client id', () => {
-  const {gmail} = createMailSettings('12-ab.apps.googleusercontent.com', 'microsoft-id');
+  const {gmail} = createMailSettings({googleClientId: '12-ab.apps.googleusercontent.com'});
 
   expect(gmail.redirectUri).toBe('com.googleusercontent.apps.12-ab:/oauth2redirect');
 });
