@@ -21,7 +21,7 @@ function restrictImports(files, patterns) {
 }
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/build', '**/.cache', '**/.expo', '**/*.generated.*', 'ios']),
+  globalIgnores(['**/dist', 'android', '**/.cache', '**/.expo', '**/*.generated.*', 'ios']),
   eslint.configs.recommended,
   {
     files: ['**/*.{ts,tsx}'],

@@ -1,0 +1,41 @@
+import {test as baseTest, expect, type Page} from '@playwright/test';
+import {Preview} from './preview';
+
+/** Chromium logs every HTTP error status, including the refusals that tests provoke. */
+const HTTP_ERROR_LOG = /^Failed to load resource/;
+
+function collectErrors(page: Page, errors: string[]) {
+  page.on('pageerror', error => errors.push(error.stack ?? error.message));
+  page.on('console', message => {
+    if (message.type() === 'error' && !HTTP_ERROR_LOG.test(message.text())) {
+      errors.push(message.text());
+    }
+  });
+  page.on('request', request => {
+    const {protocol, hostname} = new URL(request.url());
+    if (protocol.startsWith('http') && !['localhost', '127.0.0.1'].includes(hostname)) {
+      errors.push(`Request outside loopback: ${hostname}`);
+    }
+  });
+}
+
+/** `phone` and `secondPhone` are fresh installs. A console error or an outside request fails the test. */
+export const test = baseTest.extend<{phone: Preview; secondPhone: Preview}>({
+  phone: async ({page}, use) => providePreview(page, use),
+  secondPhone: async ({browser}, use) => {
+    const context = await browser.newContext();
+    await providePreview(await context.newPage(), use);
+    await context.close();
+  },
+});
+
+async function providePreview(page: Page, use: (preview: Preview) => Promise<void>) {
+  const errors: string[] = [];
+  collectErrors(page, errors);
+  const preview = new Preview(page);
+  await preview.open();
+  await use(preview);
+  expect(errors).toEqual([]);
+}
+
+export {expect};

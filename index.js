@@ -1,0 +1,5 @@
+import {readBackendSettings} from './src/config/backendSettings';
+import {createPhoneServices} from './src/native/phone/createPhoneServices';
+import {startPhoneApp} from './src/startPhoneApp';
+
+startPhoneApp(createPhoneServices(readBackendSettings()));

@@ -1,0 +1,47 @@
+import type {Alert} from '@porchlight/core/schemas/alert';
+import {
+  getUnreadAlertsQuery,
+  getUnreadWarningsQuery,
+  listUnreadAlerts,
+} from '../../services/alerts';
+import type {Feature} from '../../services/feature';
+import {runDetached} from '../../services/log';
+import {memoizeByObject} from '../../services/memoize';
+import type {Session} from '../../services/session';
+import {deriveStore} from '../../services/store';
+import {AlertExplanationScreen} from './AlertExplanationScreen';
+import {AlertsScreen} from './AlertsScreen';
+import {deliverAlerts} from './alertDelivery';
+
+declare global {
+  interface AppRoutes {
+    /** With `alertId`, the inbox opens that alert's item. */
+    Alerts: {alertId?: string} | undefined;
+    AlertExplanation: {alert: Alert};
+  }
+}
+
+const getUnreadCount = memoizeByObject((session: Session) =>
+  deriveStore(
+    session,
+    [getUnreadAlertsQuery(session), getUnreadWarningsQuery(session)],
+    () => listUnreadAlerts(session).length,
+  ),
+);
+
+export const alertsFeature: Feature = {
+  screens: [
+    {name: 'Alerts', component: AlertsScreen, path: 'alerts/:alertId?'},
+    {name: 'AlertExplanation', component: AlertExplanationScreen},
+  ],
+  tab: {
+    route: 'Alerts',
+    label: 'Alerts',
+    icon: 'bell-outline',
+    activeIcon: 'bell',
+    getBadgeCount: getUnreadCount,
+  },
+  start: session => runDetached('push_registration_failed', deliverAlerts(session)),
+  runBackgroundTask: deliverAlerts,
+  clearUserData: session => session.services.notifications.dismissAll(),
+};

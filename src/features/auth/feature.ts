@@ -1,0 +1,19 @@
+import type {Feature} from '../../services/feature';
+import {SignInCodeScreen} from './SignInCodeScreen';
+import {watchAccount} from './watchAccount';
+import {WelcomeScreen} from './WelcomeScreen';
+
+declare global {
+  interface AppRoutes {
+    Welcome: undefined;
+    SignInCode: {email: string; resendAfterSeconds: number};
+  }
+}
+
+export const authFeature: Feature = {
+  signedOutScreens: [
+    {name: 'Welcome', component: WelcomeScreen},
+    {name: 'SignInCode', component: SignInCodeScreen},
+  ],
+  start: watchAccount,
+};

@@ -1,0 +1,57 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
+import {getUnreadAlertsQuery, getUnreadWarningsQuery} from '../../services/alerts';
+import {Heading} from '../../shared/components/Heading';
+import {Logo} from '../../shared/components/Logo';
+import {Screen} from '../../shared/components/Screen';
+import {SectionLabel} from '../../shared/components/SectionLabel';
+import {Slot} from '../../shared/components/Slot';
+import {useSession} from '../../shared/hooks/useSession';
+import {MAIN_BUTTON_HEIGHT, SPACING} from '../../shared/theme/metrics';
+import {ModuleGrid} from './ModuleGrid';
+import {getProtectionStore} from './protectionStore';
+import {StatusHero} from './StatusHero';
+
+export function HomeScreen(): ReactElement {
+  const session = useSession();
+  const {status, modules} = useStore(getProtectionStore(session));
+  const refreshAlerts = (): Promise<unknown> =>
+    Promise.all([
+      getUnreadWarningsQuery(session).refresh(),
+      getUnreadAlertsQuery(session).refresh(),
+    ]);
+
+  return (
+    <Screen onRefresh={refreshAlerts}>
+      <View style={styles.header}>
+        <View style={styles.brand}>
+          <Logo size={38} />
+          <Heading>Porchlight</Heading>
+        </View>
+        <Slot name="homeHeader" />
+      </View>
+      <StatusHero status={status} />
+      <Slot name="homeCard" />
+      <SectionLabel>Your protection</SectionLabel>
+      <ModuleGrid modules={modules} />
+      <Slot name="homeFooter" />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  brand: {
+    minHeight: MAIN_BUTTON_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+});

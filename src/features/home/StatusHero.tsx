@@ -1,0 +1,40 @@
+import type {ReactElement} from 'react';
+import {Hero} from '../../shared/components/Hero';
+import {openRoute} from '../../shared/navigation/openRoute';
+import type {ProtectionStatus} from './protectionStatus';
+
+const CONCERN_APPEARANCES = {
+  attention: {kind: 'attention', icon: 'shield-alert', title: 'Attention'},
+  at_risk: {kind: 'atRisk', icon: 'shield-remove', title: 'At risk'},
+} as const;
+
+export function StatusHero({status}: {status: ProtectionStatus}): ReactElement {
+  switch (status.level) {
+    case 'unknown':
+      return (
+        <Hero
+          kind="inactive"
+          icon="shield-sync"
+          title="Checking"
+          message="Looking at your protection."
+        />
+      );
+    case 'protected':
+      return (
+        <Hero
+          kind="protected"
+          icon="shield-check"
+          title="Protected"
+          message={status.highlight ?? 'Porchlight is watching out for you.'}
+        />
+      );
+    default:
+      return (
+        <Hero
+          {...CONCERN_APPEARANCES[status.level]}
+          message={status.reason}
+          action={{label: status.actionLabel, onPress: () => openRoute(status.route)}}
+        />
+      );
+  }
+}

@@ -1,0 +1,7 @@
+import type {Feature} from '../../services/feature';
+import {HomeScreen} from './HomeScreen';
+
+export const homeFeature: Feature = {
+  screens: [{name: 'Home', component: HomeScreen}],
+  tab: {route: 'Home', label: 'Home', icon: 'home-outline', activeIcon: 'home'},
+};

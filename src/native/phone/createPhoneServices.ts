@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {getReactNativePersistence} from 'firebase/auth';
+import {install as installWebCrypto} from 'react-native-quick-crypto';
+import type {BackendSettings} from '../../config/backendSettings';
+import {createBackend, getFunctionUrl} from '../../services/backend';
+import {createFirestorePushGateway} from '../../services/pushGateway';
+import type {Services} from '../../services/services';
+import {createPhoneAppState} from './appState';
+import {createPhoneCamera} from './camera';
+import {phoneClipboard} from './clipboard';
+import {createPhoneConnectivity} from './connectivity';
+import {phoneDeviceInfo} from './deviceInfo';
+import {createPhoneFiles} from './files';
+import {phoneHaptics} from './haptics';
+import {phoneLinks} from './links';
+import {phoneNotifications} from './notifications';
+import {createPhoneScreenPrivacy} from './screenPrivacy';
+import {createPhoneSecureStore} from './secureStore';
+import {createPhoneServerClock} from './serverClock';
+
+export function createPhoneServices(settings: BackendSettings): Services {
+  installWebCrypto();
+  const files = createPhoneFiles();
+  const probeUrl = getFunctionUrl(settings, 'probe');
+  return {
+    appState: createPhoneAppState(),
+    backend: createBackend(settings, getReactNativePersistence(AsyncStorage)),
+    camera: createPhoneCamera(),
+    clipboard: phoneClipboard,
+    connectivity: createPhoneConnectivity(probeUrl),
+    createPushGateway: createFirestorePushGateway,
+    crypto: globalThis.crypto,
+    deviceInfo: phoneDeviceInfo,
+    files,
+    getNowMs: Date.now,
+    haptics: phoneHaptics,
+    links: phoneLinks,
+    notifications: phoneNotifications,
+    screenPrivacy: createPhoneScreenPrivacy(),
+    secureStore: createPhoneSecureStore(files.privateDirectory),
+    serverClock: createPhoneServerClock(probeUrl, Date.now),
+  };
+}

@@ -1,0 +1,15 @@
+import {alertsFeature} from '../features/alerts/feature';
+import {authFeature} from '../features/auth/feature';
+import {homeFeature} from '../features/home/feature';
+import {settingsFeature} from '../features/settings/feature';
+import {syncFeature} from '../features/sync/feature';
+import type {Feature} from '../services/feature';
+
+/** The order of this list is the order of the tabs, and of the tiles on Home. */
+export const FEATURES: readonly Feature[] = [
+  authFeature,
+  syncFeature,
+  homeFeature,
+  alertsFeature,
+  settingsFeature,
+];

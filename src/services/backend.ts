@@ -1,0 +1,47 @@
+import type {Callable} from '@porchlight/core/api/callable';
+import {SECOND_MS} from '@porchlight/core/time';
+import {initializeApp} from 'firebase/app';
+import {initializeAuth, type Auth, type Persistence} from 'firebase/auth';
+import {getFirestore, type Firestore} from 'firebase/firestore';
+import {getFunctions, httpsCallableFromURL} from 'firebase/functions';
+import type {z} from 'zod';
+import type {BackendSettings} from '../config/backendSettings';
+
+const DEFAULT_CALL_TIMEOUT_MS = 20 * SECOND_MS;
+
+export interface CallOptions {
+  timeoutMs?: number;
+}
+
+export type CallFunction = <Request extends z.ZodType, Response extends z.ZodType>(
+  callable: Callable<Request, Response>,
+  request: z.input<Request>,
+  options?: CallOptions,
+) => Promise<z.output<Response>>;
+
+export interface Backend {
+  settings: BackendSettings;
+  auth: Auth;
+  firestore: Firestore;
+  call: CallFunction;
+}
+
+export function getFunctionUrl(settings: BackendSettings, functionName: string): string {
+  return `${settings.functionsUrl}/${functionName}`;
+}
+
+export function createBackend(settings: BackendSettings, persistence: Persistence): Backend {
+  const app = initializeApp({apiKey: settings.apiKey, projectId: settings.projectId});
+  const auth = initializeAuth(app, {persistence});
+  const functions = getFunctions(app);
+  return {
+    settings,
+    auth,
+    firestore: getFirestore(app),
+    async call(callable, request, {timeoutMs = DEFAULT_CALL_TIMEOUT_MS} = {}) {
+      const url = getFunctionUrl(settings, callable.name);
+      const {data} = await httpsCallableFromURL(functions, url, {timeout: timeoutMs})(request);
+      return callable.responseSchema.parse(data);
+    },
+  };
+}

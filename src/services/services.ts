@@ -1,0 +1,35 @@
+import type {AppState} from '../native/appState';
+import type {Camera} from '../native/camera';
+import type {Clipboard} from '../native/clipboard';
+import type {Connectivity} from '../native/connectivity';
+import type {DeviceInfo} from '../native/deviceInfo';
+import type {Files} from '../native/files';
+import type {Haptics} from '../native/haptics';
+import type {Links} from '../native/links';
+import type {Notifications} from '../native/notifications';
+import type {ScreenPrivacy} from '../native/screenPrivacy';
+import type {SecureStore} from '../native/secureStore';
+import type {ServerClock} from '../native/serverClock';
+import type {Backend} from './backend';
+import type {PushGateway} from './pushGateway';
+import type {Session} from './session';
+
+/** Everything outside the app's own code. The entry point builds it and hands it to `App`. */
+export interface Services {
+  appState: AppState;
+  backend: Backend;
+  camera: Camera;
+  clipboard: Clipboard;
+  connectivity: Connectivity;
+  createPushGateway: (session: Session) => PushGateway;
+  crypto: Crypto;
+  deviceInfo: DeviceInfo;
+  files: Files;
+  getNowMs: () => number;
+  haptics: Haptics;
+  links: Links;
+  notifications: Notifications;
+  screenPrivacy: ScreenPrivacy;
+  secureStore: SecureStore;
+  serverClock: ServerClock;
+}

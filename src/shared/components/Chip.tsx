@@ -1,0 +1,35 @@
+import type {PropsWithChildren, ReactElement} from 'react';
+import {View} from 'react-native';
+import {RADIUS, SPACING} from '../theme/metrics';
+import type {Tone} from '../theme/palette';
+import {createStylesHook, useTheme} from '../theme/theme';
+import {Text} from './Text';
+
+export function Chip({label, tone = 'neutral'}: {label: string; tone?: Tone}): ReactElement {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const {container} = colors.tones[tone];
+  const borderColor = tone === 'neutral' ? colors.border : container;
+  return (
+    <View style={[styles.chip, {backgroundColor: container, borderColor}]}>
+      <Text variant="label" tone={tone}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function ChipList({children}: PropsWithChildren): ReactElement {
+  return <View style={useStyles().list}>{children}</View>;
+}
+
+const useStyles = createStylesHook(() => ({
+  chip: {
+    maxWidth: '100%',
+    borderRadius: RADIUS.full,
+    borderWidth: 1,
+    paddingHorizontal: SPACING.md - 1,
+    paddingVertical: SPACING.xs - 1,
+  },
+  list: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+}));

@@ -1,0 +1,86 @@
+import {verificationCodeSchema} from '@porchlight/core/schemas/fields';
+import {SECOND_MS} from '@porchlight/core/time';
+import {useState, type ReactElement} from 'react';
+import {useForm} from 'react-hook-form';
+import {describeCodeError} from '../format/errors';
+import {formatDuration} from '../format/time';
+import {useAsyncAction} from '../hooks/useAsyncAction';
+import {useNow} from '../hooks/useNow';
+import {useServices} from '../hooks/useRuntime';
+import {showBanner} from './Banner';
+import {Button} from './Button';
+import {FormField} from './FormField';
+import {Notice} from './Notice';
+
+interface CodeFormProps {
+  submitLabel: string;
+  /** The cooldown that the server gave with the first code. */
+  resendAfterSeconds: number;
+  /** Receives the six digits. When it rejects, the form shows why. */
+  onSubmit: (code: string) => Promise<unknown>;
+  onResend: () => Promise<{resend_after_seconds: number}>;
+  describeError?: (error: unknown) => string;
+}
+
+/** Asks for a six-digit code that was sent by email or text message. */
+export function CodeForm({
+  submitLabel,
+  resendAfterSeconds,
+  onSubmit,
+  onResend,
+  describeError = describeCodeError,
+}: CodeFormProps): ReactElement {
+  const {getNowMs} = useServices();
+  const nowMs = useNow(SECOND_MS);
+  const [resendAtMs, setResendAtMs] = useState(nowMs + resendAfterSeconds * SECOND_MS);
+  const {control, handleSubmit, setError, reset} = useForm({defaultValues: {code: ''}});
+  const showError = (error: unknown): void => setError('code', {message: describeError(error)});
+
+  const submit = useAsyncAction(
+    handleSubmit(async values => {
+      const code = verificationCodeSchema.safeParse(values.code);
+      if (code.success) {
+        await onSubmit(code.data);
+      } else {
+        setError('code', {message: 'Enter the 6 digits of the code.'});
+      }
+    }),
+    showError,
+  );
+  const resend = useAsyncAction(async () => {
+    const {resend_after_seconds} = await onResend();
+    setResendAtMs(getNowMs() + resend_after_seconds * SECOND_MS);
+    reset();
+    showBanner({title: 'We sent a new code', tone: 'success'});
+  }, showError);
+
+  const cooldownMs = resendAtMs - nowMs;
+  return (
+    <>
+      <FormField
+        control={control}
+        name="code"
+        label="6-digit code"
+        isCode
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        onSubmitEditing={() => submit.run()}
+      />
+      <Button label={submitLabel} onPress={submit.run} isLoading={submit.isPending} />
+      <Button
+        variant="text"
+        tone={cooldownMs > 0 ? 'neutral' : 'primary'}
+        label={cooldownMs > 0 ? `New code in ${formatDuration(cooldownMs)}` : 'Send a new code'}
+        isDisabled={cooldownMs > 0}
+        isLoading={resend.isPending}
+        onPress={resend.run}
+      />
+      <Notice
+        tone="warning"
+        icon="phone-cancel"
+        message="Never tell this code to anyone. Porchlight will never call or text you to ask for it."
+      />
+    </>
+  );
+}

@@ -1,0 +1,4 @@
+/** "1 website" or "1,200 websites" */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}

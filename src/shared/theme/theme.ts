@@ -1,0 +1,61 @@
+import {createContext, useContext} from 'react';
+import {StyleSheet} from 'react-native';
+import {memoizeByObject} from '../../services/memoize';
+import {DARK_PALETTE, LIGHT_PALETTE, type Palette} from './palette';
+
+export interface Theme {
+  isDark: boolean;
+  colors: Palette;
+  /** Applied to font sizes by the app, on top of the phone's own font scale. */
+  fontMultiplier: number;
+  /** The scale that the user sees: the app's and the phone's together. */
+  textScale: number;
+  /** True when text is so large for the screen that side-by-side layouts must stack. */
+  isStacked: boolean;
+}
+
+/** Below this width, measured in units of unscaled text, two columns of text do not fit. */
+const MIN_TWO_COLUMN_WIDTH = 280;
+
+interface ThemeInputs {
+  isDark: boolean;
+  minTextScale: number;
+  systemFontScale: number;
+  windowWidth: number;
+}
+
+export function createTheme({
+  isDark,
+  minTextScale,
+  systemFontScale,
+  windowWidth,
+}: ThemeInputs): Theme {
+  const fontMultiplier = Math.max(1, minTextScale / systemFontScale);
+  const textScale = fontMultiplier * systemFontScale;
+  return {
+    isDark,
+    colors: isDark ? DARK_PALETTE : LIGHT_PALETTE,
+    fontMultiplier,
+    textScale,
+    isStacked: windowWidth / textScale < MIN_TWO_COLUMN_WIDTH,
+  };
+}
+
+/** The default serves the error boundary, which renders outside the provider. */
+export const ThemeContext = createContext(
+  createTheme({isDark: false, minTextScale: 1, systemFontScale: 1, windowWidth: Infinity}),
+);
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
+
+/** Returns a hook that builds the style sheet once for each theme. */
+export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+  createStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const getStyles = memoizeByObject((theme: Theme) => StyleSheet.create(createStyles(theme)));
+  return function useStyles() {
+    return getStyles(useTheme());
+  };
+}

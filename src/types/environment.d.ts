@@ -1,0 +1,1 @@
+declare const process: {env: Record<string, string | undefined>};
