@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {authAccountsSchema, type AuthAccount} from '../schemas/authAccount';
+import {accountListSchema, type AuthAccount} from '../schemas/authAccount';
 import {
   decodeBase64,
   decryptJson,
@@ -35,8 +35,6 @@ export const backupFileSchema = z.object({
   ...encryptedFields,
 });
 export type BackupFile = z.infer<typeof backupFileSchema>;
-
-const backupContentsSchema = z.object({accounts: authAccountsSchema});
 
 /** Keyboards differ in Unicode composition and smart quotes, and append a space to a word. */
 export function normalizePassword(password: string): string {
@@ -98,7 +96,7 @@ export async function decryptBackup(
   const json = await decryptJson(crypto, key, CONTEXT, file).catch(() => {
     throw new ImportError('wrong_password');
   });
-  const contents = backupContentsSchema.safeParse(json);
+  const contents = accountListSchema.safeParse(json);
   if (!contents.success) {
     throw new ImportError('damaged');
   }

@@ -37,6 +37,10 @@ export type ParsedEntry = {status: 'valid'; draft: AccountDraft} | SkippedEntry;
 
 const MAX_REPORTED_VALUE_LENGTH = 20;
 
+export function createValidEntry(draft: AccountDraft): ParsedEntry {
+  return {status: 'valid', draft};
+}
+
 export function skipEntry({issuer, account}: AccountName, reason: SkipReason): SkippedEntry {
   return {
     status: 'skipped',
@@ -85,15 +89,12 @@ export function parseEntry(entry: RawEntry): ParsedEntry {
   if (secret === null) {
     return skipEntry(entry, {kind: 'invalid_secret'});
   }
-  return {
-    status: 'valid',
-    draft: {
+  return createValidEntry({
       issuer: normalizeName(entry.issuer),
       account: normalizeName(entry.account),
       secret_enc: secret,
       algorithm: algorithm.data,
       digits: digits.data,
       period: period.data,
-    },
-  };
+    });
 }

@@ -31,7 +31,10 @@ export const authAccountSchema = z.object({
 });
 export type AuthAccount = z.infer<typeof authAccountSchema>;
 
-export const authAccountsSchema = z.array(authAccountSchema).max(MAX_ACCOUNT_COUNT);
+/** The plaintext of the vault and of a backup. */
+export const accountListSchema = z.object({
+  accounts: z.array(authAccountSchema).max(MAX_ACCOUNT_COUNT),
+});
 
 /** A valid account that has not been saved. */
 export type AccountDraft = Omit<AuthAccount, 'id' | 'created_at'>;

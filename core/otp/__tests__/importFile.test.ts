@@ -11,7 +11,12 @@ function createAegisExport(entries) {
 
 const EXPORTS = {
   aegis: createAegisExport([
-    {type: 'totp', issuer: 'Shop', name: 'ann', info: {secret: SECRET, algo: 'SHA256', ...SETTINGS}},
+    {
+      type: 'totp',
+      issuer: 'Shop',
+      name: 'ann',
+      info: {secret: SECRET, algo: 'SHA256', ...SETTINGS},
+    },
     {type: 'steam', issuer: 'Games', name: 'ann', info: {secret: SECRET, digits: 5}},
   ]),
   '2fas': JSON.stringify(

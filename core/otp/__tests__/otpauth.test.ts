@@ -27,7 +27,11 @@ it.each([
     `shop.test:8000:ann?secret=${SECRET}&issuer=shop.test:8000`,
     {issuer: 'shop.test:8000'},
   ],
-  ['a plus in the label', `Shop:ann+shop@mail.test?secret=${SECRET}`, {account: 'ann+shop@mail.test'}],
+  [
+    'a plus in the label',
+    `Shop:ann+shop@mail.test?secret=${SECRET}`,
+    {account: 'ann+shop@mail.test'},
+  ],
   ['a number sign in the label', `Shop:ann#12?secret=${SECRET}`, {account: 'ann#12'}],
   ['a lowercase algorithm', `Shop:ann?secret=${SECRET}&algorithm=sha256`, {algorithm: 'SHA256'}],
   ['other settings', `Shop:ann?secret=${SECRET}&digits=7&period=45`, {digits: 7, period: 45}],
