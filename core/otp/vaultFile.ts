@@ -12,6 +12,8 @@ const vaultFileSchema = z.object({
   format: z.literal(FORMAT),
   version: z.literal(VERSION),
   key_id: idSchema,
+  /** In plain text, so that Home can show it without a prompt. */
+  account_count: z.int().nonnegative(),
   ...encryptedFields,
 });
 export type VaultFile = z.infer<typeof vaultFileSchema>;
@@ -44,6 +46,7 @@ export async function encryptVault(
     format: FORMAT,
     version: VERSION,
     key_id: key.id,
+    account_count: accounts.length,
     ...(await encryptJson(crypto, key.aesKey, CONTEXT, accountListSchema.parse({accounts}))),
   };
   return JSON.stringify(file);

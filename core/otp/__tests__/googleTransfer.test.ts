@@ -1,8 +1,9 @@
 import {base64} from '@scure/base';
 import fc from 'fast-check';
+import {createTransferUri} from '../../../dev/sample-data/transferUri';
 import {collectBatch, getMissingBatchIndexes, parseTransferUri} from '../import/googleTransfer';
 import {ImportError} from '../import/importError';
-import {createDraft, createTransferUri, OTHER_SECRET} from './fixtures';
+import {createDraft, OTHER_SECRET} from './fixtures';
 
 const URI_PREFIX = 'otpauth-migration://offline?data=';
 

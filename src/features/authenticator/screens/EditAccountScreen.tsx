@@ -1,0 +1,110 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {getNameKey} from '@porchlight/core/otp/accountName';
+import type {AuthAccount} from '@porchlight/core/schemas/authAccount';
+import {useState, type ReactElement} from 'react';
+import {FormProvider, useForm, useWatch} from 'react-hook-form';
+import {showBanner} from '../../../shared/components/Banner';
+import {Button} from '../../../shared/components/Button';
+import {Dialog} from '../../../shared/components/Dialog';
+import {Notice} from '../../../shared/components/Notice';
+import {Screen} from '../../../shared/components/Screen';
+import {Text} from '../../../shared/components/Text';
+import {formatCount} from '../../../shared/format/count';
+import {useServices} from '../../../shared/hooks/useRuntime';
+import {useAppNavigation, type ScreenProps} from '../../../shared/navigation/routes';
+import {deleteAccount, renameAccount} from '../accountChanges';
+import {DiscardGuard} from '../components/DiscardGuard';
+import {NameFields} from '../components/NameFields';
+import {VaultGate} from '../components/VaultGate';
+import {nameFormSchema} from '../forms';
+import {useScreenPrivacy} from '../hooks/useScreenPrivacy';
+import {useVaultAction} from '../hooks/useVaultAction';
+import {formatAccountName, getAccountTitle} from '../wording';
+
+const TITLE = 'Edit account';
+
+interface EditFormProps {
+  account: AuthAccount;
+  otherAccounts: AuthAccount[];
+}
+
+function EditForm({account, otherAccounts}: EditFormProps): ReactElement {
+  const services = useServices();
+  const navigation = useAppNavigation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(nameFormSchema),
+    defaultValues: {issuer: account.issuer, account: account.account},
+  });
+  const typedName = nameFormSchema.safeParse(useWatch({control: form.control})).data;
+  const typedNameKey = typedName && getNameKey(typedName);
+
+  const save = useVaultAction(
+    form.handleSubmit(async name => {
+      await renameAccount(services, account.id, name);
+      showBanner({title: 'Name saved', tone: 'success'});
+      navigation.popTo('CodesManage');
+    }),
+  );
+  const remove = useVaultAction(async () => {
+    setIsConfirming(false);
+    await deleteAccount(services, account.id);
+    showBanner({title: `${getAccountTitle(account)} deleted`, tone: 'success'});
+    navigation.popTo(otherAccounts.length > 0 ? 'CodesManage' : 'Codes');
+  });
+
+  return (
+    <Screen
+      title={TITLE}
+      footer={<Button label="Save name" onPress={save.run} isLoading={save.isPending} />}>
+      <FormProvider {...form}>
+        <NameFields onSubmit={save.run} />
+      </FormProvider>
+      {otherAccounts.some(other => getNameKey(other) === typedNameKey) && (
+        <Notice tone="warning" message="Another account has this same name." />
+      )}
+      <Text variant="secondary">
+        {account.digits} digits, new every {formatCount(account.period, 'second')} (
+        {account.algorithm}). The name does not change the codes.
+      </Text>
+      <Button
+        variant="outlined"
+        tone="danger"
+        icon="trash-can-outline"
+        label="Delete account"
+        onPress={() => setIsConfirming(true)}
+        isLoading={remove.isPending}
+      />
+      <Dialog
+        isVisible={isConfirming}
+        icon="trash-can-outline"
+        tone="danger"
+        title={`Delete ${formatAccountName(account)}?`}
+        message="The website will still ask for these codes, so you could be locked out. Turn off two-step verification there first."
+        actions={[{label: 'Delete', tone: 'danger', onPress: remove.run}]}
+        dismissLabel="Keep it"
+        onDismiss={() => setIsConfirming(false)}
+      />
+      <DiscardGuard hasInput={form.formState.isDirty} />
+    </Screen>
+  );
+}
+
+export function EditAccountScreen({route}: ScreenProps<'CodesEdit'>): ReactElement {
+  useScreenPrivacy();
+  return (
+    <VaultGate title={TITLE}>
+      {accounts => {
+        const account = accounts.find(({id}) => id === route.params.accountId);
+        const otherAccounts = accounts.filter(other => other !== account);
+        return account ? (
+          <EditForm account={account} otherAccounts={otherAccounts} />
+        ) : (
+          <Screen title={TITLE}>
+            <Text>This account was deleted.</Text>
+          </Screen>
+        );
+      }}
+    </VaultGate>
+  );
+}
