@@ -2,13 +2,21 @@ import {randomUUID} from 'node:crypto';
 import type {Callable} from '@porchlight/core/api/callable';
 import {initializeApp} from 'firebase/app';
 import {connectAuthEmulator, getAuth, signInWithCustomToken} from 'firebase/auth';
-import {connectFirestoreEmulator, getFirestore, type Firestore} from 'firebase/firestore/lite';
+import {
+  connectFirestoreEmulator,
+  getFirestore,
+  setLogLevel,
+  type Firestore,
+} from 'firebase/firestore/lite';
 import {connectFunctionsEmulator, getFunctions, httpsCallable} from 'firebase/functions';
 import type {z} from 'zod';
 import {DEV_PORTS, DEV_PROJECT_ID} from '../ports';
 import {createTestUser, type TestUser, type TestUserOptions} from './users';
 
 const HOST = '127.0.0.1';
+
+// The SDK would log every refusal that a test expects.
+setLogLevel('silent');
 
 /** The Firebase client SDK on the emulators, as the app uses it. It needs no clean-up. */
 export interface TestClient {

@@ -8,16 +8,12 @@ import {
   getDocs,
   runTransaction,
   setDoc,
-  setLogLevel,
   updateDoc,
 } from 'firebase/firestore/lite';
 import {createSignedInClient, createSignedOutClient} from '../../dev/testing/clients';
 import {createTestDependencies} from '../../dev/testing/dependencies';
 import {markAccountDeleted} from '../src/account/deletion';
 import {endSession} from '../src/auth/endSession';
-
-// The SDK would log every expected refusal.
-setLogLevel('silent');
 
 const dependencies = createTestDependencies();
 

@@ -1,11 +1,18 @@
 import {userSchema} from '@porchlight/core/schemas/user';
+import type {CollectionReference, Firestore} from 'firebase-admin/firestore';
 import {endSession} from '../auth/endSession';
 import type {Dependencies} from '../shared/dependencies';
 import {getUserCollection, getUserReference, parseDocument} from '../shared/documents';
 import {getErrorCode} from '../shared/errors';
 import {getSessionCollection} from '../shared/sessions';
+import {waitForAll} from '../shared/waitForAll';
 import {getAccountIndexReference} from './accountIndex';
 import {ACCOUNT_LIFECYCLES} from './lifecycles';
+
+/** Kept outside users/{userId}, because recursiveDelete removes its root even after a failure. */
+export function getDeletionJobs(firestore: Firestore): CollectionReference {
+  return firestore.collection('deletion_jobs');
+}
 
 function ignoreMissingAuthUser(error: unknown): void {
   if (getErrorCode(error) !== 'auth/user-not-found') {
@@ -32,31 +39,32 @@ export async function markAccountDeleted(
     sessions.forEach(session => transaction.delete(session.ref));
     transaction.delete(getAccountIndexReference(firestore, user.email));
     transaction.update(userReference, {deletion_requested_at: now});
-    // Outside users/{userId}, because recursiveDelete removes its root even after a failure.
-    transaction.set(firestore.collection('deletion_jobs').doc(userId), {requested_at: now});
+    transaction.set(getDeletionJobs(firestore).doc(userId), {requested_at: now});
   });
 }
 
 /** Signs out every phone and stops every feature of an account that is marked as deleted. */
 export async function stopAccount(dependencies: Dependencies, userId: string): Promise<void> {
   const devices = await getUserCollection(dependencies.firestore, userId, 'devices').get();
-  await Promise.all([
+  await waitForAll([
     dependencies.auth.revokeRefreshTokens(userId).catch(ignoreMissingAuthUser),
     ...devices.docs.map(device => endSession(dependencies, {userId, deviceId: device.id})),
+    ...ACCOUNT_LIFECYCLES.map(async feature => feature.onDeletionRequested?.(dependencies, userId)),
   ]);
-  for (const lifecycle of ACCOUNT_LIFECYCLES) {
-    await lifecycle.onDeletionRequested?.(dependencies, userId);
-  }
 }
 
-/** Removes every trace of an account that is marked as deleted. It is safe to repeat. */
+/** Removes every trace of an account that is marked as deleted, and does nothing to any other. */
 export async function eraseAccount(dependencies: Dependencies, userId: string): Promise<void> {
   const {firestore, auth} = dependencies;
+  const job = getDeletionJobs(firestore).doc(userId);
+  if (!(await job.get()).exists) {
+    return;
+  }
   await stopAccount(dependencies, userId);
   for (const lifecycle of ACCOUNT_LIFECYCLES) {
     await lifecycle.onErase?.(dependencies, userId);
   }
   await firestore.recursiveDelete(getUserReference(firestore, userId));
   await auth.deleteUser(userId).catch(ignoreMissingAuthUser);
-  await firestore.collection('deletion_jobs').doc(userId).delete();
+  await job.delete();
 }

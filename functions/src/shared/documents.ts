@@ -4,6 +4,7 @@ import type {
   DocumentSnapshot,
   Firestore,
   Query,
+  QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
 import type {z} from 'zod';
 
@@ -40,4 +41,19 @@ export async function readDocuments<Schema extends z.ZodType>(
 export async function deleteDocuments(query: Query): Promise<void> {
   const {docs} = await query.select().get();
   await Promise.all(docs.map(snapshot => snapshot.ref.delete()));
+}
+
+/** Yields the results of `query` in pages of at most `pageSize`, holding one page at a time. */
+export async function* readPages(
+  query: Query,
+  pageSize: number,
+): AsyncGenerator<QueryDocumentSnapshot[]> {
+  let {docs} = await query.limit(pageSize).get();
+  while (docs.length > 0) {
+    yield docs;
+    if (docs.length < pageSize) {
+      return;
+    }
+    ({docs} = await query.startAfter(docs.at(-1)).limit(pageSize).get());
+  }
 }

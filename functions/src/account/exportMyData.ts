@@ -1,0 +1,42 @@
+import {HOUR_MS} from '@porchlight/core/time';
+import type {Dependencies} from '../shared/dependencies';
+import {getUserCollection} from '../shared/documents';
+import {consumeRateLimit} from '../shared/rateLimit';
+import type {Caller} from '../shared/sessions';
+import {getActiveUser} from '../shared/users';
+import {ACCOUNT_LIFECYCLES} from './lifecycles';
+
+const EXPORT_LIMIT = {name: 'export_my_data', maxCount: 10, windowMs: HOUR_MS};
+
+/** The collections that firestore.rules lets the owner read. */
+const OWNER_COLLECTIONS = [
+  'devices',
+  'alerts',
+  'mailboxes',
+  'email_findings',
+  'aliases',
+  'monitored_emails',
+  'breaches',
+  'vpn_peers',
+  'family_links',
+];
+
+export async function exportAccount(
+  dependencies: Dependencies,
+  {userId}: Caller,
+): Promise<{format_version: 1; exported_at: number} & Record<string, unknown>> {
+  await consumeRateLimit(dependencies, EXPORT_LIMIT, userId);
+  const sections = await Promise.all([
+    ...OWNER_COLLECTIONS.map(async name => {
+      const {docs} = await getUserCollection(dependencies.firestore, userId, name).get();
+      return {[name]: docs.map(snapshot => snapshot.data())};
+    }),
+    ...ACCOUNT_LIFECYCLES.map(async feature => feature.onExport?.(dependencies, userId)),
+  ]);
+  return {
+    format_version: 1,
+    exported_at: dependencies.clock.now(),
+    user: await getActiveUser(dependencies, userId),
+    ...Object.fromEntries(sections.flatMap(section => Object.entries(section ?? {}))),
+  };
+}

@@ -1,0 +1,159 @@
+import {getFirestore} from 'firebase-admin/firestore';
+import {createTestDependencies} from '../../../../dev/testing/dependencies';
+import {findCode} from '../../../../dev/testing/mail';
+import {createTestUser, createUniqueEmail} from '../../../../dev/testing/users';
+import {waitUntil} from '../../../../dev/testing/waitUntil';
+import {startSession} from '../../auth/startSession';
+import {getDependencies} from '../../shared/dependencies';
+import {breachCheckQueue, enqueueBreachChecks} from '../dailyCheck';
+import {addAddress, checkUserAddresses, removeAddress, verifyAddress} from '../monitoredEmails';
+import {publishBreach, readUserCollection} from './fixtures';
+
+let dependencies;
+let user;
+
+beforeEach(async () => {
+  dependencies = createTestDependencies();
+  user = await createTestUser();
+});
+
+const read = name => readUserCollection(dependencies, user, name);
+const add = address => addAddress(dependencies, user, {address});
+const checkNow = () => checkUserAddresses(dependencies, user);
+const getLastCode = () => findCode(dependencies.sentMail.at(-1).text);
+
+describe('adding an address', () => {
+  it('checks and reveals nothing until the code is entered', async () => {
+    const address = createUniqueEmail();
+    await publishBreach(dependencies, [address]);
+
+    await add(address);
+    await checkNow();
+
+    expect(await read('monitored_emails')).toMatchObject([
+      {verified: false, last_checked_at: null, known_breach_ids: []},
+    ]);
+    expect(await read('breaches')).toEqual([]);
+  });
+
+  it('checks the address when its code is entered', async () => {
+    const address = createUniqueEmail();
+    await publishBreach(dependencies, [address.toUpperCase()]);
+    await add(address);
+
+    await verifyAddress(dependencies, user, {address, code: getLastCode()});
+
+    expect(await read('breaches')).toMatchObject([{name: 'Test Shop', resolved: false}]);
+  });
+
+  it("refuses a code that was sent for another account's request", async () => {
+    const address = createUniqueEmail();
+    await add(address);
+    dependencies.clock.advance(60_000);
+    await addAddress(dependencies, await createTestUser(), {address});
+
+    const attempt = verifyAddress(dependencies, user, {address, code: getLastCode()});
+
+    await expect(attempt).rejects.toMatchObject({details: {reason: 'code_incorrect'}});
+  });
+
+  it('needs no second code for the sign-in address', async () => {
+    expect(await add(user.email)).toEqual({state: 'verified'});
+
+    const [email] = await read('monitored_emails');
+    expect(email.last_checked_at).toBe(dependencies.clock.now());
+    expect(email.checked_breach_count).toBeGreaterThan(0);
+  });
+
+  it('refuses a duplicate', async () => {
+    await add(user.email);
+
+    await expect(add(user.email)).rejects.toMatchObject({details: {reason: 'already_monitored'}});
+  });
+
+  it('refuses the sixth address', async () => {
+    for (let index = 0; index < 5; index++) {
+      await add(createUniqueEmail());
+    }
+
+    await expect(add(createUniqueEmail())).rejects.toMatchObject({
+      details: {reason: 'monitored_email_limit'},
+    });
+  });
+});
+
+describe('a check', () => {
+  beforeEach(async () => {
+    await add(user.email);
+    await publishBreach(dependencies, [user.email]);
+  });
+
+  it('writes one card and one critical alert and sends one mail, also when run concurrently', async () => {
+    await Promise.all([checkNow(), checkNow()]);
+    await checkNow();
+
+    const cards = await read('breaches');
+    expect(cards).toHaveLength(1);
+    expect(await read('alerts')).toMatchObject([{severity: 'critical', ref_id: cards[0].id}]);
+    expect(dependencies.sentMail).toMatchObject([{to: user.email}]);
+  });
+
+  it('sends one mail for several breaches', async () => {
+    await publishBreach(dependencies, [user.email]);
+
+    expect(await checkNow()).toEqual({new_breach_count: 2});
+
+    expect(dependencies.sentMail).toMatchObject([{subject: 'Your email was in 2 data leaks'}]);
+  });
+
+  it('names a sensitive breach in neither its alert nor the mail', async () => {
+    await publishBreach(dependencies, [user.email], {name: 'Private Club', is_sensitive: true});
+
+    await checkNow();
+
+    expect(JSON.stringify([await read('alerts'), dependencies.sentMail])).not.toContain('Private');
+  });
+
+  it('sends a mail that failed at the next check, once', async () => {
+    const mailer = {send: () => Promise.reject(new Error())};
+    await checkUserAddresses({...dependencies, mailer}, user);
+
+    await checkNow();
+    await checkNow();
+
+    expect(dependencies.sentMail).toHaveLength(1);
+  });
+
+  it('is undone by removing the address', async () => {
+    await checkNow();
+    const [{id}] = await read('monitored_emails');
+
+    await removeAddress(dependencies, user, {monitored_email_id: id});
+
+    const remaining = await Promise.all(['monitored_emails', 'breaches', 'alerts'].map(read));
+    expect(remaining.flat()).toEqual([]);
+  });
+
+  it('runs daily through the task queue', async () => {
+    await enqueueBreachChecks(dependencies);
+    const emails = dependencies.enqueuedTasks
+      .flatMap(task => task.payload.emails)
+      .filter(email => email.user_id === user.userId);
+
+    await getDependencies().tasks.enqueue(breachCheckQueue, {emails});
+
+    expect(await waitUntil(async () => (await read('breaches'))[0])).toMatchObject({
+      name: 'Test Shop',
+    });
+  });
+});
+
+it('records no check against an empty corpus', async () => {
+  dependencies.firestore = getFirestore('empty-corpus');
+  user = {...user, ...(await startSession(dependencies, user.email, {id: 'phone'}))};
+
+  await add(user.email);
+
+  await expect(checkNow()).rejects.toMatchObject({details: {reason: 'corpus_empty'}});
+  expect(await read('monitored_emails')).toMatchObject([{verified: true, last_checked_at: null}]);
+});

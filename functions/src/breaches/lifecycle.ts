@@ -1,0 +1,8 @@
+import type {AccountLifecycle} from '../shared/accountLifecycle';
+import {deleteDocuments} from '../shared/documents';
+import {getMonitoredEmails} from './collections';
+
+export const breachLifecycle: AccountLifecycle = {
+  onDeletionRequested: ({firestore}, userId) =>
+    deleteDocuments(getMonitoredEmails(firestore, userId)),
+};
