@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-const resultSchema = z.enum(['pass', 'fail', 'unknown']);
+const resultSchema = z.enum(['pass', 'fail', 'none', 'unknown']);
 
 export const authenticationSchema = z.object({
   spf: resultSchema,
@@ -19,10 +19,10 @@ export const UNKNOWN_AUTHENTICATION: Authentication = {
 
 const MICROSOFT_AUTHSERV_ID = 'mx.microsoft.com';
 
-/** Reduces an RFC 8601 result keyword, such as `softfail` or `temperror`, to three values. */
+/** Reduces an RFC 8601 result keyword, such as `softfail` or `temperror`, to four values. */
 export function toAuthenticationResult(keyword: string): AuthenticationResult {
-  if (keyword === 'pass') {
-    return 'pass';
+  if (keyword === 'pass' || keyword === 'none') {
+    return keyword;
   }
   return keyword === 'fail' || keyword === 'softfail' ? 'fail' : 'unknown';
 }

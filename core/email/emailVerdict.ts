@@ -53,6 +53,8 @@ export const REASON_BY_EMAIL_SIGNAL = {
   authentication_failed: 'suspicious_sender',
   /** The display name or subject uses lookalike or invisible characters. */
   disguised_text: 'suspicious_sender',
+  /** Sent to undisclosed recipients rather than to the reader. */
+  hidden_recipients: 'suspicious_sender',
 
   listed_link: 'bad_link',
   risky_link: 'bad_link',
@@ -60,6 +62,8 @@ export const REASON_BY_EMAIL_SIGNAL = {
   link_text_mismatch: 'bad_link',
   /** The link leads to a shortener, a public form or file storage. */
   hidden_destination: 'bad_link',
+  /** The link that the reader is asked to follow does not belong to the sender. */
+  unrelated_link: 'bad_link',
 
   executable_attachment: 'bad_attachment',
   /** A double extension, a direction override, or leading bytes of another type. */
