@@ -1,3 +1,4 @@
+import './src/native/phone/installTextDecoder';
 import {readBackendSettings} from './src/config/backendSettings';
 import {createPhoneServices} from './src/native/phone/createPhoneServices';
 import {startPhoneApp} from './src/startPhoneApp';

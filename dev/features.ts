@@ -1,5 +1,6 @@
 import {accountFeature} from './features/account';
+import {breachFeature} from './features/breaches';
 import type {DevFeature} from './features/devFeature';
 import {mailFeature} from './features/mail';
 
-export const DEV_FEATURES: DevFeature[] = [mailFeature, accountFeature];
+export const DEV_FEATURES: DevFeature[] = [mailFeature, accountFeature, breachFeature];

@@ -1,3 +1,4 @@
+import '../../src/native/phone/installTextDecoder';
 import {createPhoneServices} from '../../src/native/phone/createPhoneServices';
 import {startPhoneApp} from '../../src/startPhoneApp';
 import {connectToEmulators, EMULATOR_SETTINGS} from '../stand-ins/emulatorBackend';

@@ -1,7 +1,8 @@
 import type {Session} from '../../src/services/session';
 import type {StandIns} from '../stand-ins/createStandIns';
+import {seedAuthAccounts} from './seedAuthAccounts';
 
 export type PhoneSeeder = (session: Session, standIns: StandIns) => Promise<void>;
 
 /** Each adds a feature's phone-only data to the sample account, after it has signed in. */
-export const PHONE_SEEDERS: PhoneSeeder[] = [];
+export const PHONE_SEEDERS: PhoneSeeder[] = [seedAuthAccounts];

@@ -1,7 +1,8 @@
 import {getDependencies} from '../src/shared/dependencies';
 import type {OperatorCommand} from './command';
+import {importBreachCommand} from './importBreach';
 
-const COMMANDS: OperatorCommand[] = [];
+const COMMANDS: OperatorCommand[] = [importBreachCommand];
 
 function formatHelp(): string {
   const entries = COMMANDS.map(({name, usage, summary}) => `  ${name} ${usage}\n      ${summary}`);

@@ -1,2 +1,4 @@
 // Every instance loads this file, so handlers load large libraries with `await import()`.
 export * from './auth/entryPoints';
+export * from './account/entryPoints';
+export * from './breaches/entryPoints';

@@ -1,5 +1,6 @@
 import {alertsFeature} from '../features/alerts/feature';
 import {authFeature} from '../features/auth/feature';
+import {authenticatorFeature} from '../features/authenticator/feature';
 import {homeFeature} from '../features/home/feature';
 import {settingsFeature} from '../features/settings/feature';
 import {syncFeature} from '../features/sync/feature';
@@ -10,6 +11,7 @@ export const FEATURES: readonly Feature[] = [
   authFeature,
   syncFeature,
   homeFeature,
+  authenticatorFeature,
   alertsFeature,
   settingsFeature,
 ];

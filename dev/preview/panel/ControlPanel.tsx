@@ -1,6 +1,9 @@
 import type {ComponentType, ReactElement} from 'react';
 import type {PanelProps} from '../panelProps';
 import {AccountSection} from './AccountSection';
+import {AuthenticatorSection} from './AuthenticatorSection';
+import {CameraSection} from './CameraSection';
+import {FilesSection} from './FilesSection';
 import {MailSection} from './MailSection';
 import {NotificationsSection} from './NotificationsSection';
 import {PhoneSection} from './PhoneSection';
@@ -9,6 +12,9 @@ const SECTIONS: ComponentType<PanelProps>[] = [
   AccountSection,
   MailSection,
   NotificationsSection,
+  AuthenticatorSection,
+  CameraSection,
+  FilesSection,
   PhoneSection,
 ];
 
