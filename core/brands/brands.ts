@@ -1,4 +1,4 @@
-import {parseWordSet} from '../links/platforms';
+import {parseWordSet} from '../links/wordSet';
 import type {Brand} from './brand';
 import {CONSUMER_BRANDS} from './consumerBrands';
 import {FINANCE_BRANDS} from './financeBrands';

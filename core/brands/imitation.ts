@@ -1,23 +1,39 @@
-import {splitHost} from '../links/host';
+import {decodeHost, splitHost, type HostParts} from '../links/host';
 import type {Brand} from './brand';
-import {BRANDS, findBrandByDomain} from './brands';
+import {findBrandByDomain, findBrandByName} from './brands';
+import {foldToAscii} from './confusables';
+import {findBrandToken, type TokenMatch} from './tokenMatching';
 
-export interface BrandImitation {
+export interface BrandImitation extends TokenMatch {
   brand: Brand;
+  /** The brand is named in front of an unrelated domain: `paypal.com.example.net`. */
+  isInSubdomain: boolean;
+  /** The name is spelled with non-ASCII lookalike letters. */
+  usesHomoglyphs: boolean;
 }
 
-/** Finds the brand whose name the normalized `host` uses without being one of its domains. */
-export function findBrandImitation(host: string): BrandImitation | null {
-  if (findBrandByDomain(host) !== null) {
+/** Finds the most convincing use of a brand name in `parts`, whoever operates the host. */
+export function matchBrandInHost({subdomain, label}: HostParts): BrandImitation | null {
+  const name = subdomain === '' ? label : `${subdomain}.${label}`;
+  const unicodeName = name.includes('xn--') ? decodeHost(name) : name;
+  const asciiName = unicodeName === name ? name : foldToAscii(unicodeName);
+  const match = findBrandToken(asciiName);
+  const brand = match === null ? null : findBrandByName(match.token);
+  if (match === null || brand === null) {
     return null;
   }
-  const {subdomain, label} = splitHost(host);
-  const words = `${subdomain}.${label}`.split(/[.-]/);
-  const joinedWords = words.join('');
-  const brand = BRANDS.find(({tokens}) =>
-    tokens.some(token => (token.length < 6 ? words.includes(token) : joinedWords.includes(token))),
-  );
-  return brand === undefined ? null : {brand};
+  const asciiSubdomain = asciiName.slice(0, asciiName.lastIndexOf('.') + 1).replace(/[.-]/g, '');
+  const usesHomoglyphs = asciiName !== unicodeName && !unicodeName.includes(match.token);
+  return {...match, brand, isInSubdomain: asciiSubdomain.includes(match.token), usesHomoglyphs};
+}
+
+/**
+ * Finds the brand whose name the normalized `host` uses, as a word, a lookalike or a typo, without
+ * being one of its domains. This is evidence, not a verdict: `chase-plumbing.com` matches.
+ */
+export function findBrandImitation(host: string): BrandImitation | null {
+  const imitation = findBrandByDomain(host) === null ? matchBrandInHost(splitHost(host)) : null;
+  return imitation?.type === 'fragment' && imitation.token.length < 6 ? null : imitation;
 }
 
 /** Separates `fake_bank` from `phishing` for a host that is already known to be malicious. */

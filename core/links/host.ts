@@ -2,13 +2,21 @@ import {toASCII, toUnicode} from 'punycode/';
 import {parse} from 'tldts';
 import {removeInvisibleCharacters} from './invisibleCharacters';
 import {isIpAddress, isIpv6Literal, normalizeIpv4} from './ipAddress';
-import {SHORTENER_HOSTS, TENANT_SUFFIXES, USER_CONTENT_HOSTS} from './platforms';
+import {
+  CLICK_TRACKER_DOMAINS,
+  SHORTENER_HOSTS,
+  TENANT_SUFFIXES,
+  USER_CONTENT_DOMAINS,
+  USER_CONTENT_HOSTS,
+} from './platforms';
 
 const MAX_HOST_LENGTH = 253;
 const MAX_RAW_HOST_LENGTH = 1024;
 const VALID_HOST_PATTERN = /^[a-z0-9_-]{1,63}(?:\.[a-z0-9_-]{1,63})*$/;
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 const NUMERIC_LAST_LABEL_PATTERN = /(?:^|\.)(?:\d+|0x[0-9a-f]*)$/;
+/** Blogger serves every blog under each country's suffix too. */
+const BLOGGER_SUFFIX_PATTERN = /^blogspot\.(?:com?\.)?[a-z]{2}$/;
 const TLDTS_OPTIONS = {allowPrivateDomains: true, extractHostname: false, detectIp: false};
 
 /** The parts of `login.shop.example.co.uk` are given as examples. */
@@ -73,7 +81,7 @@ export function removeWwwPrefix(host: string): string {
 function findTenantSuffix(host: string, minLength: number): string | null {
   let candidate = host;
   while (candidate.length > minLength) {
-    if (TENANT_SUFFIXES.has(candidate)) {
+    if (TENANT_SUFFIXES.has(candidate) || BLOGGER_SUFFIX_PATTERN.test(candidate)) {
       return candidate;
     }
     const dotIndex = candidate.indexOf('.');
@@ -102,6 +110,11 @@ export function splitHost(host: string): HostParts {
   };
 }
 
+/** False for IP addresses and local names. RFC 2606 names stand for Internet hosts in tests. */
+export function isInternetName({hasKnownSuffix, suffix}: HostParts): boolean {
+  return hasKnownSuffix || suffix === 'example' || suffix === 'test';
+}
+
 /** Each tenant of a hosting service is its own registrable domain: `alice.github.io`. */
 export function getRegistrableDomain(host: string): string {
   return splitHost(host).registrableDomain;
@@ -118,6 +131,16 @@ export function isShortenerHost(host: string): boolean {
 
 export function isUserContentHost(host: string): boolean {
   return USER_CONTENT_HOSTS.has(removeWwwPrefix(host));
+}
+
+/** True when the owner of `host` does not vouch for the page: a user-content host or domain. */
+export function servesUserContent(host: string): boolean {
+  return isUserContentHost(host) || USER_CONTENT_DOMAINS.has(getRegistrableDomain(host));
+}
+
+export function isClickTrackerHost(host: string): boolean {
+  const {registrableDomain, suffix} = splitHost(host);
+  return CLICK_TRACKER_DOMAINS.has(registrableDomain) || CLICK_TRACKER_DOMAINS.has(suffix);
 }
 
 /**

@@ -1,0 +1,81 @@
+import {findBrandToken, getMatchStrength, type TokenMatch} from '../../brands/tokenMatching';
+import {hashCharacterNgrams, hashFeature} from '../../models/featureHashing';
+import {scoreLinearModel, type LinearModel} from '../../models/linearModel';
+import {countLureWords, type LureWordCounts} from '../lureWords';
+import {formatPathAndQuery, type ParsedUrl} from '../url';
+import {measureSurprisal} from './characterModel';
+
+export interface PathEvidence extends LureWordCounts {
+  /** The start of the path, query and fragment, without the leading slash. */
+  text: string;
+  path: string;
+  brandMatch: TokenMatch | null;
+}
+
+export interface PathScorers {
+  path: LinearModel;
+}
+
+const MAX_TEXT_LENGTH = 200;
+const PATH_NGRAMS = {minLength: 3, maxLength: 5};
+
+export function collectPathEvidence(url: ParsedUrl): PathEvidence {
+  const fragment = url.fragment === null ? '' : `#${url.fragment}`;
+  const text = (formatPathAndQuery(url) + fragment).slice(1, MAX_TEXT_LENGTH);
+  const path = url.path.slice(1, MAX_TEXT_LENGTH);
+  return {
+    text,
+    path,
+    brandMatch: findBrandToken(path.toLowerCase()),
+    ...countLureWords(text.toLowerCase()),
+  };
+}
+
+function getShape(segment: string): string {
+  return segment
+    .replace(/[a-z]+/g, 'a')
+    .replace(/[A-Z]+/g, 'A')
+    .replace(/\d+/g, '0')
+    .slice(0, 8);
+}
+
+export function hashPath({text, path}: PathEvidence): number[] {
+  // A trailing slash tells the training sources apart, not phishing from benign pages.
+  const lowerText = text.toLowerCase().replace(/\/$/, '');
+  const segments = path.split('/').filter(Boolean);
+  const words = lowerText.split(/[^a-z0-9]+/).filter(Boolean);
+  const structure = [
+    `depth ${segments.length}`,
+    `first ${segments[0]?.toLowerCase()}`,
+    `last ${segments[segments.length - 1]?.toLowerCase()}`,
+    `shapes ${segments.map(getShape).join('/')}`,
+    ...segments.map(segment => `shape ${getShape(segment)} ${Math.min(segment.length, 41)}`),
+    ...words.map(word => `word ${word}`),
+  ];
+  return [
+    ...new Set([
+      ...hashCharacterNgrams(`/${lowerText.replace(/\d/g, '0')}/`, PATH_NGRAMS, 1),
+      ...structure.map(feature => hashFeature(feature, 2)),
+    ]),
+  ];
+}
+
+export function getPathFeatures(
+  scorers: PathScorers,
+  trigramCosts: string,
+  evidence: PathEvidence,
+): Record<string, number> {
+  const {text, path} = evidence;
+  const segments = path.split('/').filter(Boolean);
+  return {
+    pathScore: text === '' ? 0 : scoreLinearModel(scorers.path, hashPath(evidence)),
+    pathLength: Math.min(path.length, 89),
+    pathDepth: Math.min(segments.length, 10),
+    hasQuery: Number(text.length > path.length),
+    pathBrandStrength: getMatchStrength(evidence.brandMatch),
+    pathActionWordCount: evidence.actionWordCount,
+    pathServiceWordCount: evidence.serviceWordCount,
+    pathSurprisal: measureSurprisal(trigramCosts, path.toLowerCase()),
+    pathSeparatorCount: Math.min(path.split(/[-_]/).length, 10),
+  };
+}

@@ -1,0 +1,16 @@
+import {classifyHost} from '@porchlight/core/links/classifyHost';
+import {normalizeHost} from '@porchlight/core/links/host';
+import {z} from 'zod';
+import type {Classification} from '../classifier';
+
+const recordSchema = z.object({host: z.string()});
+
+/** `high` means that the DNS filter blocks the host, and the reason is the block's category. */
+export function classify(record: unknown): Classification {
+  const host = normalizeHost(recordSchema.parse(record).host);
+  if (host === null) {
+    return {risk: 'none', reasons: ['not_a_host']};
+  }
+  const category = classifyHost(host);
+  return category === null ? {risk: 'none', reasons: []} : {risk: 'high', reasons: [category]};
+}

@@ -1,0 +1,58 @@
+import {join} from 'node:path';
+import {removeWwwPrefix, splitHost} from '@porchlight/core/links/host';
+import {parseUrl, type ParsedUrl} from '@porchlight/core/links/url';
+import {getFoldIndex, readLines, readTsv} from '../dataset';
+
+export const FOLD_COUNT = 4;
+const CAMPAIGN_PREFIX_LENGTH = 5;
+
+export interface LinkExample {
+  url: ParsedUrl;
+  isPositive: boolean;
+  source: string;
+  registrableDomain: string;
+  foldIndex: number;
+}
+
+export interface LinkData {
+  hosts: LinkExample[];
+  urls: LinkExample[];
+  /** Popular domains, which are additional benign examples for the lexical scorers. */
+  popular: LinkExample[];
+  officialDomains: string[];
+}
+
+function createExample(text: string, label: string, source: string): LinkExample {
+  const url = parseUrl(text);
+  if (url === null || (label !== 'phishing' && label !== 'benign')) {
+    throw new Error(`Invalid row in source ${source}: label "${label}", address "${text}"`);
+  }
+  const parts = splitHost(removeWwwPrefix(url.host));
+  // Campaigns register series such as tap3847.cc and tap3458.cc, which must share a fold.
+  const campaignKey = parts.label.replace(/[^a-z]/g, '').slice(0, CAMPAIGN_PREFIX_LENGTH);
+  return {
+    url,
+    isPositive: label === 'phishing',
+    source,
+    registrableDomain: parts.registrableDomain,
+    foldIndex: getFoldIndex(campaignKey || parts.registrableDomain, FOLD_COUNT),
+  };
+}
+
+export function readLinkData(dataDirectory: string): LinkData {
+  const directory = join(dataDirectory, 'links');
+  return {
+    hosts: readTsv(join(directory, 'hosts.tsv.gz'), ['label', 'host', 'source']).map(row =>
+      createExample(row.host, row.label, row.source),
+    ),
+    urls: readTsv(join(directory, 'urls.tsv.gz'), ['label', 'url', 'source']).map(row =>
+      createExample(row.url, row.label, row.source),
+    ),
+    popular: readLines(join(directory, 'popular-domains.txt.gz')).map(domain =>
+      createExample(domain, 'benign', 'popular'),
+    ),
+    officialDomains: readTsv(join(directory, 'brands.tsv'), ['official_domains']).flatMap(row =>
+      row.official_domains.split(','),
+    ),
+  };
+}
