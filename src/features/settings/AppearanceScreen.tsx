@@ -6,12 +6,7 @@ import {SectionLabel} from '../../shared/components/SectionLabel';
 import {useAsyncAction} from '../../shared/hooks/useAsyncAction';
 import {useRuntime} from '../../shared/hooks/useRuntime';
 import {getAppearance, type Appearance} from '../../shared/theme/appearance';
-
-const COLOR_SCHEME_OPTIONS = [
-  {value: 'system', title: 'Same as phone', icon: 'theme-light-dark'},
-  {value: 'light', title: 'Light', icon: 'white-balance-sunny'},
-  {value: 'dark', title: 'Dark', icon: 'weather-night'},
-] as const;
+import {COLOR_SCHEME_OPTIONS} from './choices';
 
 const TEXT_SCALE_OPTIONS = [
   {value: 1, title: 'Same as phone'},

@@ -1,40 +1,51 @@
 import {useState, type ReactElement} from 'react';
-import {signOutDevice} from '../../services/runtime';
 import {Button} from '../../shared/components/Button';
 import {Dialog} from '../../shared/components/Dialog';
 import {Notice} from '../../shared/components/Notice';
 import {describeError} from '../../shared/format/errors';
 import {useAsyncAction} from '../../shared/hooks/useAsyncAction';
-import {useSession} from '../../shared/hooks/useSession';
 
-export function SignOutButton(): ReactElement {
-  const session = useSession();
+interface SignOutButtonProps {
+  label: string;
+  question: string;
+  consequence: string;
+  onConfirm: () => Promise<unknown>;
+}
+
+/** Asks before it signs out, and keeps a failure in the dialog so that it can be retried. */
+export function SignOutButton({
+  label,
+  question,
+  consequence,
+  onConfirm,
+}: SignOutButtonProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const signOut = useAsyncAction(
-    () => signOutDevice(session),
-    error => setErrorMessage(describeError(error)),
-  );
 
   function dismissDialog(): void {
     setIsConfirming(false);
     setErrorMessage(null);
   }
 
+  const signOut = useAsyncAction(
+    () => onConfirm().then(dismissDialog),
+    error => setErrorMessage(describeError(error)),
+  );
+
   return (
     <>
       <Button
         variant="outlined"
         icon="logout"
-        label="Sign out"
+        label={label}
         onPress={() => setIsConfirming(true)}
       />
       <Dialog
         isVisible={isConfirming}
         icon="logout"
         tone="warning"
-        title="Sign out of this phone?"
-        message="Porchlight will stop protecting this phone until you sign in again."
+        title={question}
+        message={consequence}
         actions={[
           {
             label: 'Yes, sign out',

@@ -1,0 +1,35 @@
+import {createUniqueEmail} from '../../dev/testing/users';
+import {leakAddress, requestMonitoringCode} from '../support/breaches';
+import {captureScreen} from '../support/captureScreen';
+import {expect, test} from '../support/fixtures';
+
+test('breach monitor', async ({phone}) => {
+  const email = await phone.signIn('ruth.miller@mail.example');
+  await phone.getTile('Breach Monitor').click();
+  await captureScreen(phone, 'breach-monitor-empty');
+  await phone.getButton('Check this address').click();
+  await expect(phone.getHeading('No leaks found')).toBeVisible();
+  await captureScreen(phone, 'breach-monitor-clear');
+
+  await leakAddress(phone, email);
+  await phone.pressControl('Run the daily leak check');
+  await expect(phone.getText('Leaked on 14 March 2026')).toBeVisible();
+  await expect(phone.getText('Tap to see more')).toBeHidden({timeout: 15_000});
+  await captureScreen(phone, 'breach-monitor-leak');
+
+  await leakAddress(phone, email, 'Harbor Cruises');
+  await phone.getButton('Check now').click();
+  await expect(phone.getText('Leaked on 2 August 2025')).toBeVisible();
+  await phone.getButton('Mark resolved, Garden Supply Club').click();
+  await requestMonitoringCode(phone, createUniqueEmail());
+  await captureScreen(phone, 'breach-monitor-code');
+  await phone.getButton('Back').click();
+  await captureScreen(phone, 'breach-monitor-add');
+  await phone.getButton('Back').click();
+  await phone.selectControl('Connection', 'Offline');
+  await phone.getButton('Check now').click();
+  await expect(phone.getText('We couldn’t check')).toBeVisible();
+  await captureScreen(phone, 'breach-monitor-failed', {height: 1500});
+  await phone.getButton(/Not verified/).click();
+  await captureScreen(phone, 'breach-monitor-address');
+});

@@ -1,0 +1,50 @@
+import type {LineSectionProps} from './LineSection';
+
+/** docs/privacy.md names the code behind each statement. Change both with it. */
+export const PRIVACY_SECTIONS: LineSectionProps[] = [
+  {
+    label: 'Stays on this phone',
+    tone: 'success',
+    lines: [
+      {icon: 'web', text: 'The websites you visit, and which ones were blocked.'},
+      {icon: 'message-text-outline', text: 'The messages and links that you ask us to check.'},
+      {icon: 'email-lock', text: 'What your emails say, and the keys to your mailbox.'},
+      {icon: 'key-outline', text: 'Your sign-in codes in the Codes tab.'},
+      {icon: 'wifi', text: 'The names of your apps and Wi-Fi networks.'},
+    ],
+  },
+  {
+    label: 'Kept on our servers',
+    tone: 'primary',
+    lines: [
+      {icon: 'account-outline', text: 'Your email address, and your phones with their settings.'},
+      {
+        icon: 'bell-outline',
+        text: 'Your alerts, such as “A scam website was blocked”. They never name the website.',
+      },
+      {
+        icon: 'email-alert-outline',
+        text: 'The address of each connected mailbox. For a suspicious email: its sender, subject and why we flagged it.',
+      },
+      {
+        icon: 'at',
+        text: 'Your aliases and where they forward to. Messages pass through us and are not kept.',
+      },
+      {icon: 'database-alert-outline', text: 'The addresses we watch, and the leaks they were in.'},
+    ],
+  },
+  {
+    label: 'Seen, but not kept',
+    tone: 'primary',
+    lines: [
+      {
+        icon: 'cloud-search-outline',
+        text: 'To check an unfamiliar website, this phone sends us a short code that thousands of websites share, never its name.',
+      },
+      {
+        icon: 'vpn',
+        text: 'With the VPN on, our VPN server sees your internet address and the names of the websites you visit. It keeps no record, and holds a blocked name only until this phone collects it.',
+      },
+    ],
+  },
+];
