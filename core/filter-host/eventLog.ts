@@ -1,0 +1,65 @@
+import type {BlockEvent} from '../schemas/blockEvent';
+import {createBlockNotifier} from './notifications';
+import {coalesceTask, createSerialQueue} from '../serialQueue';
+import {
+  ACKNOWLEDGED_IDS_FILE,
+  EVENTS_FILE,
+  readJsonFile,
+  writeJsonFile,
+  type FileStore,
+} from './tunnelFiles';
+import type {TunnelHost} from './tunnelHost';
+
+export const MAX_STORED_EVENT_COUNT = 500;
+
+/** Returns the stored events that the app has not acknowledged, oldest first. */
+export async function readPendingEvents(files: FileStore): Promise<BlockEvent[]> {
+  const acknowledgedIds = new Set(await readJsonFile(files, ACKNOWLEDGED_IDS_FILE));
+  const events = (await readJsonFile(files, EVENTS_FILE)) ?? [];
+  return events.filter(event => !acknowledgedIds.has(event.id));
+}
+
+/** The app's side. It keeps only ids that the tunnel has not removed yet, so the file stays small. */
+export async function acknowledgeEvents(files: FileStore, eventIds: string[]): Promise<void> {
+  const ids = new Set([...((await readJsonFile(files, ACKNOWLEDGED_IDS_FILE)) ?? []), ...eventIds]);
+  const events = (await readJsonFile(files, EVENTS_FILE)) ?? [];
+  const storedIds = events.map(event => event.id).filter(id => ids.has(id));
+  await writeJsonFile(files, ACKNOWLEDGED_IDS_FILE, storedIds);
+}
+
+/** The tunnel's side. */
+export interface EventLog {
+  /** Stores `events` for the app, and then notifies, so that a tap always finds its event. */
+  add(events: BlockEvent[]): Promise<void>;
+  removeAcknowledged(): Promise<void>;
+}
+
+export function createEventLog(host: TunnelHost): EventLog {
+  const getNotification = createBlockNotifier(() => host.clock.now());
+  let unstoredEvents: BlockEvent[] = [];
+
+  const rewriteFile = coalesceTask(createSerialQueue(), async () => {
+    const pendingEvents = await readPendingEvents(host);
+    const pendingIds = new Set(pendingEvents.map(event => event.id));
+    const addedEvents = unstoredEvents.filter(event => !pendingIds.has(event.id));
+    unstoredEvents = [];
+    try {
+      const events = [...pendingEvents, ...addedEvents].slice(-MAX_STORED_EVENT_COUNT);
+      await writeJsonFile(host, EVENTS_FILE, events);
+    } finally {
+      // With a full disk, an unexplained block would look like a broken connection.
+      for (const notification of addedEvents.map(getNotification)) {
+        if (notification !== null) host.showNotification(notification);
+      }
+    }
+  });
+
+  return {
+    add(events) {
+      if (events.length === 0) return Promise.resolve();
+      unstoredEvents = [...unstoredEvents, ...events].slice(-MAX_STORED_EVENT_COUNT);
+      return rewriteFile();
+    },
+    removeAcknowledged: rewriteFile,
+  };
+}
