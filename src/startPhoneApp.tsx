@@ -1,11 +1,14 @@
 import {registerRootComponent} from 'expo';
 import {App} from './App';
 import {registerBackgroundTask} from './native/phone/backgroundTask';
+import {registerChangeTask} from './native/phone/changeTask';
 import {loadRuntime} from './navigation/loadRuntime';
 import {runBackgroundTasks} from './services/runtime';
 import type {Services} from './services/services';
 
 export function startPhoneApp(services: Services): void {
-  registerBackgroundTask(async () => runBackgroundTasks(await loadRuntime(services)));
+  const runTasks = async (): Promise<boolean> => runBackgroundTasks(await loadRuntime(services));
+  registerBackgroundTask(runTasks);
+  registerChangeTask(runTasks);
   registerRootComponent(() => <App services={services} />);
 }

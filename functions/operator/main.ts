@@ -1,8 +1,9 @@
 import {getDependencies} from '../src/shared/dependencies';
 import type {OperatorCommand} from './command';
+import {importAppThreatsCommand} from './importAppThreats';
 import {importBreachCommand} from './importBreach';
 
-const COMMANDS: OperatorCommand[] = [importBreachCommand];
+const COMMANDS: OperatorCommand[] = [importAppThreatsCommand, importBreachCommand];
 
 function formatHelp(): string {
   const entries = COMMANDS.map(({name, usage, summary}) => `  ${name} ${usage}\n      ${summary}`);

@@ -2,3 +2,5 @@
 export * from './auth/entryPoints';
 export * from './account/entryPoints';
 export * from './breaches/entryPoints';
+export * from './app-security/entryPoints';
+export * from './network-security/entryPoints';

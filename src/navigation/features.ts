@@ -1,6 +1,7 @@
 import {alertsFeature} from '../features/alerts/feature';
 import {authFeature} from '../features/auth/feature';
 import {authenticatorFeature} from '../features/authenticator/feature';
+import {breachMonitorFeature} from '../features/breach-monitor/feature';
 import {homeFeature} from '../features/home/feature';
 import {settingsFeature} from '../features/settings/feature';
 import {syncFeature} from '../features/sync/feature';
@@ -11,6 +12,7 @@ export const FEATURES: readonly Feature[] = [
   authFeature,
   syncFeature,
   homeFeature,
+  breachMonitorFeature,
   authenticatorFeature,
   alertsFeature,
   settingsFeature,

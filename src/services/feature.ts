@@ -43,6 +43,8 @@ export interface AlertPresentation {
   icon: IconName;
   /** The screen of the alert's item, or null when the item is gone or on another phone. */
   findRoute(session: Session, alert: Alert): RouteTarget | null | Promise<RouteTarget | null>;
+  /** The text under the title in a banner or notification, or null for the general one. */
+  findMessage?(session: Session, alert: Alert): string | null;
 }
 
 export interface TabDefinition {

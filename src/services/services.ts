@@ -1,3 +1,4 @@
+import type {AppInventory} from '../native/appInventory';
 import type {AppState} from '../native/appState';
 import type {Camera} from '../native/camera';
 import type {Clipboard} from '../native/clipboard';
@@ -10,12 +11,14 @@ import type {Notifications} from '../native/notifications';
 import type {ScreenPrivacy} from '../native/screenPrivacy';
 import type {SecureStore} from '../native/secureStore';
 import type {ServerClock} from '../native/serverClock';
+import type {Wifi} from '../native/wifi';
 import type {Backend} from './backend';
 import type {PushGateway} from './pushGateway';
 import type {Session} from './session';
 
 /** Everything outside the app's own code. The entry point builds it and hands it to `App`. */
 export interface Services {
+  appInventory: AppInventory;
   appState: AppState;
   backend: Backend;
   camera: Camera;
@@ -32,4 +35,5 @@ export interface Services {
   screenPrivacy: ScreenPrivacy;
   secureStore: SecureStore;
   serverClock: ServerClock;
+  wifi: Wifi;
 }

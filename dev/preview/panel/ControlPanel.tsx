@@ -2,6 +2,7 @@ import type {ComponentType, ReactElement} from 'react';
 import type {PanelProps} from '../panelProps';
 import {AccountSection} from './AccountSection';
 import {AuthenticatorSection} from './AuthenticatorSection';
+import {BreachSection} from './BreachSection';
 import {CameraSection} from './CameraSection';
 import {FilesSection} from './FilesSection';
 import {MailSection} from './MailSection';
@@ -12,6 +13,7 @@ const SECTIONS: ComponentType<PanelProps>[] = [
   AccountSection,
   MailSection,
   NotificationsSection,
+  BreachSection,
   AuthenticatorSection,
   CameraSection,
   FilesSection,

@@ -17,13 +17,14 @@ async function announceAlerts(session: Session, message: PushMessage): Promise<v
   if (!alert) {
     return;
   }
-  const {label, icon} = getAlertPresentation(session, alert);
+  const presentation = getAlertPresentation(session, alert);
+  const {label, icon} = presentation;
   const deviceName = findOtherDeviceName(session, alert);
   const origin = deviceName ? `${label}, on ${deviceName}` : label;
   const hasOthers = otherAlerts.length > 0;
   const body = hasOthers
     ? `And ${formatCount(otherAlerts.length, 'more alert')}. Tap to see them.`
-    : `${origin}. Tap to see more.`;
+    : (presentation.findMessage?.(session, alert) ?? `${origin}. Tap to see more.`);
   const alertId = hasOthers ? undefined : alert.id;
 
   if (appState.getState().isForeground) {

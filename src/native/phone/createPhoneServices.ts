@@ -5,6 +5,7 @@ import type {BackendSettings} from '../../config/backendSettings';
 import {createBackend, getFunctionUrl} from '../../services/backend';
 import {createFirestorePushGateway} from '../../services/pushGateway';
 import type {Services} from '../../services/services';
+import {createPhoneAppInventory} from './appInventory';
 import {createPhoneAppState} from './appState';
 import {createPhoneCamera} from './camera';
 import {phoneClipboard} from './clipboard';
@@ -17,12 +18,14 @@ import {phoneNotifications} from './notifications';
 import {createPhoneScreenPrivacy} from './screenPrivacy';
 import {createPhoneSecureStore} from './secureStore';
 import {createPhoneServerClock} from './serverClock';
+import {createPhoneWifi} from './wifi';
 
 export function createPhoneServices(settings: BackendSettings): Services {
   installWebCrypto();
   const files = createPhoneFiles();
   const probeUrl = getFunctionUrl(settings, 'probe');
   return {
+    appInventory: createPhoneAppInventory(),
     appState: createPhoneAppState(),
     backend: createBackend(settings, getReactNativePersistence(AsyncStorage)),
     camera: createPhoneCamera(),
@@ -39,5 +42,6 @@ export function createPhoneServices(settings: BackendSettings): Services {
     screenPrivacy: createPhoneScreenPrivacy(),
     secureStore: createPhoneSecureStore(files.privateDirectory),
     serverClock: createPhoneServerClock(probeUrl, Date.now),
+    wifi: createPhoneWifi(probeUrl),
   };
 }
