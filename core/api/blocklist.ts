@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import {idSchema} from '../schemas/fields';
 import {defineCallable} from './callable';
 
 export const cloudBucketSchema = z.object({
@@ -18,4 +17,3 @@ export const checkUrlCallable = defineCallable({
 
 /** A GET with `If-None-Match` answers 304, a delta from that list, or the whole list. */
 export const BLOCKLIST_FUNCTION_NAME = 'blocklist';
-export const blocklistQuerySchema = z.strictObject({device_id: idSchema.optional()});

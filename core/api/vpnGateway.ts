@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {blockEventSchema} from '../schemas/blockEvent';
 import {idSchema, timestampSchema} from '../schemas/fields';
 import {filterSettingsSchema} from '../schemas/filterSettings';
-import {vpnPeerSchema} from '../schemas/vpnPeer';
+import {vpnLeaseSchema} from '../schemas/vpnLease';
 import {defineCallable} from './callable';
 
 /** Every gateway uses 10.64.0.0/16 and fd70:6c69:6768::/112 inside its tunnel, and is host 1. */
@@ -50,19 +50,12 @@ export const peerSyncResponseSchema = z.object({
 });
 export type PeerSyncResponse = z.infer<typeof peerSyncResponseSchema>;
 
-/** Carries a gateway's token to `syncVpnGateway`, `blocklist` and `checkUrl`. */
-export const GATEWAY_TOKEN_HEADER = 'x-gateway-token';
-
-export const gatewayPeerSchema = vpnPeerSchema.pick({
-  device_id: true,
-  public_key: true,
-  host_number: true,
-});
-export type GatewayPeer = z.infer<typeof gatewayPeerSchema>;
-
-/** `peers` is the region's full set, or null if `known_revision` is current. */
+/**
+ * Returns the leases of the caller's region that changed since `cursor`, some of them repeatedly,
+ * or all of them for a null `cursor`. The gateway sends its token as `Authorization: Bearer`.
+ */
 export const syncVpnGatewayCallable = defineCallable({
   name: 'syncVpnGateway',
-  requestSchema: z.strictObject({known_revision: z.int().nullable()}),
-  responseSchema: z.object({revision: z.int(), peers: z.array(gatewayPeerSchema).nullable()}),
+  requestSchema: z.strictObject({cursor: timestampSchema.nullable()}),
+  responseSchema: z.object({cursor: timestampSchema, leases: z.array(vpnLeaseSchema)}),
 });

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import type {Callable} from '../api/callable';
 import {BLOCKLIST_FUNCTION_NAME, checkUrlCallable, type CloudBucket} from '../api/blocklist';
 import {MINUTE_MS, SECOND_MS} from '../time';
 
@@ -27,8 +28,6 @@ export interface BlocklistBackend {
 export interface BlocklistBackendOptions {
   /** The URL to which `/blocklist` and `/checkUrl` are appended. */
   functionsUrl: string;
-  /** The download counts as this device's daily contact. Null on a VPN gateway. */
-  deviceId: string | null;
   sendHttpRequest: SendHttpRequest;
   /** On a phone: `{Authorization: 'Bearer <Firebase ID token>'}`. */
   getAuthHeaders: () => Promise<Record<string, string>>;
@@ -36,22 +35,38 @@ export interface BlocklistBackendOptions {
 
 const DOWNLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
 /** Longer than the filter waits, so that a late reply still fills the cache. */
-const BUCKET_TIMEOUT_MS = 10 * SECOND_MS;
+const CALL_TIMEOUT_MS = 10 * SECOND_MS;
 
-const bucketReplySchema = z.object({result: checkUrlCallable.responseSchema});
+const callableReplySchema = z.object({result: z.unknown()});
 
-/** Bare engines have no TextDecoder, and a bucket is ASCII. */
+/** Bare engines have no TextDecoder, and these replies are ASCII. */
 function decodeAscii(bytes: Uint8Array): string {
   return Array.from(bytes, byte => String.fromCharCode(byte)).join('');
 }
 
+/** Speaks the callable protocol, for hosts that have no Firebase SDK. */
+export async function callFunction<Request extends z.ZodType, Response extends z.ZodType>(
+  {functionsUrl, sendHttpRequest, getAuthHeaders}: BlocklistBackendOptions,
+  {name, responseSchema}: Callable<Request, Response>,
+  data: z.input<Request>,
+): Promise<z.output<Response>> {
+  const {status, body} = await sendHttpRequest({
+    url: `${functionsUrl}/${name}`,
+    method: 'POST',
+    headers: {...(await getAuthHeaders()), 'Content-Type': 'application/json'},
+    body: JSON.stringify({data}),
+    timeoutMs: CALL_TIMEOUT_MS,
+  });
+  if (status !== 200) throw new Error(`${name} answered HTTP ${status}`);
+  return responseSchema.parse(callableReplySchema.parse(JSON.parse(decodeAscii(body))).result);
+}
+
 export function createBlocklistBackend(options: BlocklistBackendOptions): BlocklistBackend {
-  const {functionsUrl, deviceId, sendHttpRequest, getAuthHeaders} = options;
+  const {functionsUrl, sendHttpRequest, getAuthHeaders} = options;
   return {
     async downloadList(currentListId) {
-      const query = deviceId === null ? '' : `?device_id=${encodeURIComponent(deviceId)}`;
       const {status, body} = await sendHttpRequest({
-        url: `${functionsUrl}/${BLOCKLIST_FUNCTION_NAME}${query}`,
+        url: `${functionsUrl}/${BLOCKLIST_FUNCTION_NAME}`,
         method: 'GET',
         headers: {
           ...(await getAuthHeaders()),
@@ -65,16 +80,6 @@ export function createBlocklistBackend(options: BlocklistBackendOptions): Blockl
       return body;
     },
 
-    async fetchBucket(prefix) {
-      const {status, body} = await sendHttpRequest({
-        url: `${functionsUrl}/${checkUrlCallable.name}`,
-        method: 'POST',
-        headers: {...(await getAuthHeaders()), 'Content-Type': 'application/json'},
-        body: JSON.stringify({data: {prefix}}),
-        timeoutMs: BUCKET_TIMEOUT_MS,
-      });
-      if (status !== 200) throw new Error(`${checkUrlCallable.name} answered HTTP ${status}`);
-      return bucketReplySchema.parse(JSON.parse(decodeAscii(body))).result;
-    },
+    fetchBucket: prefix => callFunction(options, checkUrlCallable, {prefix}),
   };
 }
