@@ -1,5 +1,8 @@
 import type {Risk} from '../schemas/risk';
 
+/** In UTF-16 code units. */
+export const MAX_MESSAGE_LENGTH = 100 * 1024;
+
 export const SCAM_KINDS = [
   'delivery_fee',
   'toll_fee',

@@ -1,0 +1,123 @@
+import {findBrandByDomain} from '../brands/brands';
+import {analyzeLink, type LinkOptions} from '../links/analyzeLink';
+import type {LinkVerdict} from '../links/linkVerdict';
+import {parseUrl} from '../links/url';
+import {getLinkTrust, type LinkTrust} from '../messages/linkTrust';
+import type {SenderAssessment} from './assessSender';
+import type {Finding} from './finding';
+import {areRelatedHosts} from './mailDomains';
+import type {Anchor} from './readHtml';
+
+export const MAX_LINK_COUNT = 1000;
+/** Further links to one host are checked against the blocklist only. */
+const MAX_ANALYZED_LINKS_PER_HOST = 3;
+const MAX_URL_LENGTH = 4096;
+
+const ACTION_TEXT =
+  /click|here|verif|confirm|log ?[io]n|sign[ -]?[io]n|update|upgrade|review|view|open|download|claim|pay|continue|restore|release|keep|activate|unlock|renew|track|start|access|secure|cancel|aqui|hier|ici/i;
+const FOOTER_TEXT = /unsubscribe|opt[ -]?out|preferences|privacy|terms|browser|web version/i;
+const URL_TEXT = /^\s*(?:https?:\/\/|www\.)\S+\s*$/i;
+
+/** `own` is the sender's domain, and `tracker` a mailing service's redirect. */
+type Destination = LinkTrust | 'own' | 'tracker';
+
+interface AssessedLink {
+  anchor: Anchor;
+  verdict: LinkVerdict;
+  destination: Destination;
+}
+
+export interface LinkAssessment {
+  /** True when a link leads to the sender's own domain. */
+  hasOwnLink: boolean;
+  /** True when the message has links, and all lead to established sites or the sender's brand. */
+  hasOnlyEstablishedLinks: boolean;
+  /** True when the link that the reader is asked to follow is unrelated to the sender. */
+  hasUnrelatedAction: boolean;
+  findings: Finding[];
+  isTruncated: boolean;
+}
+
+function getDestination(verdict: LinkVerdict, sender: SenderAssessment): Destination {
+  const trust = getLinkTrust(verdict);
+  const isOwn =
+    sender.host !== null && sender.type !== 'webmail' && areRelatedHosts(sender.host, verdict.host);
+  if (isOwn && (trust !== 'hosted' || sender.type === 'established')) {
+    return 'own';
+  }
+  const isTracker = verdict.reasons.some(reason => reason.code === 'click_tracker');
+  return isTracker && trust !== 'risky' ? 'tracker' : trust;
+}
+
+function showsOtherHost({anchor, verdict, destination}: AssessedLink): boolean {
+  if (['own', 'tracker', 'established'].includes(destination) || !URL_TEXT.test(anchor.text)) {
+    return false;
+  }
+  const shownHost = parseUrl(anchor.text.trim())?.host;
+  return shownHost !== undefined && !areRelatedHosts(shownHost, verdict.host);
+}
+
+function findLinkFindings(link: AssessedLink, isAction: boolean): Finding[] {
+  const {anchor, verdict, destination} = link;
+  if (verdict.reasons.some(reason => reason.code === 'listed')) {
+    return [{signal: 'listed_link', points: 7}];
+  }
+  const findings: Finding[] = [];
+  if (destination === 'risky') {
+    const points = verdict.risk === 'high' ? 3 : 2;
+    findings.push({signal: 'risky_link', points: isAction ? points : points - 1});
+  } else if (isAction && (destination === 'hosted' || destination === 'shortener')) {
+    findings.push({signal: 'hidden_destination', points: 1.5});
+  }
+  if (showsOtherHost(link)) {
+    const showsBrand = findBrandByDomain(parseUrl(anchor.text.trim())?.host ?? '') !== null;
+    findings.push({signal: 'link_text_mismatch', points: showsBrand ? 2.5 : 1});
+  }
+  return findings;
+}
+
+/** Judges where the links lead, in relation to the sender. */
+export function assessLinks(
+  anchors: readonly Anchor[],
+  sender: SenderAssessment,
+  options: LinkOptions,
+): LinkAssessment {
+  const links: AssessedLink[] = [];
+  const linkCountsByOrigin = new Map<string, number>();
+  for (const anchor of anchors.slice(0, MAX_LINK_COUNT)) {
+    const url = anchor.url.slice(0, MAX_URL_LENGTH);
+    const origin = url.split(/[/?#]/, 3).join('/');
+    const linkCount = (linkCountsByOrigin.get(origin) ?? 0) + 1;
+    linkCountsByOrigin.set(origin, linkCount);
+    const parsedUrl = options.lookupBlocklist ? parseUrl(url) : null;
+    const isListed = parsedUrl !== null && Boolean(options.lookupBlocklist?.(parsedUrl));
+    const verdict =
+      isListed || linkCount <= MAX_ANALYZED_LINKS_PER_HOST ? analyzeLink(url, options) : null;
+    if (verdict) {
+      links.push({anchor, verdict, destination: getDestination(verdict, sender)});
+    }
+  }
+
+  const bodyLinks = links.filter(link => !FOOTER_TEXT.test(link.anchor.text));
+  const labelledActions = bodyLinks.filter(
+    ({anchor}) => ACTION_TEXT.test(anchor.text) || URL_TEXT.test(anchor.text),
+  );
+  const hasOwnLink = links.some(link => link.destination === 'own');
+  // Without a labelled button, a sender who links to its own site is taken to send readers there.
+  const unlabelledActions = hasOwnLink && sender.owner === null ? [] : bodyLinks;
+  const actions = new Set(labelledActions.length > 0 ? labelledActions : unlabelledActions);
+  return {
+    hasOwnLink,
+    hasOnlyEstablishedLinks:
+      links.length > 0 &&
+      links.every(
+        ({destination}) =>
+          destination === 'established' || (destination === 'own' && sender.type === 'established'),
+      ),
+    hasUnrelatedAction: [...actions].some(
+      link => !['own', 'established', 'tracker'].includes(link.destination),
+    ),
+    findings: links.flatMap(link => findLinkFindings(link, actions.has(link))),
+    isTruncated: anchors.length > MAX_LINK_COUNT,
+  };
+}

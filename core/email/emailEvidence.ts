@@ -1,0 +1,106 @@
+import type {LinkOptions} from '../links/analyzeLink';
+import {extractLinks} from '../links/extractLinks';
+import {findConcepts, type Concepts} from '../messages/findConcepts';
+import {tokenizeText} from '../messages/tokenizeText';
+import {hashWording} from '../messages/wordingFeatures';
+import {assessLinks, type LinkAssessment} from './assessLinks';
+import {assessSender, type SenderAssessment} from './assessSender';
+import {findAttachmentSignals} from './attachmentSignals';
+import type {EmailSender, EmailSignal} from './emailVerdict';
+import {getHeader, parseEmail, type ParsedEmail} from './parseEmail';
+import {readHtml, type Anchor, type HtmlContent} from './readHtml';
+import {resolveSender, type SenderOptions} from './resolveSender';
+
+export type EmailAnalysisOptions = SenderOptions & LinkOptions;
+
+/** A scam makes its request early. Reading further mostly adds chance matches in newsletters. */
+export const MAX_WORDING_LENGTH = 3000;
+export const MAX_PLAIN_TEXT_LENGTH = 256 * 1024;
+const MAX_SUBJECT_LENGTH = 1000;
+/** Preview-text padding: runs of invisible characters between spaces. */
+const PADDING = /(?:[\s\u00ad\u200b-\u200d\u2060\ufeff]|\u034f){4,}/g;
+
+export interface EmailEvidence {
+  from: EmailSender;
+  subject: string;
+  sender: SenderAssessment;
+  links: LinkAssessment;
+  attachmentSignals: EmailSignal[];
+  concepts: Concepts;
+  tokens: string[];
+  wordingHashes: number[];
+  hasDisguisedBody: boolean;
+  hasPasswordField: boolean;
+  hasHiddenRecipients: boolean;
+  /** The subject, the display name or a link carries the recipient's address, as kits insert it. */
+  echoesRecipient: boolean;
+  isPartlyChecked: boolean;
+}
+
+/** Mail apps show the HTML alternative, so a harmless plain-text twin is ignored. */
+function readBody(email: ParsedEmail): HtmlContent {
+  const html = email.html === '' ? null : readHtml(email.html);
+  if (html !== null && html.anchors.length > 0) {
+    return {...html, text: html.text || email.text};
+  }
+  const text = html?.text || email.text;
+  return {
+    text,
+    anchors: extractLinks(text.slice(0, MAX_PLAIN_TEXT_LENGTH)).map(({url}) => ({url, text: ''})),
+    hasPasswordField: html?.hasPasswordField ?? false,
+    isTruncated: html?.isTruncated === true || text.length > MAX_PLAIN_TEXT_LENGTH,
+  };
+}
+
+function echoesRecipient(email: ParsedEmail, anchors: readonly Anchor[]): boolean {
+  const recipient = /[\w.+-]{1,64}@[\w.-]{1,255}/
+    .exec(getHeader(email, 'to')?.slice(0, 500) ?? '')?.[0]
+    .toLowerCase();
+  if (recipient === undefined || recipient === email.from.address) {
+    return false;
+  }
+  const actionUrls = anchors
+    .filter(
+      ({url, text}) =>
+        /^https?:/i.test(url) && !/unsub|opt.?out|prefer|manage|remove/i.test(url + text),
+    )
+    .map(anchor => anchor.url);
+  return [email.subject, email.from.name, ...actionUrls].some(text =>
+    text.toLowerCase().includes(recipient),
+  );
+}
+
+export async function collectEmailEvidence(
+  rawMessage: Uint8Array,
+  options: EmailAnalysisOptions,
+): Promise<EmailEvidence> {
+  const email = await parseEmail(rawMessage);
+  const resolvedSender = resolveSender(email, options);
+  const sender = assessSender(resolvedSender, email);
+  const body = readBody(email);
+  const links = assessLinks(body.anchors, sender, options);
+
+  const subject = email.subject.slice(0, MAX_SUBJECT_LENGTH);
+  const opening = body.text
+    .slice(0, MAX_PLAIN_TEXT_LENGTH)
+    .replace(PADDING, padding => (/\n\s*\n/.test(padding.slice(0, 20)) ? '\n\n' : ' '))
+    .slice(0, MAX_WORDING_LENGTH);
+  const wording = `${subject}\n\n${opening}`;
+  const {tokens, disguisedWordCount} = tokenizeText(wording, extractLinks(wording));
+  const concepts = findConcepts(tokens);
+  return {
+    from: {name: resolvedSender.name, address: resolvedSender.address},
+    subject,
+    sender,
+    links,
+    attachmentSignals: findAttachmentSignals(email.attachments),
+    concepts,
+    tokens,
+    wordingHashes: hashWording(tokens, concepts),
+    hasDisguisedBody: disguisedWordCount >= 3,
+    hasPasswordField: body.hasPasswordField,
+    hasHiddenRecipients: /undisclosed|^recipients\b/i.test(getHeader(email, 'to') ?? ''),
+    echoesRecipient: echoesRecipient(email, body.anchors),
+    isPartlyChecked: email.isTruncated || body.isTruncated || links.isTruncated,
+  };
+}

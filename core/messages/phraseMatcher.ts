@@ -1,0 +1,148 @@
+import {SENTENCE_END, tokenizeText} from './tokenizeText';
+
+/**
+ * A phrase is a list of slots separated by spaces, matched against consecutive tokens:
+ *
+ * - `a|b` matches either alternative, and `sign_in` is an alternative of two words;
+ * - `suspend*` matches any word with that prefix, which must have at least 4 characters;
+ * - `~3` skips up to 3 tokens within a sentence, and `~~3` also across sentences;
+ * - `<link>`, `<phone>`, `<email>`, `<money>` and `<number>` match the tokenizer's placeholders.
+ *
+ * Phrases are indexed by their first word and gaps are bounded, so matching is linear in the text.
+ */
+export type Phrase = string;
+
+export interface PhraseMatch<Label> {
+  label: Label;
+  startIndex: number;
+}
+
+/** Lists the matches in token order. */
+export type PhraseMatcher<Label> = (tokens: readonly string[]) => PhraseMatch<Label>[];
+
+const INDEX_KEY_LENGTH = 4;
+
+interface Alternative {
+  words: string[];
+  /** True when the last of `words` is a prefix. */
+  isPrefix: boolean;
+}
+
+interface Slot {
+  alternativesByKey: Map<string, Alternative[]>;
+  maxGap: number;
+  crossesSentences: boolean;
+}
+
+function getIndexKey(word: string): string {
+  return word.slice(0, INDEX_KEY_LENGTH);
+}
+
+function appendToIndex<Value>(index: Map<string, Value[]>, key: string, value: Value): void {
+  const values = index.get(key);
+  if (values) {
+    values.push(value);
+  } else {
+    index.set(key, [value]);
+  }
+}
+
+function compileAlternatives(source: string): Slot['alternativesByKey'] {
+  const alternativesByKey = new Map<string, Alternative[]>();
+  for (const alternative of source.split('|')) {
+    const isPrefix = alternative.endsWith('*');
+    const body = isPrefix ? alternative.slice(0, -1) : alternative;
+    const words = /^[a-z0-9<>_]+$/.test(body) ? body.split('_') : tokenizeText(body).tokens;
+    const [firstWord = ''] = words;
+    if (isPrefix && words.length === 1 && firstWord.length < INDEX_KEY_LENGTH) {
+      throw new RangeError(`prefix "${body}" must have at least ${INDEX_KEY_LENGTH} characters`);
+    }
+    appendToIndex(alternativesByKey, getIndexKey(firstWord), {words, isPrefix});
+  }
+  return alternativesByKey;
+}
+
+function compilePhrase(phrase: Phrase): Slot[] {
+  const slots: Slot[] = [];
+  let gap = '';
+  for (const part of phrase.split(' ')) {
+    if (part.startsWith('~')) {
+      gap = part;
+      continue;
+    }
+    slots.push({
+      alternativesByKey: compileAlternatives(part),
+      maxGap: Number(gap.replace(/~/g, '')),
+      crossesSentences: gap.startsWith('~~'),
+    });
+    gap = '';
+  }
+  return slots;
+}
+
+function matchesAlternative(
+  {words, isPrefix}: Alternative,
+  tokens: readonly string[],
+  startIndex: number,
+): boolean {
+  for (let offset = 0; offset < words.length; offset++) {
+    const token = tokens[startIndex + offset] ?? '';
+    const word = words[offset] ?? '';
+    if (token !== word && !(isPrefix && offset === words.length - 1 && token.startsWith(word))) {
+      return false;
+    }
+  }
+  return true;
+}
+
+export function createPhraseMatcher<Label>(
+  labelledPhrases: readonly (readonly [Label, readonly Phrase[]])[],
+): PhraseMatcher<Label> {
+  const phrasesByKey = new Map<string, {label: Label; slots: Slot[]}[]>();
+  for (const [label, phrases] of labelledPhrases) {
+    for (const slots of phrases.map(compilePhrase)) {
+      for (const key of slots[0]?.alternativesByKey.keys() ?? []) {
+        appendToIndex(phrasesByKey, key, {label, slots});
+      }
+    }
+  }
+
+  return tokens => {
+    const keys = tokens.map(getIndexKey);
+
+    function matchesSlots(slots: Slot[], slotIndex: number, startIndex: number): boolean {
+      const slot = slots[slotIndex];
+      if (!slot) {
+        return true;
+      }
+      const lastIndex = Math.min(startIndex + slot.maxGap, tokens.length - 1);
+      for (let index = startIndex; index <= lastIndex; index++) {
+        const alternatives = slot.alternativesByKey.get(keys[index] ?? '');
+        if (alternatives) {
+          for (const alternative of alternatives) {
+            if (
+              matchesAlternative(alternative, tokens, index) &&
+              matchesSlots(slots, slotIndex + 1, index + alternative.words.length)
+            ) {
+              return true;
+            }
+          }
+        }
+        if (tokens[index] === SENTENCE_END && !slot.crossesSentences) {
+          return false;
+        }
+      }
+      return false;
+    }
+
+    const matches: PhraseMatch<Label>[] = [];
+    keys.forEach((key, startIndex) => {
+      for (const {label, slots} of phrasesByKey.get(key) ?? []) {
+        if (matchesSlots(slots, 0, startIndex)) {
+          matches.push({label, startIndex});
+        }
+      }
+    });
+    return matches;
+  };
+}
