@@ -24,23 +24,17 @@ export type MailCommand = z.input<typeof mailCommandSchema>;
 
 /** The account as its owner's mail app would show it. */
 export interface AccountSnapshot {
-  hasGrant: boolean;
+  refreshTokens: string[];
   messages: {subject: string; location: 'inbox' | 'junk'; labels: string[]}[];
 }
 
-export async function sendMailCommand(
-  serverUrl: string,
-  {provider, address}: {provider: MailProvider; address: string},
-  command: MailCommand,
-): Promise<AccountSnapshot> {
-  const path = `${MAIL_PROVIDERS_PATH}/accounts/${provider}/${encodeURIComponent(address)}`;
-  const response = await fetch(`${serverUrl}${path}`, {
-    method: 'POST',
-    headers: {'Content-Type': 'application/json'},
-    body: JSON.stringify(command),
-  });
-  if (!response.ok) {
-    throw new Error(`Command ${command.type} returned status ${response.status}`);
-  }
-  return (await response.json()) as AccountSnapshot;
+/** The path to which a `MailCommand` is posted. The response is an `AccountSnapshot`. */
+export function getAccountPath({
+  provider,
+  address,
+}: {
+  provider: MailProvider;
+  address: string;
+}): string {
+  return `${MAIL_PROVIDERS_PATH}/accounts/${provider}/${encodeURIComponent(address)}`;
 }

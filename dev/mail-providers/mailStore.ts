@@ -1,6 +1,7 @@
 import type {MailProvider} from '@porchlight/core/schemas/mailbox';
 import {randomBytes} from 'node:crypto';
 import type {MailFault} from './commands';
+import {formatSampleMessage, listSampleInbox} from './sampleMessages';
 
 export interface StoredMessage {
   id: string;
@@ -66,8 +67,10 @@ export class MailStore {
     deleteTokens(this.refreshTokens, account);
   }
 
-  hasGrant(account: MailAccount): boolean {
-    return [...this.refreshTokens.values()].some(grant => grant.account === account);
+  listRefreshTokens(account: MailAccount): string[] {
+    return [...this.refreshTokens].flatMap(([token, grant]) =>
+      grant.account === account ? token : [],
+    );
   }
 }
 
@@ -107,6 +110,12 @@ export function deliverMessage(
   account.messages.push(message);
   recordChange(account, 'delivered', message);
   return message;
+}
+
+export function fillSampleInbox(account: MailAccount): void {
+  for (const {name, ageMs} of listSampleInbox()) {
+    deliverMessage(account, formatSampleMessage(name, account), Date.now() - ageMs);
+  }
 }
 
 export function expireCursors(account: MailAccount): void {

@@ -2,9 +2,8 @@ import type {MailProvider} from '@porchlight/core/schemas/mailbox';
 import express, {Router} from 'express';
 import {createHash, randomUUID} from 'node:crypto';
 import {z} from 'zod';
-import {deliverMessage, type Grant, type MailAccount, type MailStore} from './mailStore';
+import {fillSampleInbox, type Grant, type MailStore} from './mailStore';
 import {renderConsentPage} from './pages';
-import {formatSampleMessage, listSampleInbox} from './sampleMessages';
 
 export const MAIL_SCOPE_PATTERN = /gmail\.modify|Mail\.ReadWrite/;
 
@@ -42,12 +41,6 @@ const tokenRequestSchema = z.discriminatedUnion('grant_type', [
   }),
 ]);
 type TokenRequest = z.infer<typeof tokenRequestSchema>;
-
-function fillSampleInbox(account: MailAccount): void {
-  for (const {name, ageMs} of listSampleInbox()) {
-    deliverMessage(account, formatSampleMessage(name, account), Date.now() - ageMs);
-  }
-}
 
 /** Consent, token and revocation endpoints. Outlook rotates refresh tokens and Gmail does not. */
 export function createOAuthRouter(provider: MailProvider, store: MailStore): Router {

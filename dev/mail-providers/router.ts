@@ -5,7 +5,7 @@ import {createApiGuard, ProviderError} from './apiGuard';
 import {mailCommandSchema, type AccountSnapshot} from './commands';
 import {createGmailRouter} from './gmailRouter';
 import {createGraphRouter} from './graphRouter';
-import {deliverMessage, expireCursors, MailStore, type MailAccount} from './mailStore';
+import {deliverMessage, expireCursors, type MailAccount, type MailStore} from './mailStore';
 import {createOAuthRouter} from './oauthRouter';
 import {REDIRECT_PAGE} from './pages';
 import {formatSampleMessage} from './sampleMessages';
@@ -52,7 +52,7 @@ function runCommand(
 
 function createSnapshot(store: MailStore, account: MailAccount): AccountSnapshot {
   return {
-    hasGrant: store.hasGrant(account),
+    refreshTokens: store.listRefreshTokens(account),
     messages: account.messages.map(({rawMessage, location, labels}) => ({
       subject: /^Subject: (.*)/im.exec(rawMessage.toString())?.[1] ?? '',
       location,
@@ -62,7 +62,7 @@ function createSnapshot(store: MailStore, account: MailAccount): AccountSnapshot
 }
 
 /** A local Gmail and Outlook for the real clients. Mount it at MAIL_PROVIDERS_PATH. */
-export function createMailProvidersRouter(store = new MailStore()): Router {
+export function createMailProvidersRouter(store: MailStore): Router {
   return Router()
     .use(express.json())
     .use('/gmail/oauth', createOAuthRouter('gmail', store))
