@@ -39,13 +39,22 @@ function ConsentView(props: ConsentViewProps): ReactElement {
     return /^(https?|about):/.test(url);
   }
 
+  // Android starts loading a URL if `handleNavigation` answers late, and then fails on its scheme.
+  function handleLoadError({url}: {url?: string}): void {
+    if (url?.startsWith(redirectUri)) {
+      onRedirect(url);
+    } else {
+      onLoadError();
+    }
+  }
+
   return (
     <WebView
       source={{uri: authorizationUrl}}
       // WebView hands a URL outside this list to the system, which would expose the code.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={handleNavigation}
-      onError={onLoadError}
+      onError={({nativeEvent}) => handleLoadError(nativeEvent)}
       incognito
       startInLoadingState
     />

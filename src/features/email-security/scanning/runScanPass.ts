@@ -10,6 +10,8 @@ import {addListing, recordOutcomes, SCAN_WINDOW_MS, type ScanState} from './scan
 const BATCH_SIZE = 3;
 /** During a long pass, new mail is listed this often so that it does not wait for the backlog. */
 const LISTING_INTERVAL_MS = MINUTE_MS;
+/** A checkpoint holds the whole backlog, so one is saved only after each 1% of it. */
+const CHECKPOINT_BACKLOG_RATIO = 0.99;
 /** Allows for a phone clock that differs from the provider's. */
 const RESYNC_OVERLAP_MS = DAY_MS;
 
@@ -72,11 +74,19 @@ async function listNewMessages(
 export async function runScanPass(options: ScanPassOptions): Promise<void> {
   const {client, getNowMs} = options;
   let {state} = options;
+  let savedState = state;
+
+  async function saveCheckpoint(): Promise<void> {
+    if (state !== savedState) {
+      savedState = state;
+      await options.saveState(state);
+    }
+  }
 
   async function updateListing(): Promise<void> {
     const nowMs = getNowMs();
     state = addListing(state, await listNewMessages(client, state, nowMs), nowMs);
-    await options.saveState(state);
+    await saveCheckpoint();
   }
 
   /** Returns the number of messages whose download failed. */
@@ -91,7 +101,12 @@ export async function runScanPass(options: ScanPassOptions): Promise<void> {
     const scannedEntries = scans.map(({entry}) => entry);
     const failedEntries = failures.map(({entry}) => entry);
     state = recordOutcomes(state, {scannedEntries, failedEntries}, getNowMs());
-    await options.saveState(state);
+    if (
+      state.pendingEntries.length <=
+      savedState.pendingEntries.length * CHECKPOINT_BACKLOG_RATIO
+    ) {
+      await saveCheckpoint();
+    }
     const interruption = outcomes.find(outcome => outcome.type === 'interrupted');
     if (interruption) {
       throw interruption.error;
@@ -99,21 +114,25 @@ export async function runScanPass(options: ScanPassOptions): Promise<void> {
     return failures.filter(failure => failure.isDownloadFailure).length;
   }
 
-  await updateListing();
-  const retryEntries = [...state.failedEntries];
+  try {
+    await updateListing();
+    const retryEntries = [...state.failedEntries];
 
-  while (state.pendingEntries.length > 0) {
-    if ((await scanBatch(state.pendingEntries.slice(0, BATCH_SIZE))) === BATCH_SIZE) {
-      throw new MailError('provider', `${BATCH_SIZE} consecutive downloads failed`);
+    while (state.pendingEntries.length > 0) {
+      if ((await scanBatch(state.pendingEntries.slice(0, BATCH_SIZE))) === BATCH_SIZE) {
+        throw new MailError('provider', `${BATCH_SIZE} consecutive downloads failed`);
+      }
+      if (getNowMs() - (state.listedAt ?? 0) >= LISTING_INTERVAL_MS) {
+        await updateListing();
+      }
     }
-    if (getNowMs() - (state.listedAt ?? 0) >= LISTING_INTERVAL_MS) {
-      await updateListing();
-    }
-  }
 
-  while (retryEntries.length > 0) {
-    if ((await scanBatch(retryEntries.splice(0, BATCH_SIZE))) === BATCH_SIZE) {
-      return;
+    while (retryEntries.length > 0) {
+      if ((await scanBatch(retryEntries.splice(0, BATCH_SIZE))) === BATCH_SIZE) {
+        return;
+      }
     }
+  } finally {
+    await saveCheckpoint();
   }
 }
