@@ -2,6 +2,7 @@ import {sendFetchRequest} from '@porchlight/core/blocklist/fetchHttpClient';
 import {systemClock} from '@porchlight/core/dns/clock';
 import {requireNativeModule} from 'expo';
 import {AppState} from 'react-native';
+import {logFailure} from '../../services/log';
 import type {Tunnel} from '../tunnel';
 import type {NativeTunnel} from './nativeTunnel';
 import {createTunnelClient} from './tunnelClient';
@@ -12,7 +13,7 @@ export function createPhoneTunnel(): Tunnel {
     clock: systemClock,
     sendHttpRequest: sendFetchRequest,
     isAppInForeground: () => AppState.currentState === 'active',
-    onError: error => console.warn('tunnel_refresh_failed', error),
+    onError: error => logFailure('tunnel_refresh_failed', error),
   });
   AppState.addEventListener('change', state => {
     if (state === 'active') client.refreshSubscribers();

@@ -1,0 +1,50 @@
+import {newQuickJSWASMModule, RELEASE_SYNC} from 'quickjs-emscripten';
+import type {Engine, EngineMessage} from './engine';
+
+/** FilterEngine.kt sets the same limit. */
+const MAX_STACK_BYTES = 512 * 1024;
+
+export interface QuickJsEngine extends Engine {
+  /** The size of the WebAssembly heap, which never shrinks and grows in steps from 16 MiB. */
+  getPeakMemoryBytes(): number;
+}
+
+/** QuickJS, the engine of the Android service, compiled to WebAssembly. */
+export async function startQuickJsEngine(source: string): Promise<QuickJsEngine> {
+  const wasmModule = await newQuickJSWASMModule(RELEASE_SYNC);
+  const runtime = wasmModule.newRuntime({maxStackSizeBytes: MAX_STACK_BYTES});
+  const context = runtime.newContext();
+  let commands: EngineMessage[] = [];
+
+  context
+    .newFunction('sendToHost', (json, buffer) => {
+      const isNull = context.sameValue(buffer, context.null);
+      const bytes = isNull
+        ? null
+        : context.getArrayBuffer(buffer).consume(view => view.value.slice());
+      commands.push({json: context.getString(json), bytes});
+    })
+    .consume(sendToHost => context.setProp(context.global, 'sendToHost', sendToHost));
+  context.unwrapResult(context.evalCode(source, 'filter.js', {type: 'global'})).dispose();
+  const receiveFromHost = context.getProp(context.global, 'receiveFromHost');
+
+  return {
+    deliver({json, bytes}) {
+      commands = [];
+      const startedAt = performance.now();
+      const text = context.newString(json);
+      const buffer =
+        bytes === null ? context.null : context.newArrayBuffer(new Uint8Array(bytes).buffer);
+      context
+        .unwrapResult(context.callFunction(receiveFromHost, context.undefined, text, buffer))
+        .dispose();
+      text.dispose();
+      buffer.dispose();
+      context.unwrapResult(runtime.executePendingJobs());
+      return Promise.resolve({commands, elapsedMs: performance.now() - startedAt});
+    },
+    getPeakMemoryBytes: () => wasmModule.getWasmMemory().buffer.byteLength,
+    // The module belongs to this engine alone, so garbage collection frees all of it.
+    close: () => receiveFromHost.dispose(),
+  };
+}
