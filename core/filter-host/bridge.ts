@@ -3,8 +3,8 @@ import type {
   HostCommand,
   HostMessage,
   HostRequest,
+  HostTraits,
   MessageFunction,
-  UpstreamApi,
   VpnStatistics,
 } from './hostProtocol';
 import {resolveFromRecords} from './recordsUpstream';
@@ -68,8 +68,9 @@ export function createBridge(sendToHost: MessageFunction): MessageFunction {
     });
   }
 
-  function createHost(upstreamApi: UpstreamApi): TunnelHost {
+  function createHost({upstreamApi, mapsFiles}: HostTraits): TunnelHost {
     return {
+      mapsFiles,
       clock: {now: () => Date.now(), startTimer},
       logError,
       writePacket: packet => sendCommand({type: 'writePacket'}, packet),
@@ -99,7 +100,7 @@ export function createBridge(sendToHost: MessageFunction): MessageFunction {
   function handleMessage(message: HostMessage, bytes: Uint8Array | null): void {
     switch (message.type) {
       case 'start':
-        controller = createTunnelController(createHost(message.upstreamApi));
+        controller = createTunnelController(createHost(message));
         return;
       case 'reply': {
         const handleReply = replyHandlers.get(message.id);

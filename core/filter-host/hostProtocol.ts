@@ -104,12 +104,15 @@ export type AppMessage =
   /** Applies the stored configuration and writes the state, whose byte count may be a minute old. */
   {type: 'update'} | {type: 'removeAcknowledgedEvents'} | {type: 'reloadBlocklist'};
 
-export type UpstreamApi = 'message' | 'records';
+export interface HostTraits {
+  upstreamApi: 'message' | 'records';
+  mapsFiles: boolean;
+}
 
 export type HostMessage =
   | AppMessage
   /** Always first. The bundle selects a mode after the first `network`. */
-  | {type: 'start'; upstreamApi: UpstreamApi}
+  | ({type: 'start'} & HostTraits)
   | {type: 'network'; network: NetworkState}
   /** An IP packet from the TUN device, as bytes. */
   | {type: 'packet'}

@@ -28,7 +28,7 @@ export async function loadLocalFilter(options: LocalFilterOptions): Promise<Loca
   const {host, getConfig, ...callbacks} = options;
   const {clock} = host;
   const config = getConfig();
-  const backend = createPhoneBackend(config, host.sendHttpRequest, () => clock.now());
+  const backend = createPhoneBackend(config.backend, host.sendHttpRequest, () => clock.now());
   const updater = createSharedBlocklistUpdater(host, backend, clock);
   await updater.load();
   const backendUrls = [config.backend.functions_url, config.backend.token_url];

@@ -4,7 +4,7 @@ import {
   type BlocklistBackend,
   type SendHttpRequest,
 } from '../blocklist/backendClient';
-import type {TunnelConfig} from '../schemas/tunnelConfig';
+import type {BackendConfig} from '../schemas/tunnelConfig';
 import {MINUTE_MS, SECOND_MS} from '../time';
 import {decodeJson} from './jsonBytes';
 
@@ -18,7 +18,7 @@ const tokenResponseSchema = z.object({id_token: z.string(), expires_in: z.coerce
  * exchanges the refresh token for ID tokens through the Firebase Auth REST API.
  */
 export function createPhoneBackend(
-  {device_id, backend}: Pick<TunnelConfig, 'device_id' | 'backend'>,
+  backend: BackendConfig,
   sendHttpRequest: SendHttpRequest,
   getTime: () => number,
 ): BlocklistBackend {
@@ -50,7 +50,6 @@ export function createPhoneBackend(
 
   return createBlocklistBackend({
     functionsUrl: backend.functions_url,
-    deviceId: device_id,
     getAuthHeaders: async () => ({Authorization: `Bearer ${await getIdToken()}`}),
     async sendHttpRequest(request) {
       const response = await sendHttpRequest(request);

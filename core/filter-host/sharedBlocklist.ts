@@ -21,8 +21,8 @@ export function createSharedBlocklistUpdater(
       read: () => files.readFile(BLOCKLIST_FILE_NAME),
       async write(bytes) {
         await files.writeFile(BLOCKLIST_FILE_NAME, bytes);
-        // On iOS this is a memory mapping, which does not count towards the extension's limit.
-        return (await files.readFile(BLOCKLIST_FILE_NAME)) ?? bytes;
+        // A mapping does not count towards the memory limit of an iOS extension.
+        return (files.mapsFiles ? await files.readFile(BLOCKLIST_FILE_NAME) : null) ?? bytes;
       },
     },
   });

@@ -7,6 +7,8 @@ import {decodeJson, encodeJson} from './jsonBytes';
 
 /** The directory that the app and the tunnel share. Writes are atomic, and there are no locks. */
 export interface FileStore {
+  /** True if `readFile` returns a memory mapping rather than a copy. */
+  mapsFiles?: boolean;
   readFile(name: string): Promise<Uint8Array | null>;
   writeFile(name: string, bytes: Uint8Array): Promise<void>;
 }

@@ -104,6 +104,7 @@ export function startJavaScriptCoreEngine(source: string): Promise<JavaScriptCor
   }
 
   return Promise.resolve({
+    mapsFiles: true,
     deliver: message =>
       new Promise((resolve, reject) => {
         deliveries.push({resolve, reject});

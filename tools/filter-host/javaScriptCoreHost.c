@@ -100,9 +100,9 @@ static Ref createBuffer(Ref context, uint32_t kind, char *bytes, size_t length) 
   return buffer;
 }
 
-static double getMilliseconds(void) {
+static double getCpuTimeMs(void) {
   struct timespec time;
-  clock_gettime(CLOCK_MONOTONIC, &time);
+  clock_gettime(CLOCK_PROCESS_CPUTIME_ID, &time);
   return time.tv_sec * 1e3 + time.tv_nsec / 1e6;
 }
 
@@ -132,14 +132,14 @@ int main(int argc, char *argv[]) {
   uint32_t header[3];
   while (fread(header, sizeof header, 1, stdin) == 1) {
     char *json = readText(stdin, header[1]), *bytes = readText(stdin, header[2]), elapsed[32];
-    double startedAt = getMilliseconds();
+    double startedAt = getCpuTimeMs();
     Ref string = JSStringCreateWithUTF8CString(json), exception = NULL;
     Ref arguments[] = {JSValueMakeString(context, string), createBuffer(context, header[0], bytes, header[2])};
     JSStringRelease(string);
     free(json);
     JSObjectCallAsFunction(context, receive, NULL, 2, arguments, &exception);
     exitOnException(context, exception);
-    snprintf(elapsed, sizeof elapsed, "%f", getMilliseconds() - startedAt);
+    snprintf(elapsed, sizeof elapsed, "%f", getCpuTimeMs() - startedAt);
     writeFrame(DONE, elapsed, NULL, 0);
     fflush(stdout);
   }

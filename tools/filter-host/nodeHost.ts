@@ -159,7 +159,8 @@ export async function startNodeHost(options: NodeHostOptions): Promise<NodeHost>
   }
 
   const firstApplication = applyConfig(options.config);
-  sendMessage({type: 'start', upstreamApi: 'queryDns' in upstream ? 'message' : 'records'});
+  const upstreamApi = 'queryDns' in upstream ? 'message' : 'records';
+  sendMessage({type: 'start', upstreamApi, mapsFiles: engine.mapsFiles});
   sendMessage({
     type: 'network',
     network: {id: 'node', isPrivateDnsStrict: false, isLockdownEnabled: false},

@@ -1,5 +1,5 @@
 import {newQuickJSWASMModule, RELEASE_SYNC} from 'quickjs-emscripten';
-import type {Engine, EngineMessage} from './engine';
+import {getCpuTimeMs, type Engine, type EngineMessage} from './engine';
 
 /** FilterEngine.kt sets the same limit. */
 const MAX_STACK_BYTES = 512 * 1024;
@@ -29,9 +29,10 @@ export async function startQuickJsEngine(source: string): Promise<QuickJsEngine>
   const receiveFromHost = context.getProp(context.global, 'receiveFromHost');
 
   return {
+    mapsFiles: false,
     deliver({json, bytes}) {
       commands = [];
-      const startedAt = performance.now();
+      const startedAt = getCpuTimeMs();
       const text = context.newString(json);
       const buffer =
         bytes === null ? context.null : context.newArrayBuffer(new Uint8Array(bytes).buffer);
@@ -41,7 +42,7 @@ export async function startQuickJsEngine(source: string): Promise<QuickJsEngine>
       text.dispose();
       buffer.dispose();
       context.unwrapResult(runtime.executePendingJobs());
-      return Promise.resolve({commands, elapsedMs: performance.now() - startedAt});
+      return Promise.resolve({commands, elapsedMs: getCpuTimeMs() - startedAt});
     },
     getPeakMemoryBytes: () => wasmModule.getWasmMemory().buffer.byteLength,
     // The module belongs to this engine alone, so garbage collection frees all of it.

@@ -125,7 +125,9 @@ export function createTunnelClient(options: TunnelClientOptions): TunnelClient {
           return native.writeFile(name, bytes);
         }),
     };
-    const backend = createPhoneBackend(stored.config, options.sendHttpRequest, () => clock.now());
+    const backend = createPhoneBackend(stored.config.backend, options.sendHttpRequest, () =>
+      clock.now(),
+    );
     const updater = createSharedBlocklistUpdater(files, backend, clock);
     await updater.load();
     const previousListId = updater.getBlocklist()?.id;
