@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {KeyboardAvoidingView, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {NotifierRoot} from 'react-native-notifier';
 import {RootNavigator} from './navigation/RootNavigator';
 import type {Runtime} from './services/runtime';
+import {BannerHost} from './shared/components/Banner';
 import {OfflineBanner} from './shared/components/OfflineBanner';
 import {RuntimeContext} from './shared/hooks/useRuntime';
 import {ThemeProvider} from './shared/theme/ThemeProvider';
@@ -19,7 +19,7 @@ export function AppShell({runtime}: {runtime: Runtime}): ReactElement {
               <RootNavigator />
             </OfflineBanner>
           </KeyboardAvoidingView>
-          <NotifierRoot />
+          <BannerHost />
         </ThemeProvider>
       </GestureHandlerRootView>
     </RuntimeContext>

@@ -1,3 +1,6 @@
+// Installs the loader of split bundles.
+import 'expo';
+
 /** The page loads itself in a frame, so that the app measures a window of a phone's size. */
 function showShell(): void {
   const template = document.querySelector<HTMLTemplateElement>('#shell');

@@ -1,8 +1,9 @@
 import {SECOND_MS} from '@porchlight/core/time';
 import type {ReactElement} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
-import {Notifier} from 'react-native-notifier';
+import {Notifier, NotifierRoot} from 'react-native-notifier';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createStore, useStore} from 'zustand';
 import {describeError} from '../format/errors';
 import {SPACING} from '../theme/metrics';
 import type {Tone} from '../theme/palette';
@@ -27,7 +28,7 @@ function Banner({content}: {content: BannerContent}): ReactElement {
   const insets = useSafeAreaInsets();
   const {title, message, tone = 'primary', icon, onPress} = content;
   return (
-    <View role="alert" style={[styles.banner, {marginTop: insets.top + SPACING.sm}]}>
+    <View style={[styles.banner, {marginTop: insets.top + SPACING.sm}]}>
       <ListRow
         title={title}
         subtitle={message}
@@ -39,15 +40,30 @@ function Banner({content}: {content: BannerContent}): ReactElement {
   );
 }
 
+const shownContentStore = createStore<BannerContent | null>(() => null);
+
+/** The notifier only moves a closed banner off the screen, where a screen reader would still find it. */
+export function BannerHost(): ReactElement {
+  const styles = useStyles();
+  const isShown = useStore(shownContentStore) !== null;
+  return (
+    <View style={[styles.host, !isShown && styles.hidden]}>
+      <NotifierRoot />
+    </View>
+  );
+}
+
 /** Slides a short message over the top of the screen. */
 export function showBanner(content: BannerContent): void {
   AccessibilityInfo.announceForAccessibility([content.title, content.message].join(' '));
   const isConfirmation = content.tone === 'success' && !content.message;
+  shownContentStore.setState(content, true);
   Notifier.showNotification({
     Component: Banner,
     componentProps: {content},
     duration: isConfirmation ? CONFIRMATION_DURATION_MS : MESSAGE_DURATION_MS,
     onPress: content.onPress,
+    onHidden: () => shownContentStore.setState(shown => (shown === content ? null : shown), true),
   });
 }
 
@@ -56,6 +72,8 @@ export function showErrorBanner(error: unknown): void {
 }
 
 const useStyles = createStylesHook(({colors}) => ({
+  host: {position: 'absolute', top: 0, left: 0, right: 0, bottom: 0, pointerEvents: 'box-none'},
+  hidden: {display: 'none'},
   banner: {
     ...getCardSurface(colors),
     marginHorizontal: SPACING.md,

@@ -15,7 +15,7 @@ function OfflineMessage(): ReactElement {
   const styles = useStyles();
   const color = useTheme().colors.onInverseSurface;
   return (
-    <View role="status" style={styles.message}>
+    <View style={styles.message}>
       <Icon name="cloud-off-outline" size={22} color={color} />
       <Text variant="secondaryStrong" color={color} maxFontSizeMultiplier={1.5}>
         {OFFLINE_MESSAGE}
