@@ -10,6 +10,7 @@ import {createNotificationsStandIn} from './notifications';
 import {createScreenPrivacyStandIn} from './screenPrivacy';
 import {createSecureStoreStandIn} from './secureStore';
 import {createServerClockStandIn} from './serverClock';
+import {createTunnelStandIn} from './tunnel/tunnel';
 import {createWifiStandIn} from './wifi';
 
 /** Every phone capability of `Services`, each with the controls that the panel and tests use. */
@@ -17,10 +18,12 @@ export const createStandIns = (
   storage = createMemoryStorage(),
   connectivity = createStore(() => ({isOnline: true})),
   deviceInfo = createDeviceInfoStandIn(storage),
+  appState = createStore(() => ({isForeground: true})),
+  notifications = createNotificationsStandIn(storage),
 ) =>
   ({
     appInventory: createAppInventoryStandIn(storage),
-    appState: createStore(() => ({isForeground: true})),
+    appState,
     camera: createCameraStandIn(),
     clipboard: createClipboardStandIn(),
     connectivity,
@@ -30,10 +33,11 @@ export const createStandIns = (
     getNowMs: (): number => Date.now(),
     haptics: {play: (): void => undefined},
     links: createLinksStandIn(),
-    notifications: createNotificationsStandIn(storage),
+    notifications,
     screenPrivacy: createScreenPrivacyStandIn(),
     secureStore: createSecureStoreStandIn(storage),
     serverClock: createServerClockStandIn(),
+    tunnel: createTunnelStandIn({storage, connectivity, appState, notifications}),
     wifi: createWifiStandIn(storage, connectivity, () => deviceInfo.controls.getState().platform),
   }) as const;
 

@@ -26,6 +26,7 @@ export function createDeviceInfoStandIn(storage: StateStorage): DeviceInfoStandI
   return {
     controls,
     appVersion: version,
+    countryCode: 'US',
     getIdentity() {
       const {id, platform} = controls.getState();
       return Promise.resolve({id, platform, name: DEVICE_NAMES[platform]});

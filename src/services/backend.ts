@@ -24,6 +24,8 @@ export interface Backend {
   auth: Auth;
   firestore: Firestore;
   call: CallFunction;
+  /** For the tunnel, which calls the backend while the app is closed. Rejects when signed out. */
+  getRefreshToken(): Promise<string>;
 }
 
 export function getFunctionUrl(settings: BackendSettings, functionName: string): string {
@@ -38,6 +40,13 @@ export function createBackend(settings: BackendSettings, persistence: Persistenc
     settings,
     auth,
     firestore: getFirestore(app),
+    async getRefreshToken() {
+      await auth.authStateReady();
+      if (!auth.currentUser) {
+        throw new Error('getRefreshToken requires a signed-in user');
+      }
+      return auth.currentUser.refreshToken;
+    },
     async call(callable, request, {timeoutMs = DEFAULT_CALL_TIMEOUT_MS} = {}) {
       const url = getFunctionUrl(settings, callable.name);
       const {data} = await httpsCallableFromURL(functions, url, {timeout: timeoutMs})(request);

@@ -11,6 +11,7 @@ import type {Notifications} from '../native/notifications';
 import type {ScreenPrivacy} from '../native/screenPrivacy';
 import type {SecureStore} from '../native/secureStore';
 import type {ServerClock} from '../native/serverClock';
+import type {Tunnel} from '../native/tunnel';
 import type {Wifi} from '../native/wifi';
 import type {Backend} from './backend';
 import type {PushGateway} from './pushGateway';
@@ -35,5 +36,6 @@ export interface Services {
   screenPrivacy: ScreenPrivacy;
   secureStore: SecureStore;
   serverClock: ServerClock;
+  tunnel: Tunnel;
   wifi: Wifi;
 }

@@ -6,15 +6,15 @@ import {EMULATOR_SETTINGS} from '../../../dev/stand-ins/emulatorBackend';
 import {createFakePushGateway} from '../../../dev/stand-ins/pushGateway';
 import {createBackend} from '../../services/backend';
 import type {Feature} from '../../services/feature';
-import {createSession, type Session} from '../../services/session';
+import {createSession} from '../../services/session';
 import {openStorage} from '../../services/storage';
 
 export const TEST_USER_ID = 'test-user';
 
-const openSessions: Session[] = [];
+const cleanups: (() => void)[] = [];
 
 afterEach(async () => {
-  openSessions.splice(0).forEach(session => session.close());
+  cleanups.splice(0).forEach(cleanup => cleanup());
   await Promise.all(getApps().map(deleteApp));
   await AsyncStorage.clear();
 });
@@ -23,11 +23,12 @@ afterEach(async () => {
 export function createTestServices() {
   const standIns = createStandIns();
   standIns.connectivity.setState({isOnline: false});
+  cleanups.push(standIns.tunnel.endProcess);
   const pushGateway = createFakePushGateway();
   const call = jest.fn().mockRejectedValue({code: 'functions/internal'});
   return {
     ...standIns,
-    backend: {...createBackend(EMULATOR_SETTINGS, inMemoryPersistence), call},
+    backend: {...createBackend(EMULATOR_SETTINGS, inMemoryPersistence), call, getRefreshToken: async () => 'refresh-token'},
     pushGateway,
     createPushGateway: () => pushGateway,
   };
@@ -44,7 +45,7 @@ export async function openTestSession(
   const features = allFeatures.filter(({platform}) => !platform || platform === device.platform);
   const storage = await openStorage(`user/${TEST_USER_ID}`);
   const session = createSession({userId: TEST_USER_ID, device, services, features, storage});
-  openSessions.push(session);
+  cleanups.push(session.close);
   return session;
 }
 

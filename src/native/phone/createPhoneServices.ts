@@ -18,6 +18,7 @@ import {phoneNotifications} from './notifications';
 import {createPhoneScreenPrivacy} from './screenPrivacy';
 import {createPhoneSecureStore} from './secureStore';
 import {createPhoneServerClock} from './serverClock';
+import {createPhoneTunnel} from './tunnel';
 import {createPhoneWifi} from './wifi';
 
 export function createPhoneServices(settings: BackendSettings): Services {
@@ -42,6 +43,7 @@ export function createPhoneServices(settings: BackendSettings): Services {
     screenPrivacy: createPhoneScreenPrivacy(),
     secureStore: createPhoneSecureStore(files.privateDirectory),
     serverClock: createPhoneServerClock(probeUrl, Date.now),
+    tunnel: createPhoneTunnel(),
     wifi: createPhoneWifi(probeUrl),
   };
 }

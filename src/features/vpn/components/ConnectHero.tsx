@@ -1,0 +1,81 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator} from 'react-native-paper';
+import {isSwitchedOn, type VpnView} from '../../../services/tunnel/tunnelView';
+import {Halo} from '../../../shared/components/Halo';
+import {Heading} from '../../../shared/components/Heading';
+import {HeroSurface} from '../../../shared/components/Hero';
+import {Icon} from '../../../shared/components/Icon';
+import {Text} from '../../../shared/components/Text';
+import {Touchable} from '../../../shared/components/Touchable';
+import {formatClockTime} from '../../../shared/format/time';
+import {RADIUS, SPACING} from '../../../shared/theme/metrics';
+import {HERO_COLORS} from '../../../shared/theme/palette';
+
+const BUTTON_SIZE = 128;
+
+function describeState(vpn: VpnView): {title: string; message: string} {
+  switch (vpn.state) {
+    case 'unknown':
+      return {title: 'Checking', message: 'This takes a moment.'};
+    case 'off':
+      return {title: 'Not connected', message: 'Tap to keep your connection private, on public Wi-Fi too.'};
+    case 'connecting':
+      return {title: 'Connecting', message: 'This takes a moment. Tap to cancel.'};
+    case 'connected':
+      return {title: 'Connected', message: 'Your connection is private. Tap to disconnect.'};
+    case 'reconnecting':
+      return {title: 'Reconnecting', message: 'The connection dropped. Tap to disconnect.'};
+    case 'paused':
+      return {title: 'Paused', message: `It turns back on at ${formatClockTime(vpn.until)}.`};
+  }
+}
+
+interface ConnectHeroProps {
+  vpn: VpnView;
+  onConnect: () => void;
+  onDisconnect: () => void;
+}
+
+export function ConnectHero({vpn, onConnect, onDisconnect}: ConnectHeroProps): ReactElement {
+  const kind = vpn.state === 'connected' ? 'vpn' : 'inactive';
+  const {text, highlight, gradient} = HERO_COLORS[kind];
+  const {title, message} = describeState(vpn);
+  const isOn = isSwitchedOn(vpn);
+  return (
+    <HeroSurface kind={kind} style={styles.surface}>
+      <Halo size={184} color={highlight}>
+        <Touchable
+          label={isOn ? 'Disconnect' : 'Connect'}
+          onPress={isOn ? onDisconnect : onConnect}
+          style={[styles.button, {backgroundColor: text}]}>
+          {vpn.state === 'connecting' || vpn.state === 'reconnecting' ? (
+            <ActivityIndicator aria-hidden size={52} color={gradient[0]} />
+          ) : (
+            <Icon name="power" size={68} color={gradient[0]} />
+          )}
+        </Touchable>
+      </Halo>
+      <View aria-live="polite" style={styles.text}>
+        <Heading variant="title" color={text} isCentered>
+          {title}
+        </Heading>
+        <Text color={text} isCentered>
+          {message}
+        </Text>
+      </View>
+    </HeroSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: {alignItems: 'center', gap: SPACING.sm, paddingBottom: SPACING.xl},
+  button: {
+    width: BUTTON_SIZE,
+    height: BUTTON_SIZE,
+    borderRadius: RADIUS.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  text: {alignSelf: 'stretch', gap: SPACING.xs},
+});

@@ -1,0 +1,172 @@
+import {
+  registerVpnPeerCallable,
+  removeVpnPeerCallable,
+  type VpnRegionSummary,
+} from '@porchlight/core/api/vpn';
+import type {TunnelStatus} from '@porchlight/core/schemas/tunnelStatus';
+import {createSerialQueue} from '@porchlight/core/serialQueue';
+import {createStore} from 'zustand';
+import {getErrorDetails} from '../backendErrors';
+import {logFailure, runDetached} from '../log';
+import {memoizeByObject} from '../memoize';
+import type {Session} from '../session';
+import {defineStoredValue} from '../storage';
+import {deriveStore, type ReadonlyStore} from '../store';
+import {createTunnelConfig} from './tunnelConfig';
+import {
+  INITIAL_TUNNEL_INTENT,
+  reduceTunnelIntent,
+  tunnelIntentSchema,
+  type TunnelEvent,
+  type VpnProblem,
+} from './tunnelIntent';
+import {getTunnelView, type TunnelView} from './tunnelView';
+
+/** Drives the one VPN slot for both Safe Mode and the VPN. Its state is the `TunnelView`. */
+export interface TunnelManager extends ReadonlyStore<TunnelView> {
+  /** Saves the change and applies it to the tunnel. */
+  dispatch: (event: TunnelEvent) => Promise<void>;
+  /** Applies the saved intent again, which restarts a tunnel that the system has stopped. */
+  synchronize: () => Promise<void>;
+  enableSafeMode: () => Promise<void>;
+  disableSafeMode: () => Promise<void>;
+  /** `getRegion` runs after consent. When the VPN is on, this moves it to that region. */
+  connectVpn: (getRegion: () => Promise<VpnRegionSummary>) => Promise<void>;
+  disconnectVpn: () => Promise<void>;
+}
+
+const getStoredIntent = defineStoredValue({
+  key: 'tunnel_intent',
+  version: 1,
+  schema: tunnelIntentSchema,
+  initialValue: INITIAL_TUNNEL_INTENT,
+});
+
+function getRegistrationProblem(error: unknown): VpnProblem {
+  const reason = getErrorDetails(error)?.reason;
+  if (reason === 'unknown_region' || reason === 'region_full') {
+    return 'region_unavailable';
+  }
+  return reason === 'peer_limit' ? reason : 'server_unreachable';
+}
+
+export const getTunnelManager = memoizeByObject((session: Session): TunnelManager => {
+  const {tunnel, backend, getNowMs} = session.services;
+  const intent = getStoredIntent(session);
+  const status = createStore<TunnelStatus | null>(() => null);
+  // A request holds its own token, so that a later switch cancels it by replacing the token.
+  const requests = createStore<Record<'safeMode' | 'vpn', symbol | null>>(() => ({
+    safeMode: null,
+    vpn: null,
+  }));
+  // One queue, so that the removal of a peer cannot overtake the registration of the next.
+  const enqueuePeerCall = createSerialQueue();
+  let isClosed = false;
+
+  async function applyIntent(): Promise<void> {
+    const refreshToken = await backend.getRefreshToken();
+    if (!isClosed) {
+      await tunnel.applyConfig(createTunnelConfig(session, intent.getState(), refreshToken));
+    }
+  }
+
+  async function dispatch(event: TunnelEvent): Promise<void> {
+    const nextIntent = reduceTunnelIntent(intent.getState(), event);
+    if (nextIntent !== intent.getState()) {
+      await Promise.all([intent.write(nextIntent), applyIntent()]);
+    }
+  }
+
+  async function receiveStatus(nextStatus: TunnelStatus): Promise<void> {
+    status.setState(nextStatus, true);
+    await dispatch({type: 'status_received', status: nextStatus});
+  }
+
+  async function runRequest(
+    target: 'safeMode' | 'vpn',
+    getOutcome: () => Promise<TunnelEvent>,
+  ): Promise<void> {
+    const token = Symbol(target);
+    const isCurrent = (): boolean => requests.getState()[target] === token;
+    requests.setState({[target]: token});
+    try {
+      const outcome = await getOutcome();
+      if (isCurrent()) {
+        await dispatch(outcome);
+      }
+    } finally {
+      if (isCurrent()) {
+        requests.setState({[target]: null});
+      }
+    }
+  }
+
+  async function registerPeer(getRegion: () => Promise<VpnRegionSummary>): Promise<TunnelEvent> {
+    const publicKey = await tunnel.getPublicKey();
+    try {
+      const region = await getRegion();
+      const request = {device_id: session.device.id, region_id: region.id, public_key: publicKey};
+      const peer = await session.call(registerVpnPeerCallable, request);
+      return {type: 'vpn_enabled', peer, region, at: getNowMs()};
+    } catch (error) {
+      logFailure('vpn_registration_failed', error);
+      return {type: 'vpn_disabled', problem: getRegistrationProblem(error)};
+    }
+  }
+
+  session.addCleanup(
+    tunnel.subscribeToStatus(next => runDetached('tunnel_status_failed', receiveStatus(next))),
+  );
+  session.addCleanup(() => {
+    isClosed = true;
+  });
+
+  const view = deriveStore(session, [intent, status, requests], () =>
+    getTunnelView(intent.getState(), status.getState(), {
+      isSafeModePending: requests.getState().safeMode !== null,
+      isVpnPending: requests.getState().vpn !== null,
+    }),
+  );
+
+  return {
+    ...view,
+    dispatch,
+    async synchronize() {
+      await applyIntent();
+      await receiveStatus(await tunnel.getStatus());
+    },
+    enableSafeMode: () =>
+      runRequest('safeMode', async () => {
+        const consent = await tunnel.requestConsent();
+        return consent === 'granted'
+          ? {type: 'safe_mode_enabled'}
+          : {type: 'safe_mode_disabled', problem: consent};
+      }),
+    disableSafeMode() {
+      requests.setState({safeMode: null});
+      return dispatch({type: 'safe_mode_disabled', problem: null});
+    },
+    connectVpn: getRegion =>
+      runRequest('vpn', () =>
+        enqueuePeerCall(async () => {
+          const consent = await tunnel.requestConsent();
+          return consent === 'granted'
+            ? registerPeer(getRegion)
+            : {type: 'vpn_disabled', problem: consent};
+        }),
+      ),
+    disconnectVpn() {
+      requests.setState({vpn: null});
+      const disconnection = dispatch({type: 'vpn_disabled', problem: null});
+      // A peer that stays registered carries no traffic, and the next connection replaces it.
+      runDetached(
+        'vpn_peer_removal_failed',
+        enqueuePeerCall(async () => {
+          await disconnection;
+          await session.call(removeVpnPeerCallable, {device_id: session.device.id});
+        }),
+      );
+      return disconnection;
+    },
+  };
+});
