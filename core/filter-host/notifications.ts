@@ -33,10 +33,12 @@ function createBlockNotification({id, domain, category}: BlockEvent): TunnelNoti
 export function createBlockNotifier(
   getTime: () => number,
 ): (event: BlockEvent) => TunnelNotification | null {
-  let recent: {domain: string; at: number}[] = [];
+  let recent: {id: string; domain: string; at: number}[] = [];
   return event => {
     const now = getTime();
     recent = recent.filter(({at}) => Math.abs(now - at) < HOUR_MS);
+    // The gateway repeats an event until the phone has stored it.
+    if (recent.some(({id}) => id === event.id)) return null;
     const lastMinuteCount = recent.filter(({at}) => Math.abs(now - at) < MINUTE_MS).length;
     const siteCount = recent.filter(({domain}) => domain === event.domain).length;
     if (
@@ -45,7 +47,7 @@ export function createBlockNotifier(
     ) {
       return null;
     }
-    recent.push({domain: event.domain, at: now});
+    recent.push({id: event.id, domain: event.domain, at: now});
     return createBlockNotification(event);
   };
 }

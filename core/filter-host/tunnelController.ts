@@ -179,7 +179,10 @@ export function createTunnelController(host: TunnelHost): TunnelController {
     if (session?.kind === 'vpn' && session.getPeerState() === 'timed_out')
       failVpn('handshake_timeout');
     // Read at every update, because a message from the app is lost while the tunnel starts.
-    await loadConfig();
+    await loadConfig().catch((error: unknown) => {
+      if (config === null) throw error;
+      host.logError('config_read_failed', error);
+    });
     if (config === null) return host.setMode({kind: 'stopped'});
     if (network === null) return;
 
