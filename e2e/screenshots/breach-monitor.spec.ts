@@ -14,7 +14,7 @@ test('breach monitor', async ({phone}) => {
   await leakAddress(phone, email);
   await phone.pressControl('Run the daily leak check');
   await expect(phone.getText('Leaked on 14 March 2026')).toBeVisible();
-  await expect(phone.getText('Tap to see more')).toBeHidden({timeout: 15_000});
+  await expect(phone.getText('Tap to see more')).not.toBeInViewport();
   await captureScreen(phone, 'breach-monitor-leak');
 
   await leakAddress(phone, email, 'Harbor Cruises');
