@@ -1,10 +1,14 @@
 import {accountFeature} from './features/account';
 import {appSecurityFeature} from './features/appSecurity';
+import {blocklistFeature} from './features/blocklist';
 import {breachFeature} from './features/breaches';
 import type {DevFeature} from './features/devFeature';
 import {mailFeature} from './features/mail';
+import {vpnFeature} from './features/vpn';
 
 export const DEV_FEATURES: DevFeature[] = [
+  blocklistFeature,
+  vpnFeature,
   mailFeature,
   accountFeature,
   appSecurityFeature,

@@ -1,8 +1,9 @@
 import type {Session} from '../../src/services/session';
 import type {StandIns} from '../stand-ins/createStandIns';
 import {seedAuthAccounts} from './seedAuthAccounts';
+import {seedSafeMode} from './seedSafeMode';
 
 export type PhoneSeeder = (session: Session, standIns: StandIns) => Promise<void>;
 
 /** Each adds a feature's phone-only data to the sample account, after it has signed in. */
-export const PHONE_SEEDERS: PhoneSeeder[] = [seedAuthAccounts];
+export const PHONE_SEEDERS: PhoneSeeder[] = [seedSafeMode, seedAuthAccounts];

@@ -1,9 +1,16 @@
 import {getDependencies} from '../src/shared/dependencies';
+import {BLOCKLIST_COMMANDS} from './blocklistCommands';
 import type {OperatorCommand} from './command';
 import {importAppThreatsCommand} from './importAppThreats';
 import {importBreachCommand} from './importBreach';
+import {VPN_COMMANDS} from './vpnCommands';
 
-const COMMANDS: OperatorCommand[] = [importAppThreatsCommand, importBreachCommand];
+const COMMANDS: OperatorCommand[] = [
+  ...BLOCKLIST_COMMANDS,
+  ...VPN_COMMANDS,
+  importAppThreatsCommand,
+  importBreachCommand,
+];
 
 function formatHelp(): string {
   const entries = COMMANDS.map(({name, usage, summary}) => `  ${name} ${usage}\n      ${summary}`);

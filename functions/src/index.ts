@@ -4,3 +4,5 @@ export * from './account/entryPoints';
 export * from './breaches/entryPoints';
 export * from './app-security/entryPoints';
 export * from './network-security/entryPoints';
+export * from './blocklist/entryPoints';
+export * from './vpn/entryPoints';

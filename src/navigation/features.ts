@@ -5,6 +5,7 @@ import {breachMonitorFeature} from '../features/breach-monitor/feature';
 import {homeFeature} from '../features/home/feature';
 import {settingsFeature} from '../features/settings/feature';
 import {syncFeature} from '../features/sync/feature';
+import {vpnFeature} from '../features/vpn/feature';
 import type {Feature} from '../services/feature';
 
 /** The order of this list is the order of the tabs, and of the tiles on Home. */
@@ -13,6 +14,7 @@ export const FEATURES: readonly Feature[] = [
   syncFeature,
   homeFeature,
   breachMonitorFeature,
+  vpnFeature,
   authenticatorFeature,
   alertsFeature,
   settingsFeature,

@@ -3,21 +3,25 @@ import type {PanelProps} from '../panelProps';
 import {AccountSection} from './AccountSection';
 import {AuthenticatorSection} from './AuthenticatorSection';
 import {BreachSection} from './BreachSection';
+import {BrowserSection} from './BrowserSection';
 import {CameraSection} from './CameraSection';
 import {FilesSection} from './FilesSection';
 import {MailSection} from './MailSection';
 import {NotificationsSection} from './NotificationsSection';
 import {PhoneSection} from './PhoneSection';
+import {TunnelSection} from './TunnelSection';
 
 const SECTIONS: ComponentType<PanelProps>[] = [
   AccountSection,
   MailSection,
+  BrowserSection,
+  PhoneSection,
   NotificationsSection,
+  TunnelSection,
   BreachSection,
   AuthenticatorSection,
   CameraSection,
   FilesSection,
-  PhoneSection,
 ];
 
 export function ControlPanel(props: PanelProps): ReactElement {

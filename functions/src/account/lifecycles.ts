@@ -1,5 +1,6 @@
 import {breachLifecycle} from '../breaches/lifecycle';
 import type {AccountLifecycle} from '../shared/accountLifecycle';
+import {vpnLifecycle} from '../vpn/removePeers';
 
 /** Every feature that keeps state for a phone, or outside `users/{userId}`. */
-export const ACCOUNT_LIFECYCLES: AccountLifecycle[] = [breachLifecycle];
+export const ACCOUNT_LIFECYCLES: AccountLifecycle[] = [vpnLifecycle, breachLifecycle];

@@ -2,15 +2,18 @@ import {verificationCodeSchema} from '@porchlight/core/schemas/fields';
 import {SECOND_MS} from '@porchlight/core/time';
 import {useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
 import {describeCodeError} from '../format/errors';
 import {formatDuration} from '../format/time';
 import {useAsyncAction} from '../hooks/useAsyncAction';
 import {useNow} from '../hooks/useNow';
 import {useServices} from '../hooks/useRuntime';
+import {SPACING} from '../theme/metrics';
 import {showBanner} from './Banner';
 import {Button} from './Button';
 import {FormField} from './FormField';
 import {Notice} from './Notice';
+import {Text} from './Text';
 
 interface CodeFormProps {
   submitLabel: string;
@@ -68,14 +71,18 @@ export function CodeForm({
         onSubmitEditing={() => submit.run()}
       />
       <Button label={submitLabel} onPress={submit.run} isLoading={submit.isPending} />
-      <Button
-        variant="text"
-        tone={cooldownMs > 0 ? 'neutral' : 'primary'}
-        label={cooldownMs > 0 ? `New code in ${formatDuration(cooldownMs)}` : 'Send a new code'}
-        isDisabled={cooldownMs > 0}
-        isLoading={resend.isPending}
-        onPress={resend.run}
-      />
+      {cooldownMs > 0 ? (
+        <Text variant="secondary" isCentered style={styles.cooldown}>
+          {`No code? You can ask again in ${formatDuration(cooldownMs)}.`}
+        </Text>
+      ) : (
+        <Button
+          variant="text"
+          label="Send a new code"
+          isLoading={resend.isPending}
+          onPress={resend.run}
+        />
+      )}
       <Notice
         tone="warning"
         icon="phone-cancel"
@@ -84,3 +91,5 @@ export function CodeForm({
     </>
   );
 }
+
+const styles = StyleSheet.create({cooldown: {paddingVertical: SPACING.lg}});
