@@ -1,0 +1,74 @@
+import {captureScreen} from '../support/captureScreen';
+import {expect, test} from '../support/fixtures';
+import {holdButton, visitWebsite} from '../support/safeMode';
+
+test('Safe Mode on a new account', async ({phone}) => {
+  await phone.signIn();
+  await expect(phone.getHeading('Attention')).toBeVisible();
+  await captureScreen(phone, 'home-attention');
+  await phone.openTab('Alerts');
+  await expect(phone.getHeading('No alerts yet')).toBeVisible();
+  await captureScreen(phone, 'alerts-empty');
+  await phone.openTab('Home');
+  await phone.selectControl('VPN permission', 'Deny');
+  await phone.selectControl('Notification permission', 'Deny');
+  await phone.getButton('Turn on Safe Mode').click();
+  await captureScreen(phone, 'safe-mode-disclosure');
+  await phone.getButton('Continue').click();
+  await expect(phone.getText('Safe Mode needs permission to filter connections')).toBeVisible();
+  await captureScreen(phone, 'safe-mode-denied', {height: 1250});
+  await phone.selectControl('VPN permission', 'Allow');
+  await phone.getButton('Retry').click();
+  await expect(phone.getText('Notifications are off')).toBeVisible();
+  await captureScreen(phone, 'safe-mode-notifications-off');
+  await phone.selectControl('Strict Private DNS', 'On');
+  await expect(phone.getText('Safe Mode is not working')).toBeVisible();
+  await captureScreen(phone, 'safe-mode-bypassed');
+});
+
+test('Safe Mode in use', async ({phone}) => {
+  await phone.openSampleAccount();
+  await phone.getTile('Safe Mode').click();
+  await expect(phone.getText(/^Updated /)).toBeVisible();
+  await captureScreen(phone, 'safe-mode-on');
+  await phone.app.getByRole('switch', {name: 'Safe Mode'}).click();
+  await captureScreen(phone, 'safe-mode-turn-off');
+  await phone.getButton('Keep it on').click();
+  await visitWebsite(phone, 'parcel-redelivery.example');
+  await expect(phone.getButton('Go back')).toBeVisible();
+  await captureScreen(phone, 'block-phishing');
+  await holdButton(phone, 'Proceed anyway');
+  await captureScreen(phone, 'block-allowed');
+  await phone.getButton('Done').click();
+  await visitWebsite(phone, 'chase-secure-login.test');
+  await expect(phone.getButton('Always allow')).toBeVisible();
+  await captureScreen(phone, 'block-unlisted');
+  await phone.getButton('Go back').click();
+  await phone.getButton(/^Websites you allowed/).click();
+  await captureScreen(phone, 'safe-mode-allowed-sites');
+  await phone.getButton('Back').click();
+  await phone.getButton('See the last 30 days').click();
+  await captureScreen(phone, 'safe-mode-history');
+});
+
+test('VPN', async ({phone}) => {
+  await phone.openSampleAccount();
+  await phone.getTile('VPN').click();
+  await captureScreen(phone, 'vpn-off');
+  await phone.getButton('Connect').click();
+  await captureScreen(phone, 'vpn-disclosure');
+  await phone.getButton('Continue').click();
+  await expect(phone.getText('Safe Mode is working inside the VPN')).toBeVisible();
+  await captureScreen(phone, 'vpn-connected');
+  await phone.getButton(/^Change location/).click();
+  await captureScreen(phone, 'vpn-locations');
+  await phone.getButton('Back').click();
+  await phone.getButton(/^Pause for/).click();
+  await expect(phone.getHeading('Paused')).toBeVisible();
+  await captureScreen(phone, 'vpn-paused');
+  await phone.selectControl('VPN server', 'Down');
+  await phone.getButton('Resume now').click();
+  await captureScreen(phone, 'vpn-connecting');
+  await expect(phone.getText('The VPN server stopped answering')).toBeVisible({timeout: 60_000});
+  await captureScreen(phone, 'vpn-failed');
+});

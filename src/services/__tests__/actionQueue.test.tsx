@@ -1,0 +1,112 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import fc from 'fast-check';
+import {z} from 'zod';
+import {createTestServices, openTestSession} from '../../__tests__/support/createTestServices';
+import {ActionRefusedError, getActionQueue} from '../actionQueue';
+
+beforeEach(() => {
+  jest.spyOn(console, 'warn').mockImplementation();
+});
+
+async function openQueue(apply = jest.fn(), services = createTestServices()) {
+  const handler = {kind: 'test', payloadSchema: z.number(), apply};
+  const session = await openTestSession(services, [{actions: [handler]}]);
+  const queue = getActionQueue(session);
+  return {
+    apply,
+    services,
+    session,
+    queue,
+    enqueue: (payload: number, id = 'first') =>
+      queue.enqueue(handler, payload, {collection: 'items', id, fields: {}}),
+    listAppliedPayloads: () => apply.mock.calls.map(([, payload]) => payload),
+    async goOnline() {
+      services.connectivity.setState({isOnline: true});
+      await queue.flush();
+    },
+  };
+}
+
+it('holds actions while offline', async () => {
+  const {apply, queue, enqueue} = await openQueue();
+
+  await enqueue(1);
+  await queue.flush();
+
+  expect(apply).not.toHaveBeenCalled();
+});
+
+it('applies actions in order after a restart', async () => {
+  const first = await openQueue();
+  await first.enqueue(1);
+  await first.enqueue(2);
+  first.session.close();
+
+  const second = await openQueue(jest.fn(), first.services);
+  await second.goOnline();
+
+  expect(second.listAppliedPayloads()).toEqual([1, 2]);
+});
+
+it('does not let a failing action delay another document', async () => {
+  const {apply, enqueue, goOnline, listAppliedPayloads} = await openQueue();
+  apply.mockRejectedValueOnce({code: 'unavailable'});
+  await enqueue(1, 'first');
+  await enqueue(2, 'first');
+  await enqueue(3, 'second');
+
+  await goOnline();
+
+  expect(listAppliedPayloads()).toEqual([1, 3]);
+});
+
+it.each([
+  ['a handler refusal', new ActionRefusedError(), 0],
+  ['a rules refusal', {code: 'permission-denied'}, 0],
+  ['a limit', {code: 'functions/resource-exhausted', details: {reason: 'alias_limit'}}, 0],
+  ['a 429 of the platform', {code: 'functions/resource-exhausted'}, 1],
+  ['a network failure', {code: 'functions/internal'}, 1],
+])('after %s (%j) keeps %i action', async (_name, error, expectedCount) => {
+  const {apply, queue, enqueue, goOnline} = await openQueue();
+  apply.mockRejectedValue(error);
+  await enqueue(1);
+
+  await goOnline();
+
+  expect(queue.pendingActions.getState()).toHaveLength(expectedCount);
+});
+
+it('still sends an action that full storage could not save', async () => {
+  const {enqueue, goOnline, listAppliedPayloads} = await openQueue();
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));
+  await expect(enqueue(1)).rejects.toThrow('Disk full');
+
+  await goOnline();
+
+  expect(listAppliedPayloads()).toEqual([1]);
+});
+
+it('applies 500 actions once each, in order, through failures, lost replies and restarts', async () => {
+  const faults = fc.sample(fc.constantFrom('none', 'none', 'none', 'unreachable', 'lost_reply'), {
+    seed: 11,
+    numRuns: 5000,
+  });
+  const appliedByKey = new Map<string, number>();
+  const apply = jest.fn(async (_session, payload, key) => {
+    const fault = faults.pop();
+    if (fault !== 'unreachable' && !appliedByKey.has(key)) appliedByKey.set(key, payload);
+    if (fault !== 'none') throw {code: 'functions/internal'};
+  });
+  const payloads = Array.from({length: 500}, (_, index) => index);
+  let current = await openQueue(apply);
+  for (const payload of payloads) await current.enqueue(payload, `document-${payload % 10}`);
+
+  while (current.queue.pendingActions.getState().length > 0) {
+    await current.goOnline();
+    current.session.close();
+    current = await openQueue(apply, current.services);
+  }
+
+  const byDocument = (first: number, second: number) => (first % 10) - (second % 10);
+  expect([...appliedByKey.values()].sort(byDocument)).toEqual(payloads.sort(byDocument));
+});
