@@ -1,7 +1,7 @@
 const expoPreset = require('jest-expo/jest-preset');
 
 const ESM_PACKAGES =
-  '@noble|@scure|@exodus|htmlparser2|dom|entities|pbf|quick-lru|fast-check|pure-rand';
+  '@noble|@scure|@exodus|htmlparser2|dom|entities|pbf|quick-lru|fast-check|pure-rand|@jitl';
 
 function createNodeProject(displayName, testMatch) {
   return {
