@@ -1,7 +1,8 @@
 import {base32nopad} from '@scure/base';
+import {removeInvisibleCharacters} from '../links/invisibleCharacters';
 import {MAX_SECRET_LENGTH, MIN_SECRET_LENGTH} from '../schemas/authAccount';
 
-const SEPARATORS = /[\s\u00AD\u200B-\u200F\u2060\u2010-\u2015\u2212-]/g;
+const SEPARATORS = /[\s\u2010-\u2015\u2212-]/g;
 const PADDED_BASE32 = /^([A-Za-z2-7]+)=*$/;
 const CHARACTERS_PER_BLOCK = 8;
 const BYTES_PER_BLOCK = 5;
@@ -11,7 +12,8 @@ export function normalizeSecret(text: string): string | null {
   if (text.length > 4 * MAX_SECRET_LENGTH) {
     return null;
   }
-  const secret = PADDED_BASE32.exec(text.normalize('NFKC').replace(SEPARATORS, ''))?.[1] ?? '';
+  const compactText = removeInvisibleCharacters(text.normalize('NFKC')).replace(SEPARATORS, '');
+  const secret = PADDED_BASE32.exec(compactText)?.[1] ?? '';
   const hasValidLength = secret.length >= MIN_SECRET_LENGTH && secret.length <= MAX_SECRET_LENGTH;
   return hasValidLength ? secret.toUpperCase() : null;
 }

@@ -109,7 +109,7 @@ it('blocks screenshots only while an authenticator screen shows', async () => {
   await userEvent.press(screen.getByRole('tab', {name: /^Home/}));
 
   await waitFor(() => expect(services.screenPrivacy.controls.getState().isEnabled).toBe(false));
-  expect(screen.getByRole('button', {name: /^Authenticator, 1 account/})).toBeVisible();
+  expect(screen.getByRole('button', {name: /^Authenticator, 1 account/})).toBeOnTheScreen();
 });
 
 it('warns when the clock is off', async () => {

@@ -9,5 +9,6 @@ const TONES: Tone[] = ['primary', 'warning', 'success'];
 /** The colour depends only on the name, so an account looks the same on every screen. */
 export function AccountInitial({name}: {name: AccountName}): ReactElement {
   const title = getAccountTitle(name);
-  return <IconWell initialOf={title} tone={TONES[title.charCodeAt(0) % TONES.length]} />;
+  const toneIndex = (title.charCodeAt(0) + title.length) % TONES.length;
+  return <IconWell initialOf={title} tone={TONES[toneIndex]} />;
 }

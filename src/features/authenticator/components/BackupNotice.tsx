@@ -1,20 +1,41 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Icon} from '../../../shared/components/Icon';
 import {Notice} from '../../../shared/components/Notice';
+import {Text} from '../../../shared/components/Text';
+import {Touchable} from '../../../shared/components/Touchable';
 import {useAppNavigation} from '../../../shared/navigation/routes';
+import {RADIUS, SPACING} from '../../../shared/theme/metrics';
+import {useTheme} from '../../../shared/theme/theme';
 
 export const LOSS_WARNING =
   'These codes live only on this phone. They are lost if you remove the app or turn off your screen lock.';
 
 export function BackupNotice({isBackupCurrent}: {isBackupCurrent: boolean}): ReactElement {
   const navigation = useAppNavigation();
-  return isBackupCurrent ? (
-    <Notice tone="neutral" message={`${LOSS_WARNING} Keep your backup and its password safe.`} />
-  ) : (
-    <Notice
-      tone="warning"
-      icon="information-outline"
-      message={LOSS_WARNING}
-      action={{label: 'Save a backup', onPress: () => navigation.navigate('CodesBackup')}}
-    />
+  const {colors, isStacked} = useTheme();
+  if (isBackupCurrent) {
+    return (
+      <Notice tone="neutral" message={`${LOSS_WARNING} Keep your backup and its password safe.`} />
+    );
+  }
+  return (
+    <Touchable
+      label={`${LOSS_WARNING} Save a backup`}
+      onPress={() => navigation.navigate('CodesBackup')}
+      style={[styles.notice, {backgroundColor: colors.tones.warning.container}]}>
+      {!isStacked && <Icon name="information-outline" tone="warning" />}
+      <Text variant="secondary" color={colors.text}>
+        {LOSS_WARNING}{' '}
+        <Text variant="secondaryStrong" tone="warning" style={styles.link}>
+          Save&nbsp;a&nbsp;backup
+        </Text>
+      </Text>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: {flexDirection: 'row', gap: SPACING.md, padding: SPACING.lg, borderRadius: RADIUS.card},
+  link: {textDecorationLine: 'underline'},
+});

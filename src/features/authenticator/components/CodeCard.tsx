@@ -39,6 +39,7 @@ export const CodeCard = memo(function CodeCard({account}: {account: AuthAccount}
   });
 
   const codeLabel = `Copy code for ${formatAccountName(account)}: ${spellDigits(currentCode)}`;
+  const ring = <CountdownRing period={account.period} tone={tone} />;
   return (
     <Touchable
       label={isExpiring ? `${codeLabel}. Changing soon to ${spellDigits(nextCode)}` : codeLabel}
@@ -51,7 +52,7 @@ export const CodeCard = memo(function CodeCard({account}: {account: AuthAccount}
             <Text variant="strong">{getAccountTitle(account)}</Text>
             {subtitle && <Text variant="secondary">{subtitle}</Text>}
           </View>
-          <CountdownRing period={account.period} tone={tone} />
+          {!isStacked && ring}
         </View>
         <View style={styles.codeRow}>
           <Text
@@ -61,6 +62,7 @@ export const CodeCard = memo(function CodeCard({account}: {account: AuthAccount}
             style={styles.code}>
             {formatCode(currentCode ?? placeholder)}
           </Text>
+          {isStacked && ring}
           {/* Its space is always reserved, so that rows never move under a finger. */}
           <Text
             variant="secondaryStrong"
@@ -74,7 +76,7 @@ export const CodeCard = memo(function CodeCard({account}: {account: AuthAccount}
   );
 });
 
-const useStyles = createStylesHook(({colors}) => ({
+const useStyles = createStylesHook(({colors, isStacked}) => ({
   card: {
     ...getCardSurface(colors),
     flexDirection: 'row',
@@ -87,7 +89,7 @@ const useStyles = createStylesHook(({colors}) => ({
   codeRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: isStacked ? 'center' : 'baseline',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
     marginTop: SPACING.xs,

@@ -11,6 +11,7 @@ import {StateView} from '../../../shared/components/StateView';
 import {useIsScreenActive} from '../../../shared/hooks/useIsScreenActive';
 import {useRuntime} from '../../../shared/hooks/useRuntime';
 import {useAppNavigation, type ScreenProps} from '../../../shared/navigation/routes';
+import {useTheme} from '../../../shared/theme/theme';
 import {countAccountsWithoutBackup, getLastBackup} from '../backups';
 import {BackupNotice, LOSS_WARNING} from '../components/BackupNotice';
 import {ClockWarning} from '../components/ClockWarning';
@@ -33,6 +34,7 @@ function CodeList({accounts, isTab}: {accounts: AuthAccount[]; isTab: boolean}):
   const lastBackup = useStore(getLastBackup(runtime));
   const isBackupCurrent = countAccountsWithoutBackup(accounts, lastBackup) === 0;
   const isActive = useIsScreenActive();
+  const {isStacked} = useTheme();
 
   // A layout effect, so that no frame shows the code of the time at which the ticker stopped.
   useLayoutEffect(
@@ -56,7 +58,7 @@ function CodeList({accounts, isTab}: {accounts: AuthAccount[]; isTab: boolean}):
   return (
     <ListScreen
       title={isTab ? undefined : TITLE}
-      headerAction={manageButton}
+      headerAction={!isStacked && manageButton}
       items={matches}
       keyExtractor={account => account.id}
       renderItem={renderCodeCard}
@@ -67,6 +69,7 @@ function CodeList({accounts, isTab}: {accounts: AuthAccount[]; isTab: boolean}):
           {isTab && (
             <TabHeader title={TITLE} subtitle="Tap a code to copy it." action={manageButton} />
           )}
+          {!isTab && isStacked && manageButton}
           <ClockWarning />
           {isNoticeFirst && backupNotice}
           <Notice icon="phone-off-outline" message="Never read a code out to a caller." />

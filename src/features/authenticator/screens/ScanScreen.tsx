@@ -19,6 +19,7 @@ import {parseScannedText} from '../scanResult';
 const SETUP_INSTRUCTION = 'Point the camera at the QR code that the website shows.';
 const TRANSFER_INSTRUCTION =
   'On your old phone, open Google Authenticator’s menu and choose Transfer accounts, then Export. Point the camera at its QR code.';
+const NEXT_BATCH_INSTRUCTION = 'Point the camera at the next QR code.';
 
 /** Reads one account's QR code, or every QR code of a Google Authenticator transfer. */
 export function ScanScreen({navigation, route}: ScreenProps<'CodesScan'>): ReactElement {
@@ -31,6 +32,7 @@ export function ScanScreen({navigation, route}: ScreenProps<'CodesScan'>): React
   const missingIndexes = getMissingBatchIndexes(batches);
   const [nextIndex] = missingIndexes;
   const isTransfer = route.params?.isTransfer === true;
+  const firstInstruction = isTransfer ? TRANSFER_INSTRUCTION : SETUP_INSTRUCTION;
 
   function handleScan(text: string): void {
     const result = parseScannedText(text);
@@ -78,7 +80,7 @@ export function ScanScreen({navigation, route}: ScreenProps<'CodesScan'>): React
       )}
       <QrScanner
         onScan={handleScan}
-        instruction={isTransfer ? TRANSFER_INSTRUCTION : SETUP_INSTRUCTION}
+        instruction={batches.length > 0 ? NEXT_BATCH_INSTRUCTION : firstInstruction}
       />
       {duplicateDialog}
       <DiscardGuard hasInput={batches.length > 0} />
