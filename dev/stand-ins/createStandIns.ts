@@ -10,6 +10,7 @@ import {createNotificationsStandIn} from './notifications';
 import {createScreenPrivacyStandIn} from './screenPrivacy';
 import {createSecureStoreStandIn} from './secureStore';
 import {createServerClockStandIn} from './serverClock';
+import {createSharedTextStandIn} from './sharedText';
 import {createTunnelStandIn} from './tunnel/tunnel';
 import {createWifiStandIn} from './wifi';
 
@@ -37,6 +38,7 @@ export const createStandIns = (
     screenPrivacy: createScreenPrivacyStandIn(),
     secureStore: createSecureStoreStandIn(storage),
     serverClock: createServerClockStandIn(),
+    sharedText: createSharedTextStandIn(),
     tunnel: createTunnelStandIn({storage, connectivity, appState, notifications}),
     wifi: createWifiStandIn(storage, connectivity, () => deviceInfo.controls.getState().platform),
   }) as const;

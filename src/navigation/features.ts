@@ -3,6 +3,7 @@ import {authFeature} from '../features/auth/feature';
 import {authenticatorFeature} from '../features/authenticator/feature';
 import {breachMonitorFeature} from '../features/breach-monitor/feature';
 import {homeFeature} from '../features/home/feature';
+import {scamCheckFeature} from '../features/scam-check/feature';
 import {settingsFeature} from '../features/settings/feature';
 import {syncFeature} from '../features/sync/feature';
 import {vpnFeature} from '../features/vpn/feature';
@@ -13,6 +14,7 @@ export const FEATURES: readonly Feature[] = [
   authFeature,
   syncFeature,
   homeFeature,
+  scamCheckFeature,
   breachMonitorFeature,
   vpnFeature,
   authenticatorFeature,

@@ -11,6 +11,7 @@ import type {Notifications} from '../native/notifications';
 import type {ScreenPrivacy} from '../native/screenPrivacy';
 import type {SecureStore} from '../native/secureStore';
 import type {ServerClock} from '../native/serverClock';
+import type {SharedText} from '../native/sharedText';
 import type {Tunnel} from '../native/tunnel';
 import type {Wifi} from '../native/wifi';
 import type {Backend} from './backend';
@@ -36,6 +37,7 @@ export interface Services {
   screenPrivacy: ScreenPrivacy;
   secureStore: SecureStore;
   serverClock: ServerClock;
+  sharedText: SharedText;
   tunnel: Tunnel;
   wifi: Wifi;
 }

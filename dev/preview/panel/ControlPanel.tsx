@@ -10,6 +10,7 @@ import {MailSection} from './MailSection';
 import {NotificationsSection} from './NotificationsSection';
 import {PhoneSection} from './PhoneSection';
 import {TunnelSection} from './TunnelSection';
+import {SharedTextSection} from './SharedTextSection';
 
 const SECTIONS: ComponentType<PanelProps>[] = [
   AccountSection,
@@ -20,6 +21,7 @@ const SECTIONS: ComponentType<PanelProps>[] = [
   TunnelSection,
   BreachSection,
   AuthenticatorSection,
+  SharedTextSection,
   CameraSection,
   FilesSection,
 ];

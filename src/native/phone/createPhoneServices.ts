@@ -18,6 +18,7 @@ import {phoneNotifications} from './notifications';
 import {createPhoneScreenPrivacy} from './screenPrivacy';
 import {createPhoneSecureStore} from './secureStore';
 import {createPhoneServerClock} from './serverClock';
+import {phoneSharedText} from './sharedText';
 import {createPhoneTunnel} from './tunnel';
 import {createPhoneWifi} from './wifi';
 
@@ -43,6 +44,7 @@ export function createPhoneServices(settings: BackendSettings): Services {
     screenPrivacy: createPhoneScreenPrivacy(),
     secureStore: createPhoneSecureStore(files.privateDirectory),
     serverClock: createPhoneServerClock(probeUrl, Date.now),
+    sharedText: phoneSharedText,
     tunnel: createPhoneTunnel(),
     wifi: createPhoneWifi(probeUrl),
   };
