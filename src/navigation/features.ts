@@ -3,6 +3,7 @@ import {authFeature} from '../features/auth/feature';
 import {authenticatorFeature} from '../features/authenticator/feature';
 import {breachMonitorFeature} from '../features/breach-monitor/feature';
 import {homeFeature} from '../features/home/feature';
+import {safeModeFeature} from '../features/safe-mode/feature';
 import {scamCheckFeature} from '../features/scam-check/feature';
 import {settingsFeature} from '../features/settings/feature';
 import {syncFeature} from '../features/sync/feature';
@@ -14,6 +15,7 @@ export const FEATURES: readonly Feature[] = [
   authFeature,
   syncFeature,
   homeFeature,
+  safeModeFeature,
   scamCheckFeature,
   breachMonitorFeature,
   vpnFeature,
