@@ -36,16 +36,22 @@ export interface EventLog {
 
 export function createEventLog(host: TunnelHost): EventLog {
   const getNotification = createBlockNotifier(() => host.clock.now());
+  /** The file's content. Only the tunnel writes it, so it is read and validated once. */
+  let storedEvents: BlockEvent[] | null = null;
   let unstoredEvents: BlockEvent[] = [];
 
   const rewriteFile = coalesceTask(createSerialQueue(), async () => {
-    const pendingEvents = await readPendingEvents(host);
-    const pendingIds = new Set(pendingEvents.map(event => event.id));
-    const addedEvents = unstoredEvents.filter(event => !pendingIds.has(event.id));
+    storedEvents ??= (await readJsonFile(host, EVENTS_FILE)) ?? [];
+    const acknowledgedIds = new Set(await readJsonFile(host, ACKNOWLEDGED_IDS_FILE));
+    const storedIds = new Set(storedEvents.map(event => event.id));
+    const addedEvents = unstoredEvents.filter(event => !storedIds.has(event.id));
     unstoredEvents = [];
+    const events = [...storedEvents, ...addedEvents]
+      .filter(event => !acknowledgedIds.has(event.id))
+      .slice(-MAX_STORED_EVENT_COUNT);
     try {
-      const events = [...pendingEvents, ...addedEvents].slice(-MAX_STORED_EVENT_COUNT);
       await writeJsonFile(host, EVENTS_FILE, events);
+      storedEvents = events;
     } finally {
       // With a full disk, an unexplained block would look like a broken connection.
       for (const notification of addedEvents.map(getNotification)) {

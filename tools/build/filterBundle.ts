@@ -1,7 +1,20 @@
+import {readFile} from 'node:fs/promises';
 import path from 'node:path';
-import {build} from 'esbuild';
+import {build, type Plugin} from 'esbuild';
 
 const ENTRY_FILE = path.resolve(__dirname, '../../core/filter-host/main.ts');
+
+/** esbuild drops Zod's unused exports, such as its locales, only from a namespace import. */
+const zodNamespaceImport: Plugin = {
+  name: 'zod-namespace-import',
+  setup(pluginBuild) {
+    pluginBuild.onLoad({filter: /\.ts$/}, async file => {
+      const source = await readFile(file.path, 'utf8');
+      const contents = source.replace("import {z} from 'zod'", "import * as z from 'zod'");
+      return {contents, loader: 'ts'};
+    });
+  },
+};
 
 /** Returns the script that the Android service and the iOS extension evaluate. */
 export async function buildFilterBundle(): Promise<string> {
@@ -17,6 +30,7 @@ export async function buildFilterBundle(): Promise<string> {
     minify: true,
     // JavaScriptCore keeps ASCII source at one byte a character.
     charset: 'ascii',
+    plugins: [zodNamespaceImport],
     write: false,
     logLevel: 'warning',
   });

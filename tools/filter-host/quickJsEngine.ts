@@ -3,10 +3,19 @@ import {getCpuTimeMs, type Engine, type EngineMessage} from './engine';
 
 /** FilterEngine.kt sets the same limit. */
 const MAX_STACK_BYTES = 512 * 1024;
+const PAGE_BYTES = 4096;
 
 export interface QuickJsEngine extends Engine {
-  /** The size of the WebAssembly heap, which never shrinks and grows in steps from 16 MiB. */
+  /** The pages of the WebAssembly heap that hold data. Freed memory keeps its data, so it counts. */
   getPeakMemoryBytes(): number;
+}
+
+function measureUsedBytes(heap: ArrayBuffer): number {
+  let usedBytes = 0;
+  for (let offset = 0; offset < heap.byteLength; offset += PAGE_BYTES) {
+    if (new Uint8Array(heap, offset, PAGE_BYTES).some(byte => byte !== 0)) usedBytes += PAGE_BYTES;
+  }
+  return usedBytes;
 }
 
 /** QuickJS, the engine of the Android service, compiled to WebAssembly. */
@@ -44,7 +53,7 @@ export async function startQuickJsEngine(source: string): Promise<QuickJsEngine>
       context.unwrapResult(runtime.executePendingJobs());
       return Promise.resolve({commands, elapsedMs: getCpuTimeMs() - startedAt});
     },
-    getPeakMemoryBytes: () => wasmModule.getWasmMemory().buffer.byteLength,
+    getPeakMemoryBytes: () => measureUsedBytes(wasmModule.getWasmMemory().buffer),
     // The module belongs to this engine alone, so garbage collection frees all of it.
     close: () => receiveFromHost.dispose(),
   };
