@@ -2,7 +2,12 @@ import {defineConfig} from '@playwright/test';
 import which from 'which';
 import {DEV_PORTS} from './dev/ports';
 
-const CHROMIUM_PROGRAMS = ['chromium', 'chromium-browser', 'google-chrome'];
+const CHROMIUM_PROGRAMS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium() {
   const path =
