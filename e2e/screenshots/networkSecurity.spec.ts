@@ -1,0 +1,34 @@
+import {captureScreen} from '../support/captureScreen';
+import {expect, test} from '../support/fixtures';
+
+const NETWORKS = {
+  pass: 'Home, other access point',
+  open: 'Open cafe',
+  portal: 'Hotel sign-in page',
+  wep: 'WEP',
+  downgrade: 'Open copy of Home',
+  'mobile-data': 'Mobile data',
+};
+
+test('network security', async ({phone}) => {
+  await phone.signIn();
+  await phone.getTile('Network Security').click();
+  // In the background, alerts become notifications, so no banner covers the screen.
+  await phone.selectControl('App is in the', 'Background');
+  for (const [state, network] of Object.entries(NETWORKS)) {
+    await phone.selectControl('Network', network);
+    await captureScreen(phone, `network-security-${state}`);
+  }
+  await phone.selectControl('Location permission', 'Not asked');
+  await phone.selectControl('Network', 'Home');
+  await captureScreen(phone, 'network-security-unknown-name');
+  await phone.selectControl('Reading the network', 'Fails');
+  await captureScreen(phone, 'network-security-failed');
+  await phone.selectControl('Reading the network', 'Works');
+  await phone.selectControl('Connection', 'Offline');
+  await captureScreen(phone, 'network-security-offline');
+  await phone.openTab('Alerts');
+  await phone.getButton(/You joined a weakly protected Wi-Fi/).click();
+  await expect(phone.getHeading('Village Hall')).toBeVisible();
+  await captureScreen(phone, 'network-security-earlier');
+});

@@ -1,0 +1,83 @@
+import {createStore} from 'zustand';
+import {createMemoryStorage} from '../../../../dev/stand-ins/keyValueStorage';
+import {createWifiStandIn} from '../../../../dev/stand-ins/wifi';
+import {
+  createTestServices,
+  openTestSession,
+  seedCachedQuery,
+} from '../../../__tests__/support/createTestServices';
+import {getActionQueue} from '../../../services/actionQueue';
+import {listUnreadAlerts} from '../../../services/alerts';
+import {networkSecurityFeature} from '../feature';
+import {getNetworkMonitor} from '../networkMonitor';
+import {getNetworkSummary} from '../summary';
+
+async function visitNetworks(...networkNames) {
+  await seedCachedQuery('unread_warnings', []);
+  const connectivity = createStore(() => ({isOnline: true}));
+  const wifi = createWifiStandIn(createMemoryStorage(), connectivity, () => 'android');
+  const session = await openTestSession({...createTestServices(), wifi});
+  for (const networkName of networkNames) {
+    wifi.controls.setState({networkName});
+    await getNetworkMonitor(session).checkNetwork();
+  }
+  return session;
+}
+
+function listRaisedAlerts(session) {
+  return getActionQueue(session)
+    .pendingActions.getState()
+    .map(({patch}) => patch.fields)
+    .filter(fields => fields.title);
+}
+
+it.each([
+  [['Home', 'Home, other access point'], []],
+  [['Open cafe', 'Open cafe'], ['You joined an open Wi-Fi']],
+  [['WEP'], ['You joined a weakly protected Wi-Fi']],
+  [['Home', 'Open copy of Home'], ['This Wi-Fi looks suspicious']],
+  [['Open cafe', 'Mobile data', 'Open cafe'], Array(2).fill('You joined an open Wi-Fi')],
+])('after %j has raised %j', async (networkNames, titles) => {
+  const session = await visitNetworks(...networkNames);
+
+  expect(listRaisedAlerts(session).map(alert => alert.title)).toEqual(titles);
+});
+
+it('does not alert again for the same visit after a restart', async () => {
+  const {services} = await visitNetworks('Open cafe');
+  const session = await openTestSession(services);
+
+  await networkSecurityFeature.runBackgroundTask(session);
+
+  expect(listRaisedAlerts(session)).toHaveLength(1);
+});
+
+it('queues nothing that names the network', async () => {
+  const session = await visitNetworks('Open cafe');
+
+  expect(JSON.stringify(listRaisedAlerts(session))).not.toMatch(/Cafe/);
+});
+
+it('ends the Home warning when the user leaves the network', async () => {
+  const session = await visitNetworks('Open cafe', 'Mobile data');
+
+  expect(getNetworkSummary(session).concerns).toEqual([]);
+  expect(listUnreadAlerts(session)).toEqual([]);
+});
+
+it('opens the earlier visit from its alert', async () => {
+  const session = await visitNetworks('Open cafe', 'Home');
+
+  const route = networkSecurityFeature.alerts.findRoute(session, listRaisedAlerts(session)[0]);
+
+  expect(route).toMatchObject({name: 'PastNetwork', params: {check: {ssid: 'Cafe Guest'}}});
+});
+
+it('does not show a failed check as On', async () => {
+  const session = await visitNetworks('Home');
+  session.services.wifi.controls.setState({isFailing: true});
+
+  await expect(getNetworkMonitor(session).checkNetwork()).rejects.toThrow();
+
+  expect(getNetworkSummary(session).label).toBe('Could not check');
+});

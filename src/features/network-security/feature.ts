@@ -1,0 +1,50 @@
+import type {NetworkCheck} from '@porchlight/core/schemas/networkCheck';
+import type {Feature} from '../../services/feature';
+import {watchCapability} from '../../services/watchCapability';
+import {NetworkSecurityScreen} from './NetworkSecurityScreen';
+import {PastNetworkScreen} from './PastNetworkScreen';
+import {getNetworkHistory, getNetworkMonitor} from './networkMonitor';
+import {getNetworkSummary} from './summary';
+import {getIsVpnConnected} from './vpn';
+
+declare global {
+  interface AppRoutes {
+    NetworkSecurity: undefined;
+    PastNetwork: {check: NetworkCheck};
+  }
+}
+
+export const networkSecurityFeature: Feature = {
+  screens: [
+    {name: 'NetworkSecurity', component: NetworkSecurityScreen},
+    {name: 'PastNetwork', component: PastNetworkScreen},
+  ],
+  protection: {
+    title: 'Network Security',
+    icon: 'wifi',
+    route: {name: 'NetworkSecurity'},
+    getStores: session => [getNetworkMonitor(session).state, getIsVpnConnected(session)],
+    getSummary: getNetworkSummary,
+  },
+  alerts: {
+    source: 'network',
+    label: 'Network Security',
+    icon: 'wifi-alert',
+    findRoute(session, alert) {
+      const {current, past} = getNetworkHistory(session).getState();
+      if (current?.id === alert.ref_id) {
+        return {name: 'NetworkSecurity'};
+      }
+      const check = past.find(({id}) => id === alert.ref_id);
+      return check ? {name: 'PastNetwork', params: {check}} : null;
+    },
+  },
+  start(session) {
+    const {checkNetwork} = getNetworkMonitor(session);
+    watchCapability(session, session.services.wifi, {
+      refresh: checkNetwork,
+      failureEventName: 'network_check_failed',
+    });
+  },
+  runBackgroundTask: session => getNetworkMonitor(session).checkNetwork(),
+};

@@ -1,0 +1,83 @@
+import type {
+  CheckOutcomes,
+  NetworkCheck,
+  NetworkFinding,
+  WifiSecurity,
+} from '@porchlight/core/schemas/networkCheck';
+import type {IconName} from '../../shared/components/Icon';
+
+export type CheckStatus = 'pass' | 'warn' | 'unknown';
+type CheckResult = [status: CheckStatus, detail: string];
+
+export interface CheckDescription {
+  title: string;
+  icon: IconName;
+  status: CheckStatus;
+  detail: string;
+}
+
+export const FINDING_MESSAGES: Record<NetworkFinding, string> = {
+  security_downgrade: 'This Wi-Fi is less protected than before. It could be a fake copy.',
+  gateway_changed: 'This Wi-Fi has a different router than before. It could be a fake copy.',
+  open: 'Open Wi-Fi. People nearby could see what you do.',
+  wep: 'This Wi-Fi’s protection is old and easy to break.',
+  captive_portal: 'This Wi-Fi wants you to sign in. Such pages can be fake.',
+};
+
+const SECURITY_DETAILS: Record<WifiSecurity, string> = {
+  open: 'This network has none',
+  wep: 'WEP, which is easy to break',
+  enhanced_open: 'Enhanced Open, without a password',
+  wpa: 'WPA, an older kind',
+  wpa_unknown: 'WPA or newer',
+  wpa2: 'WPA2',
+  wpa3: 'WPA3, the strongest kind',
+  unknown: 'Your phone did not say',
+};
+
+const ENCRYPTION_STATUSES: Record<CheckOutcomes['encryption'], CheckStatus> = {
+  encrypted: 'pass',
+  open: 'warn',
+  wep: 'warn',
+  unknown: 'unknown',
+};
+
+const CAPTIVE_PORTAL_RESULTS: Record<CheckOutcomes['captive_portal'], CheckResult> = {
+  absent: ['pass', 'None found'],
+  present: ['warn', 'Never type your email or bank password into it'],
+  unknown: ['unknown', 'No answer from the internet'],
+};
+
+const GATEWAY_RESULTS: Record<CheckOutcomes['gateway'], CheckResult> = {
+  same: ['pass', 'The same as last time'],
+  changed: ['warn', 'Not the one we saw before'],
+  same_address: ['unknown', 'No change seen, but your phone hides its identity'],
+  first_visit: ['unknown', 'First time here'],
+  unknown: ['unknown', 'Nothing to compare'],
+};
+
+const DOWNGRADE_RESULTS: Record<CheckOutcomes['downgrade'], CheckResult> = {
+  same: ['pass', 'As strong as last time'],
+  weaker: ['warn', 'Weaker than last time'],
+  first_visit: ['unknown', 'First time here'],
+  unknown: ['unknown', 'Nothing to compare'],
+};
+
+export function getNetworkName({ssid}: NetworkCheck): string {
+  return ssid?.trim() || 'Unknown network';
+}
+
+export function describeChecks({security, outcomes}: NetworkCheck): CheckDescription[] {
+  const encryptionStatus = ENCRYPTION_STATUSES[outcomes.encryption];
+  const checks: [string, IconName, CheckResult][] = [
+    [
+      'Wi-Fi encryption',
+      encryptionStatus === 'warn' ? 'lock-open-variant' : 'lock',
+      [encryptionStatus, SECURITY_DETAILS[security]],
+    ],
+    ['Sign-in page', 'login', CAPTIVE_PORTAL_RESULTS[outcomes.captive_portal]],
+    ['Router', 'router-wireless', GATEWAY_RESULTS[outcomes.gateway]],
+    ['Protection level', 'history', DOWNGRADE_RESULTS[outcomes.downgrade]],
+  ];
+  return checks.map(([title, icon, [status, detail]]) => ({title, icon, status, detail}));
+}
