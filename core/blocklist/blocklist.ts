@@ -33,7 +33,11 @@ export interface Blocklist extends FileHeader {
  */
 export function openBlocklist(source: Uint8Array | Int8Array): Blocklist {
   const bytes = new Uint8Array(source.buffer, source.byteOffset, source.byteLength);
-  const header = readHeader(bytes, 'list', getListByteLength);
+  return createBlocklist(bytes, readHeader(bytes, 'list', getListByteLength));
+}
+
+/** Queries `bytes`, which the caller has verified against `header`. */
+export function createBlocklist(bytes: Uint8Array, header: FileHeader): Blocklist {
   const readValue = createValueReader(bytes, header.recordCount);
 
   function findHostValue(host: string): number {

@@ -1,4 +1,5 @@
 import {BRANDS} from '../brands/brands';
+import {isWellKnownHost} from '../links/wellKnownDomains';
 import {getKeyHost, type Catalog} from './catalog';
 import {ADULT_FLAG, ALLOWED_CODE, CODE_MASK, mergeValues, NO_VALUE} from './entry';
 import {hashKey} from './hash';
@@ -18,10 +19,11 @@ interface Candidate {
 function getPriority(catalog: Catalog, key: string, value: number): number {
   if ((value & CODE_MASK) === ALLOWED_CODE) return 0;
   const host = getKeyHost(key);
-  if (value === ADULT_FLAG) return catalog.isEstablishedHost(host) ? 0 : 3;
+  const isEstablished = () => isWellKnownHost(host) || catalog.isProtectedHost(host);
+  if (value === ADULT_FLAG) return isEstablished() ? 0 : 3;
   if (host === key) return 1;
   // The pages of one shared host would otherwise fill a single cloud bucket.
-  return catalog.isEstablishedHost(host) ? 2 : 4;
+  return isEstablished() ? 2 : 4;
 }
 
 /** Returns the hash of each name that a lookup of an allowlisted or brand domain reads. */

@@ -15,8 +15,8 @@ export interface FeedContent {
 /** Every key that the feeds yield after the allowlist rules, with its value. */
 export interface Catalog {
   valuesByKey: ReadonlyMap<string, number>;
-  /** True for an allowlisted, shared or well-known host. The filter asks no cloud about these. */
-  isEstablishedHost: (host: string) => boolean;
+  /** True for a host that is never blocked whole as a threat. */
+  isProtectedHost: (host: string) => boolean;
 }
 
 export function getKeyHost(key: string): string {
@@ -26,7 +26,7 @@ export function getKeyHost(key: string): string {
 
 export function createCatalog(
   feeds: readonly FeedContent[],
-  isWellKnownHost: (host: string) => boolean,
+  isPopularDomain: (domain: string) => boolean,
 ): Catalog {
   const allowlist = new Set(
     feeds
@@ -36,15 +36,13 @@ export function createCatalog(
   const valuesByKey = new Map([...allowlist].map(host => [host, ALLOWED_CODE]));
 
   /**
-   * A protected host is never blocked whole as a threat. A brand's subdomains are protected too;
-   * those of other allowlisted or well-known domains are not, because many host customers' sites.
+   * A brand's subdomains are protected too. Those of other allowlisted or popular domains are not,
+   * because many of these host their customers' sites.
    */
   function isProtectedHost(host: string): boolean {
     const site = removeWwwPrefix(host);
-    if (allowlist.has(site) || isSharedHost(host)) return true;
-    const {subdomain, hasPrivateSuffix} = splitHost(site);
-    if (hasPrivateSuffix) return false;
-    return findBrandByDomain(host) !== null || (subdomain === '' && isWellKnownHost(site));
+    if (allowlist.has(site) || isPopularDomain(site) || isSharedHost(host)) return true;
+    return findBrandByDomain(host) !== null && !splitHost(site).hasPrivateSuffix;
   }
 
   function getKey(entry: string, category: BlockCategory): string | null {
@@ -66,5 +64,5 @@ export function createCatalog(
       valuesByKey.set(key, mergeValues(valuesByKey.get(key) ?? NO_VALUE, value));
     }
   }
-  return {valuesByKey, isEstablishedHost: host => isWellKnownHost(host) || isProtectedHost(host)};
+  return {valuesByKey, isProtectedHost};
 }

@@ -35,13 +35,15 @@ export function writeHeader(
   bytes: Uint8Array,
   kind: FileKind,
   {recordCount, builtAt}: Omit<FileHeader, 'checksum'>,
-): void {
+): FileHeader {
   const view = createView(bytes);
   view.setUint32(0, MAGIC_NUMBERS[kind]);
   view.setUint32(VERSION_OFFSET, FORMAT_VERSION);
   view.setUint32(RECORD_COUNT_OFFSET, recordCount);
   view.setFloat64(BUILT_AT_OFFSET, builtAt);
-  view.setUint32(CHECKSUM_OFFSET, computeChecksum(bytes.subarray(VERSION_OFFSET)));
+  const checksum = computeChecksum(bytes.subarray(VERSION_OFFSET));
+  view.setUint32(CHECKSUM_OFFSET, checksum);
+  return {checksum, recordCount, builtAt};
 }
 
 /** Verifies the kind, version, length and checksum of `bytes`, or throws BlocklistFormatError. */

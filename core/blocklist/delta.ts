@@ -1,8 +1,9 @@
-import {openBlocklist, type Blocklist} from './blocklist';
+import {createBlocklist, type Blocklist} from './blocklist';
 import {BlocklistFormatError, createView, readHeader, writeHeader} from './container';
 import {NO_VALUE} from './entry';
 import {
   finalizeList,
+  findRecordIndex,
   getListByteLength,
   getRecordOffset,
   readRecordHash,
@@ -79,7 +80,7 @@ export function applyDelta(base: Blocklist, delta: Uint8Array): Blocklist {
   for (let changeIndex = 0; changeIndex < changeCount; changeIndex++) {
     const hash = readRecordHash(deltaView, changeIndex);
     const startIndex = baseIndex;
-    while (baseIndex < base.recordCount && readRecordHash(baseView, baseIndex) < hash) baseIndex++;
+    baseIndex = findRecordIndex(baseView, baseIndex, base.recordCount, hash);
     appendRecords(base.bytes, startIndex, baseIndex);
     if (baseIndex < base.recordCount && readRecordHash(baseView, baseIndex) === hash) baseIndex++;
     if (readRecordValue(deltaView, changeIndex) !== NO_VALUE) {
@@ -87,9 +88,8 @@ export function applyDelta(base: Blocklist, delta: Uint8Array): Blocklist {
     }
   }
   appendRecords(base.bytes, baseIndex, base.recordCount);
-  finalizeList(bytes, targetCount, builtAt);
 
-  const target = openBlocklist(bytes);
+  const target = createBlocklist(bytes, finalizeList(bytes, targetCount, builtAt));
   if (target.checksum !== deltaView.getUint32(trailerOffset + 4)) {
     throw new BlocklistFormatError(`The delta applied to ${base.id} does not yield its target`);
   }

@@ -44,17 +44,24 @@ export function hashKey(key: string): number {
   return hash;
 }
 
+/** Returns the upper 32 bits of `hashKey(key)`. */
+export function hashKeyPrefix(key: string): number {
+  return Math.floor(hashKey(key) / 2 ** HASH_LOW_BIT_COUNT);
+}
+
 /** Returns a 32-bit checksum that detects any change confined to one 4-byte word. */
 export function computeChecksum(bytes: Uint8Array): number {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  const wordsEnd = bytes.length - (bytes.length % 4);
+  // Engines without a JIT index a typed array several times faster than they call a DataView. It
+  // needs alignment, and reads little-endian on every supported processor.
+  const aligned = bytes.byteOffset % 4 === 0 ? bytes : new Uint8Array(bytes);
+  const wordCount = bytes.length >>> 2;
+  const words = new Int32Array(aligned.buffer, aligned.byteOffset, wordCount);
+  const {imul} = Math;
   let state = bytes.length;
-  for (let offset = 0; offset < wordsEnd; offset += 4) {
-    state = Math.imul(state ^ view.getInt32(offset, true), 0x9e3779b1);
+  for (let index = 0; index < wordCount; index++) {
+    state = imul(state ^ words[index]!, 0x9e3779b1);
     state ^= state >>> 15;
   }
-  for (let offset = wordsEnd; offset < bytes.length; offset++) {
-    state = Math.imul(state ^ view.getUint8(offset), 0x9e3779b1);
-  }
+  for (const byte of bytes.subarray(wordCount * 4)) state = imul(state ^ byte, 0x9e3779b1);
   return avalanche(state) >>> 0;
 }

@@ -1,4 +1,4 @@
-import {createView, HEADER_BYTES, writeHeader} from './container';
+import {createView, HEADER_BYTES, writeHeader, type FileHeader} from './container';
 import {NO_VALUE, VALUE_BIT_COUNT, VALUE_MASK} from './entry';
 import {HASH_LOW_BIT_COUNT} from './hash';
 
@@ -7,6 +7,7 @@ export const RECORD_BYTES = 7;
 const INDEX_SLOT_BYTES = 4;
 const MAX_MEAN_BUCKET_SIZE = 16;
 const HASH_LOW_RANGE = 2 ** HASH_LOW_BIT_COUNT;
+const HASH_RANGE = 2 ** 32 * HASH_LOW_RANGE;
 
 export function getRecordOffset(recordIndex: number): number {
   return HEADER_BYTES + recordIndex * RECORD_BYTES;
@@ -28,10 +29,9 @@ function readRecordTail(view: DataView, offset: number): number {
 }
 
 export function readRecordHash(view: DataView, recordIndex: number): number {
-  const offset = getRecordOffset(recordIndex);
-  return (
-    view.getUint32(offset) * HASH_LOW_RANGE + (readRecordTail(view, offset) >>> VALUE_BIT_COUNT)
-  );
+  const offset = HEADER_BYTES + recordIndex * RECORD_BYTES;
+  const low = (view.getInt32(offset + 3) & 0xffffff) >> VALUE_BIT_COUNT;
+  return view.getUint32(offset) * HASH_LOW_RANGE + low;
 }
 
 export function readRecordValue(view: DataView, recordIndex: number): number {
@@ -49,22 +49,40 @@ export function writeRecord(
   view.setUint32(offset, Math.floor(hash / HASH_LOW_RANGE));
 }
 
+/**
+ * Returns the index of the first record from `startIndex` whose hash is at least `minHash`. Hashes
+ * are uniform, so it jumps to the expected index and walks from there, which takes a few reads.
+ */
+export function findRecordIndex(
+  view: DataView,
+  startIndex: number,
+  recordCount: number,
+  minHash: number,
+): number {
+  if (startIndex === recordCount) return startIndex;
+  const distance = ((minHash - readRecordHash(view, startIndex)) / HASH_RANGE) * recordCount;
+  let index = Math.min(startIndex + Math.max(0, Math.round(distance)), recordCount);
+  while (index > startIndex && readRecordHash(view, index - 1) >= minHash) index--;
+  while (index < recordCount && readRecordHash(view, index) < minHash) index++;
+  return index;
+}
+
 /** Writes the index and the header of a list whose records are in place. */
-export function finalizeList(bytes: Uint8Array, recordCount: number, builtAt: number): void {
+export function finalizeList(bytes: Uint8Array, recordCount: number, builtAt: number): FileHeader {
   const view = createView(bytes);
-  const bitCount = getBucketBitCount(recordCount);
+  const bucketCount = 2 ** getBucketBitCount(recordCount);
   const indexOffset = getRecordOffset(recordCount);
   let recordIndex = 0;
-  for (let bucket = 0; bucket <= 2 ** bitCount; bucket++) {
-    while (
-      recordIndex < recordCount &&
-      view.getUint32(getRecordOffset(recordIndex)) >>> (32 - bitCount) < bucket
-    ) {
-      recordIndex++;
-    }
+  for (let bucket = 0; bucket <= bucketCount; bucket++) {
+    recordIndex = findRecordIndex(
+      view,
+      recordIndex,
+      recordCount,
+      bucket * (HASH_RANGE / bucketCount),
+    );
     view.setUint32(indexOffset + bucket * INDEX_SLOT_BYTES, recordIndex);
   }
-  writeHeader(bytes, 'list', {recordCount, builtAt});
+  return writeHeader(bytes, 'list', {recordCount, builtAt});
 }
 
 export function encodeList(valuesByHash: ReadonlyMap<number, number>, builtAt: number): Uint8Array {

@@ -56,7 +56,9 @@ export function createBlocklistUpdater(options: BlocklistUpdaterOptions): Blockl
   async function replaceList(): Promise<void> {
     lastAttemptAt = clock.now();
     const newerList = await downloadNewerList(blocklist);
-    if (newerList !== null) blocklist = openBlocklist(await store.write(newerList.bytes));
+    if (newerList === null) return;
+    const storedBytes = await store.write(newerList.bytes);
+    blocklist = storedBytes === newerList.bytes ? newerList : openBlocklist(storedBytes);
   }
 
   function update(): Promise<void> {

@@ -71,7 +71,7 @@ describe('allowlist rules', () => {
   it.each([
     ['an allowlisted domain', 'good.test'],
     ['the www name of an allowlisted domain', 'www.good.test'],
-    ['a well-known domain', 'popular.test'],
+    ['a popular domain', 'popular.test'],
     ['a brand', 'google.com'],
     ['another brand', 'yahoo.com'],
     ["a brand's subdomain", 'mail.yahoo.com'],
@@ -82,7 +82,7 @@ describe('allowlist rules', () => {
   ])('never blocks %s as a threat', (_name, host) => {
     const list = createTestList(
       {phishing: [host], allowlist: ['good.test']},
-      {wellKnownHosts: ['popular.test']},
+      {popularDomains: ['popular.test']},
     );
 
     expect(list.findHostCategory(host, true)).toBeNull();
@@ -117,7 +117,7 @@ describe('allowlist rules', () => {
   it('keeps well-known adult domains and threats when the size budget is short', () => {
     const list = createTestList(
       {adult: ['obscure.test', 'popular.test'], phishing: ['page.test/kit', 'bad.test']},
-      {maxRecordCount: 2, wellKnownHosts: ['popular.test']},
+      {maxRecordCount: 2, popularDomains: ['popular.test']},
     );
 
     expect(list.recordCount).toBe(2);

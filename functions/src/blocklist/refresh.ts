@@ -2,12 +2,12 @@ import {openBlocklist} from '@porchlight/core/blocklist/blocklist';
 import {buildBlocklist} from '@porchlight/core/blocklist/builder';
 import {createCatalog, type Catalog, type FeedContent} from '@porchlight/core/blocklist/catalog';
 import {buildCloudIndex} from '@porchlight/core/blocklist/cloudIndex';
-import {isWellKnownHost} from '@porchlight/core/links/wellKnownDomains';
 import {DAY_MS, MINUTE_MS} from '@porchlight/core/time';
 import type {Dependencies} from '../shared/dependencies';
 import {getFeeds, type Feed} from './feeds';
 import {readSnapshotEntries, refreshFeed, type FeedSnapshot} from './feedSnapshots';
 import {deleteUnreferencedFiles, hashContent, readFile, writeFile} from './files';
+import {isPopularDomain} from './popularDomains';
 import {getRelease, saveRelease, type Release} from './release';
 
 const MAX_PREVIOUS_LIST_COUNT = 7;
@@ -43,7 +43,7 @@ async function loadCatalog(dependencies: Dependencies, sources: Source[]): Promi
   for (const {category, snapshot} of sources) {
     contents.push({category, entries: await readSnapshotEntries(dependencies, snapshot)});
   }
-  return createCatalog(contents, isWellKnownHost);
+  return createCatalog(contents, isPopularDomain);
 }
 
 async function buildRelease(

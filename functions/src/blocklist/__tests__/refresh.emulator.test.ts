@@ -130,7 +130,7 @@ describe('refreshRelease', () => {
     await expect(refreshAfter(0)).rejects.toThrow('the allowlist other is unread');
   });
 
-  it('leaves well-known domains out without an allowlist feed', async () => {
+  it('leaves popular domains out without an allowlist feed', async () => {
     feedReplies.main = 'github.com\nyahoo.com\ngoogletagmanager.com\nwix.com\nbad.test';
 
     expect((await refreshAfter(0)).list.recordCount).toBe(2);

@@ -1,6 +1,8 @@
+import {buffer} from 'node:stream/consumers';
 import {registerVpnPeerCallable, removeVpnPeerCallable} from '@porchlight/core/api/vpn';
-import {GATEWAY_ADDRESS, peerSyncResponseSchema} from '@porchlight/core/api/vpnGateway';
+import {GATEWAY_ADDRESS} from '@porchlight/core/api/vpnGateway';
 import {UPSTREAM_ADDRESS} from '@porchlight/core/dns/__tests__/dnsMessages';
+import {syncWithGateway} from '@porchlight/core/filter-host/gatewayClient';
 import {HOUR_MS} from '@porchlight/core/time';
 import {
   CLOUD_ONLY_EXAMPLE_DOMAIN,
@@ -53,19 +55,26 @@ async function connectPhone(address) {
   });
   await connectClient(machine, privateKeyPath, reply);
   await waitUntil(() => getVisibleIp(machine, WEBSITE_IP), SET_UP_TIMEOUT_MS);
-  return {...machine, client, visibleIpBefore, tunnelIp: reply.addresses[0].split('/')[0]};
+  return {...machine, client, reply, visibleIpBefore, tunnelIp: reply.addresses[0].split('/')[0]};
 }
 
-async function syncPhone(phone, settings = {}) {
-  const body = JSON.stringify({
+/** Uses the phone's own client, over a TCP connection from inside its namespace. */
+function syncPhone(phone, settings = {}) {
+  function exchangeTcp({localAddress, host, port}, request) {
+    const socat = phone.start([
+      'socat',
+      '-t0',
+      'STDIO',
+      `TCP:${host}:${port},bind=${localAddress}`,
+    ]);
+    socat.stdin.write(request);
+    return buffer(socat.stdout).finally(() => socat.stdin.destroy());
+  }
+  return syncWithGateway({exchangeTcp}, phone.reply, {
     settings: {safe_mode_on: true, adult_filter_on: false, overrides: [], ...settings},
     acknowledged_event_ids: [],
     wait_seconds: 0,
   });
-  const output = await phone.run(
-    `curl -sS --noproxy '*' --http1.0 -d '${body}' http://${GATEWAY_ADDRESS}/v1/sync`,
-  );
-  return peerSyncResponseSchema.parse(JSON.parse(output));
 }
 
 function dig(machine, ...args) {
