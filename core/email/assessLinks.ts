@@ -16,6 +16,16 @@ const MAX_URL_LENGTH = 4096;
 const ACTION_TEXT =
   /click|here|verif|confirm|log ?[io]n|sign[ -]?[io]n|update|upgrade|review|view|open|download|claim|pay|continue|restore|release|keep|activate|unlock|renew|track|start|access|secure|cancel|aqui|hier|ici/i;
 const FOOTER_TEXT = /unsubscribe|opt[ -]?out|preferences|privacy|terms|browser|web version/i;
+/** A web page served straight from object storage, which costs nothing and needs no domain. */
+const STORED_PAGE_URL =
+  /^https?:\/\/[^/]*(?:storage\.googleapis\.com|amazonaws\.com|core\.windows\.net|r2\.dev|ipfs)[^?]*(?:\.html?|\/ipfs\/)/;
+const DECEPTIVE_LINK_CODES = new Set([
+  'brand_in_subdomain',
+  'brand_lookalike',
+  'double_extension',
+  'executable_download',
+  'user_info',
+]);
 const URL_TEXT = /^\s*(?:https?:\/\/|www\.)\S+\s*$/i;
 
 /** `own` is the sender's domain, and `tracker` a mailing service's redirect. */
@@ -34,6 +44,9 @@ export interface LinkAssessment {
   hasOnlyEstablishedLinks: boolean;
   /** True when the link that the reader is asked to follow is unrelated to the sender. */
   hasUnrelatedAction: boolean;
+  /** True when no link is the sender's and an action link is neither a brand's nor a tracker. */
+  hasForeignAction: boolean;
+  hosts: string[];
   findings: Finding[];
   isTruncated: boolean;
 }
@@ -57,6 +70,14 @@ function showsOtherHost({anchor, verdict, destination}: AssessedLink): boolean {
   return shownHost !== undefined && !areRelatedHosts(shownHost, verdict.host);
 }
 
+function getRiskyLinkPoints({risk, reasons}: LinkVerdict): number {
+  const codes = reasons.map(reason => reason.code);
+  if (risk === 'high') {
+    return codes.some(code => DECEPTIVE_LINK_CODES.has(code)) ? 4 : 2.5;
+  }
+  return codes.includes('ip_host') || codes.includes('user_content') ? 2.5 : 1.5;
+}
+
 function findLinkFindings(link: AssessedLink, isAction: boolean): Finding[] {
   const {anchor, verdict, destination} = link;
   if (verdict.reasons.some(reason => reason.code === 'listed')) {
@@ -64,14 +85,17 @@ function findLinkFindings(link: AssessedLink, isAction: boolean): Finding[] {
   }
   const findings: Finding[] = [];
   if (destination === 'risky') {
-    const points = verdict.risk === 'high' ? 3 : 2;
+    const points = getRiskyLinkPoints(verdict);
     findings.push({signal: 'risky_link', points: isAction ? points : points - 1});
   } else if (isAction && (destination === 'hosted' || destination === 'shortener')) {
-    findings.push({signal: 'hidden_destination', points: 1.5});
+    findings.push({
+      signal: 'hidden_destination',
+      points: STORED_PAGE_URL.test(verdict.url) ? 2.5 : 1.5,
+    });
   }
   if (showsOtherHost(link)) {
     const showsBrand = findBrandByDomain(parseUrl(anchor.text.trim())?.host ?? '') !== null;
-    findings.push({signal: 'link_text_mismatch', points: showsBrand ? 2.5 : 1});
+    findings.push({signal: 'link_text_mismatch', points: showsBrand ? 3 : 1});
   }
   return findings;
 }
@@ -117,6 +141,12 @@ export function assessLinks(
     hasUnrelatedAction: [...actions].some(
       link => !['own', 'established', 'tracker'].includes(link.destination),
     ),
+    hasForeignAction:
+      !hasOwnLink &&
+      [...actions].some(
+        link => link.destination !== 'tracker' && link.verdict.officialBrand === null,
+      ),
+    hosts: links.map(link => link.verdict.host),
     findings: links.flatMap(link => findLinkFindings(link, actions.has(link))),
     isTruncated: anchors.length > MAX_LINK_COUNT,
   };

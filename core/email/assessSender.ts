@@ -1,6 +1,7 @@
 import type {Brand} from '../brands/brand';
 import {findBrandByDomain, isAmbiguousToken} from '../brands/brands';
 import {findBrandImitation} from '../brands/imitation';
+import {classifyHost} from '../links/classifyHost';
 import {splitHost} from '../links/host';
 import {hasRestrictedSuffix, isWellKnownHost} from '../links/wellKnownDomains';
 import {parseWordSet} from '../links/wordSet';
@@ -22,6 +23,8 @@ const SERVICE_WORDS = parseWordSet(`
   orders package parcel pay payment payments portal prime receipt refund renewal reward rewards secure
   security server service services shipping storage store subscription support system team tracking
   update verification wallet webmail
+  antivirus atendimento authority docs email hr kundenservice lottery mail payroll postal soporte tax
+  voicemail
 `);
 const FILLER_WORDS = parseWordSet('com inc ltd llc the my your from of and uk us <number>');
 /** Suffixes that cost little and rarely carry genuine mail. */
@@ -39,14 +42,22 @@ export interface SenderAssessment {
   type: 'established' | 'webmail' | 'other';
   /** The brand that owns the address's domain. */
   owner: Brand | null;
-  /** The brand that the display name claims. */
-  claimedBrand: Brand | null;
+  /** True when the provider reports a DMARC pass. */
+  isVerified: boolean;
+  /** True when the display name has a word such as "support" or "billing". */
+  hasServiceName: boolean;
   /** The display name's distinctive words. */
   nameWords: string[];
   findings: Finding[];
 }
 
-function findClaimedBrand(words: readonly string[]): Brand | null {
+interface BrandClaim {
+  brand: Brand;
+  /** True when the name can hardly be anyone else's. */
+  isUnmistakable: boolean;
+}
+
+function findBrandClaim(name: string, words: readonly string[]): BrandClaim | null {
   const mention = findBrandMention(words);
   if (!mention) {
     return null;
@@ -56,7 +67,10 @@ function findClaimedBrand(words: readonly string[]): Brand | null {
     (_, index) => index < mention.startIndex || index >= mention.startIndex + mention.wordCount,
   );
   const isWholeName = otherWords.every(word => SERVICE_WORDS.has(word) || FILLER_WORDS.has(word));
-  return isWholeName || !isAmbiguousToken(mention.token) ? mention.brand : null;
+  const isDistinctive = !isAmbiguousToken(mention.token);
+  const isAcronym = name.includes(mention.token.toUpperCase()) && mention.token.length <= 4;
+  const isUnmistakable = isWholeName && (isDistinctive || isAcronym || otherWords.length > 0);
+  return isWholeName || isDistinctive ? {brand: mention.brand, isUnmistakable} : null;
 }
 
 /** Detects generated labels such as `qzvkxtrmw`: long, with few vowels and unusual letters. */
@@ -68,16 +82,23 @@ function isRandomLabel(label: string): boolean {
       run => run.replace(/s?ch|[stp]h|ck|ng/g, 'c').length,
     ),
   );
-  return label.length >= 8 && consonantRunLength >= 3 && consonantRunLength + rareLetterCount >= 6;
+  return (
+    label.length >= 8 &&
+    consonantRunLength >= 3 &&
+    rareLetterCount + Number(consonantRunLength >= 6) > 0 &&
+    consonantRunLength + rareLetterCount >= 5
+  );
 }
 
-function findAddressFindings(host: string | null): Finding[] {
+function findAddressFindings(host: string | null, name: string): Finding[] {
   const parts = host === null ? null : splitHost(host);
   if (host === null || parts === null || !host.includes('.')) {
     return [{signal: 'irregular_address', points: 2}];
   }
   const findings: Finding[] = [];
-  if (isRandomLabel(parts.label)) {
+  // An acronym that the display name repeats, as in `HDFC Bank <a@hdfcbank.net>`, is not random.
+  const isNamed = name.toLowerCase().includes(parts.label.slice(0, 3));
+  if ((!isNamed && isRandomLabel(parts.label)) || classifyHost(parts.registrableDomain) !== null) {
     findings.push({signal: 'irregular_address', points: 2.5});
   } else if (TENANT_MAIL_HOST.test(host) || THROWAWAY_SUFFIXES.has(parts.suffix)) {
     findings.push({signal: 'irregular_address', points: 1.5});
@@ -109,8 +130,11 @@ function findReplyToFindings(sender: ForwardedSender, host: string | null): Find
   if (replyHost === null || host === null || sender.replyTo === sender.address) {
     return [];
   }
+  // Shop and invoicing platforms send for small businesses, which often use webmail.
+  const isPlatform =
+    !isWebmailHost(host) && isWellKnownHost(host) && !hasRestrictedSuffix(splitHost(host));
   if (isWebmailHost(replyHost)) {
-    return [{signal: 'reply_to_mismatch', points: 1.5}];
+    return [{signal: 'reply_to_mismatch', points: isPlatform ? 0.5 : 2}];
   }
   const isExpected = areRelatedHosts(host, replyHost) || isWellKnownHost(replyHost);
   return isExpected ? [] : [{signal: 'reply_to_mismatch', points: 0.5}];
@@ -144,22 +168,26 @@ export function assessSender(sender: ForwardedSender, email: ParsedEmail): Sende
   const words = tokenizedName.tokens.filter(token => token !== SENTENCE_END);
   // Mailing lists and sharing services write "Name via Service" over their own address.
   const isRelayed = words.includes('via');
-  const claimedBrand = isRelayed ? null : findClaimedBrand(words);
+  const claim = isRelayed ? null : findBrandClaim(name, words);
+  const hasServiceName = words.some(word => SERVICE_WORDS.has(word));
 
   const findings = [
-    ...(type === 'other' && owner === null ? findAddressFindings(host) : []),
+    ...(type === 'other' && owner === null ? findAddressFindings(host, name) : []),
     ...findAuthenticationFindings(sender, owner !== null),
     ...(getHeader(email, 'list-id') === null ? findReplyToFindings(sender, host) : []),
   ];
   const label = host === null ? '' : splitHost(host).label.replace(/-/g, '');
   // The brand table lacks most national and mail-only domains, such as `dpd.com.pl`.
   const mayOwnDomain =
-    type !== 'webmail' && claimedBrand?.tokens.some(token => label.includes(token));
-  if (claimedBrand !== null && claimedBrand !== owner && !mayOwnDomain) {
-    findings.push({signal: 'brand_name_mismatch', points: type === 'established' ? 2 : 3});
+    type !== 'webmail' && claim?.brand.tokens.some(token => label.includes(token));
+  if (claim !== null && claim.brand !== owner && !mayOwnDomain) {
+    findings.push({
+      signal: 'brand_name_mismatch',
+      points: claim.isUnmistakable ? (type === 'established' ? 2.5 : 4) : 2,
+    });
   } else if (host !== null && !isRelayed && namesOtherDomain(name, host)) {
     findings.push({signal: 'brand_name_mismatch', points: 1.5});
-  } else if (type === 'webmail' && words.some(word => SERVICE_WORDS.has(word))) {
+  } else if (type === 'webmail' && hasServiceName) {
     findings.push({signal: 'personal_address', points: 2});
   }
   const subject = tokenizeText(email.subject.slice(0, MAX_SUBJECT_LENGTH));
@@ -167,5 +195,6 @@ export function assessSender(sender: ForwardedSender, email: ParsedEmail): Sende
     findings.push({signal: 'disguised_text', points: 2});
   }
   const nameWords = words.filter(word => !SERVICE_WORDS.has(word) && !FILLER_WORDS.has(word));
-  return {host, type, owner, claimedBrand, nameWords, findings};
+  const isVerified = sender.authentication.dmarc === 'pass';
+  return {host, type, owner, isVerified, hasServiceName, nameWords, findings};
 }

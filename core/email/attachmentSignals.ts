@@ -18,7 +18,12 @@ const EXECUTABLE_SIGNATURE = /^(?:4d5a..00|7f454c46|c[ef]faedfe|6465780a|4c00000
 const ARCHIVE_SIGNATURE = /^(?:526172211a07|377abcaf271c|4d534346)/;
 const HTML_SIGNATURE = /^\s*<(?:!doctype html|html|script)/i;
 
-function classifyAttachment({fileName, mimeType, content}: EmailAttachment): EmailSignal | null {
+function classifyAttachment({
+  fileName,
+  mimeType,
+  content,
+  isEmbedded,
+}: EmailAttachment): EmailSignal | null {
   const leadingBytes = Array.from(content.subarray(0, SNIFF_BYTE_COUNT));
   const leadingHex = leadingBytes.map(byte => byte.toString(16).padStart(2, '0')).join('');
   // Windows ignores trailing dots and spaces in a file name.
@@ -46,7 +51,7 @@ function classifyAttachment({fileName, mimeType, content}: EmailAttachment): Ema
     return 'executable_attachment';
   }
   // Apple Mail stores the body text that follows an attachment as ATT00001.htm.
-  if (isWebPageName && !/^att\d{5}\.htm$/i.test(fileName)) {
+  if (isWebPageName && !isEmbedded && !/^att\d{5}\.htm$/i.test(fileName)) {
     return 'web_page_attachment';
   }
   if (MACRO_EXTENSION.test(extension)) {

@@ -24,6 +24,8 @@ const PRETEXTS: [EmailSignal, points: number, ...Concept[]][] = [
   ['transfer_request', 0.5, 'fee_request'],
   ['crypto_request', 1.5, 'crypto_request'],
   ['advance_fee', 1.5, 'windfall_story', 'loan_offer'],
+  ['stranger_approach', 1, 'formal_introduction', 'personal_data_request'],
+  ['stranger_approach', 0.5, 'reply_request'],
   ['investment_offer', 1.5, 'investment_offer'],
 ];
 
@@ -41,7 +43,10 @@ const SIGNAL_BY_KIND: Partial<Record<ScamKind, EmailSignal>> = {
   code_request: 'credential_request',
 };
 
-export function findPretextFindings({concepts}: EmailEvidence): Finding[] {
+export function findPretextFindings({concepts, isDeliveryReport}: EmailEvidence): Finding[] {
+  if (isDeliveryReport) {
+    return [];
+  }
   return PRETEXTS.filter(([, , ...candidates]) => hasAnyConcept(concepts, candidates)).map(
     ([signal, points]) => ({signal, points}),
   );
@@ -78,13 +83,22 @@ export function findRequestFindings(evidence: EmailEvidence): Finding[] {
   const {concepts, sender, links} = evidence;
   const findings: Finding[] = [];
   // Newsletters and banks describe these scams, from their own domain and with links to it.
-  const isPublisher = sender.type !== 'webmail' && links.hasOwnLink;
+  const isPublisher =
+    sender.type !== 'webmail' &&
+    !evidence.hasHiddenRecipients &&
+    (links.hasOwnLink || (sender.type === 'established' && sender.isVerified));
   for (const {kind, strength} of matchScamPatterns(concepts)) {
     const signal = SIGNAL_BY_KIND[kind];
-    if (signal && strength !== 'pretext') {
+    if (signal && (strength === 'conclusive' || strength === 'strong')) {
       const points = strength === 'conclusive' ? 4.5 : 2.5;
       findings.push({signal, points: isPublisher ? points - 2.5 : points});
     }
+  }
+  if (evidence.hasHiddenRecipients && concepts.has('large_sum')) {
+    findings.push({signal: 'advance_fee', points: 1.5});
+  }
+  if (sender.type === 'webmail' && concepts.has('favor_request') && concepts.has('secrecy')) {
+    findings.push({signal: 'stranger_approach', points: 2});
   }
   if (concepts.has('changed_bank_details')) {
     findings.push({signal: 'changed_bank_details', points: isPublisher ? 2 : 4});

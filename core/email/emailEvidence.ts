@@ -16,6 +16,8 @@ export type EmailAnalysisOptions = SenderOptions & LinkOptions;
 /** A scam makes its request early. Reading further mostly adds chance matches in newsletters. */
 export const MAX_WORDING_LENGTH = 3000;
 export const MAX_PLAIN_TEXT_LENGTH = 256 * 1024;
+/** The wording model also learns from texts, so it reads a comparable length. */
+const MODEL_TOKEN_COUNT = 120;
 const MAX_SUBJECT_LENGTH = 1000;
 /** Preview-text padding: runs of invisible characters between spaces. */
 const PADDING = /(?:[\s\u00ad\u200b-\u200d\u2060\ufeff]|\u034f){4,}/g;
@@ -32,6 +34,8 @@ export interface EmailEvidence {
   hasDisguisedBody: boolean;
   hasPasswordField: boolean;
   hasHiddenRecipients: boolean;
+  /** A bounce, whose talk of full mailboxes and failed delivery is no pretext. */
+  isDeliveryReport: boolean;
   /** The subject, the display name or a link carries the recipient's address, as kits insert it. */
   echoesRecipient: boolean;
   isPartlyChecked: boolean;
@@ -96,10 +100,13 @@ export async function collectEmailEvidence(
     attachmentSignals: findAttachmentSignals(email.attachments),
     concepts,
     tokens,
-    wordingHashes: hashWording(tokens, concepts),
+    wordingHashes: hashWording(tokens.slice(0, MODEL_TOKEN_COUNT), concepts),
     hasDisguisedBody: disguisedWordCount >= 3,
     hasPasswordField: body.hasPasswordField,
     hasHiddenRecipients: /undisclosed|^recipients\b/i.test(getHeader(email, 'to') ?? ''),
+    isDeliveryReport:
+      /mailer-daemon|^postmaster@/i.test(email.from.address || email.from.name) &&
+      (email.html === '' || /^multipart\/report/i.test(getHeader(email, 'content-type') ?? '')),
     echoesRecipient: echoesRecipient(email, body.anchors),
     isPartlyChecked: email.isTruncated || body.isTruncated || links.isTruncated,
   };

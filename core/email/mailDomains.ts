@@ -5,10 +5,10 @@ import {parseWordSet} from '../links/wordSet';
 /** Providers that give anyone an address, under any public suffix: `yahoo.com`, `yahoo.co.uk`. */
 const WEBMAIL_LABELS = parseWordSet(`
   126 163 aim aol bellsouth bigpond bol btinternet charter citromail earthlink fastmail freenet gmail
-  gmx googlemail hotmail hushmail icloud interia juno laposte libero lycos mailfence naver netscape
+  gmx googlemail hotmail hushmail icloud iinet interia juno laposte libero lycos mailfence naver netscape
   netzero ntlworld onet optonline optusnet outlook proton protonmail qq rambler rediffmail roadrunner
   rocketmail sbcglobal seznam sina sympatico t-online tuta tutanota uol virgilio wanadoo windowslive
-  yahoo yandex ymail zohomail
+  yahoo yandex talktalk tiscali twc windstream centurylink frontier mweb xtra bluewin telenet ymail zohomail
 `);
 const WEBMAIL_DOMAINS = parseWordSet(`
   accountant.com att.net bk.ru comcast.net consultant.com cox.net currently.com email.com

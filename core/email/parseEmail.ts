@@ -20,6 +20,8 @@ export interface EmailAttachment {
   fileName: string;
   mimeType: string;
   content: Uint8Array;
+  /** True for an image that the HTML body displays. */
+  isEmbedded: boolean;
 }
 
 export interface ParsedEmail {
@@ -98,8 +100,9 @@ export async function parseEmail(rawMessage: Uint8Array): Promise<ParsedEmail> {
     headers: email.headers,
     text: email.text ?? '',
     html: email.html ?? '',
-    attachments: attachments.map(({filename, mimeType, content}) => ({
+    attachments: attachments.map(({filename, mimeType, content, related}) => ({
       fileName: filename ?? '',
+      isEmbedded: related === true && mimeType.startsWith('image/'),
       mimeType,
       content:
         typeof content === 'string' ? new TextEncoder().encode(content) : new Uint8Array(content),

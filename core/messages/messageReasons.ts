@@ -7,7 +7,12 @@ const CONCEPTS_BY_REASON: Partial<Record<MessageReason, Concept[]>> = {
   asks_for_gift_cards: ['gift_card_request'],
   asks_to_move_money: ['safe_account_request'],
   asks_for_crypto: ['crypto_request'],
-  asks_for_money: ['money_request', 'transfer_request', 'changed_bank_details'],
+  asks_for_money: [
+    'money_request',
+    'transfer_request',
+    'changed_bank_details',
+    'overpayment_request',
+  ],
   asks_for_fee: ['fee_request'],
   asks_for_details: ['credential_request', 'wallet_request', 'personal_data_request'],
   asks_for_remote_access: ['remote_access_request'],

@@ -8,8 +8,9 @@ export interface ScamPattern {
    * - `conclusive`: no honest sender writes this.
    * - `strong`: honest senders rarely do.
    * - `pretext`: genuine notices say the same, so it counts only with a doubtful link or sender.
+   * - `dispute`: an invitation to dispute a charge or a sign-in, as genuine alerts have.
    */
-  strength: 'conclusive' | 'strong' | 'pretext';
+  strength: 'conclusive' | 'strong' | 'pretext' | 'dispute';
 }
 
 const PAYMENT: Concept[] = [
@@ -50,8 +51,10 @@ const SCAM_PATTERNS = [
   ...definePatterns('strong', [
     ['code_request', ['code_request']],
     ['tech_support', ['remote_access_request']],
+    ['refund', ['overpayment_request']],
     ['tech_support', ['device_problem'], ['call_request']],
     ['family_emergency', ['relative_address'], ['new_number']],
+    ['family_emergency', ['relative_address'], ['personal_trouble'], ['secrecy']],
     ['family_emergency', ['relative_address'], ['personal_trouble'], PAYMENT],
     ['gift_card', ['gift_card_request']],
     ['government_threat', ['legal_threat'], ['call_request', ...PAYMENT]],
@@ -65,6 +68,7 @@ const SCAM_PATTERNS = [
       ['windfall_story'],
       ['large_sum', 'formal_introduction', 'personal_data_request', 'reply_request'],
     ],
+    ['advance_fee', ['large_sum'], ['formal_introduction', 'personal_data_request']],
     ['job_offer', ['job_offer'], ['switch_app_request']],
     ['investment', ['investment_offer'], ['switch_app_request', 'crypto_request', 'fee_request']],
     ['fake_invoice', ['callback_product'], ['charge_notice'], CALLBACK],
@@ -74,7 +78,7 @@ const SCAM_PATTERNS = [
     ['delivery_fee', ['delivery_problem']],
     ['government_threat', ['legal_threat', 'utility_cutoff']],
     ['tech_support', ['device_problem']],
-    ['fake_invoice', ['charge_notice'], CALLBACK],
+    ['fake_invoice', ['callback_product'], CALLBACK],
     ['investment', ['investment_offer', 'crypto_request']],
     ['job_offer', ['job_offer']],
     ['advance_fee', ['windfall_story', 'loan_offer']],
@@ -85,9 +89,13 @@ const SCAM_PATTERNS = [
     ['refund', ['refund_offer']],
     ['prize', ['prize_offer']],
     ['romance', ['dating_lure']],
-    ['account_phishing', ['credential_request', 'not_you']],
+    ['account_phishing', ['credential_request']],
     ['government_threat', ['government_agency'], PRESSURE],
     ['other', ['exposure_notice', 'miracle_cure', 'fee_request', 'changed_bank_details']],
+  ]),
+  ...definePatterns('dispute', [
+    ['fake_invoice', ['charge_notice'], CALLBACK],
+    ['account_phishing', ['not_you']],
   ]),
 ];
 

@@ -30,7 +30,7 @@ const LETTER_BY_SUBSTITUTE: Record<string, string> = {0: 'o', 1: 'i', 3: 'e', 5:
 const COMMONLY_DISGUISED_WORD =
   /^(?:account|wallet|payment|paypal|amazon|verify|verification|suspended|locked|blocked|password|bitcoin|reward|refund|invoice|security|confirm|update|bank|norton|mcafee|subscriber|subscription|received|click|customer|delivery|package|unusual|disabled|microsoft|coinbase|your)s?$/;
 /** A capital I in place of l (`PayPaI`), and l in place of a capital I (`lnvoice`). */
-const SWAPPED_LETTER = /[a-z]{2}I(?=[a-z]{0,2}\b)|\bl(?=mp[a-z]{4}|n[vfs][a-z]{4})/g;
+const SWAPPED_LETTER = /[a-z]II?(?=(?:ing|e|ed)?\b)|\bl(?=mp[a-z]{4}|n[vfs][a-z]{4})/g;
 /** A full stop after another one, or after an abbreviation, ends no sentence. */
 const TOKEN_BEFORE_IGNORED_STOP = /^(?:\.|mr|mrs|ms|dr|no)$/;
 
@@ -84,7 +84,9 @@ function revealText(text: string): {plainText: string; disguisedWordCount: numbe
     plainText = plainText.replace(EMAIL_ADDRESS, ` ${EMAIL_MARKER} `);
   }
   plainText = plainText
-    .replace(SWAPPED_LETTER, match => (match === 'l' ? 'i' : `${match.slice(0, 2)}l`))
+    .replace(SWAPPED_LETTER, match =>
+      match === 'l' ? countDisguise('i') : match.replace(/I/g, 'l'),
+    )
     .toLowerCase()
     .replace(/['\u2018\u2019`]/g, '')
     .replace(SPACED_LETTERS, word => countDisguise(word.replace(/[^a-z]/g, '')))

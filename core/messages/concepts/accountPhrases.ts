@@ -3,7 +3,7 @@ import type {Phrase} from '../phraseMatcher';
 const ACCOUNT =
   'account|accounts|acct|acc|ac|a_c|card|debit|wallet|access|id|profile|banking|netbanking|yono|sim|membership|subscription|service|services|mailbox|kyc|line|page';
 const DISABLED =
-  'suspend*|suspension|locked|block|blocked|restrict*|limited|disabl*|deactivat*|de_activat*|frozen|freeze|terminat*|closed|closure|on_hold|compromised|flagged|inactive|expired|expire|deleted|deletion|revoked|disconnect*|shut_down|shutdown';
+  'suspend*|suspension|locked|block|blocked|restrict*|limited|disabl*|deactivat*|de_activat*|frozen|freeze|terminat*|closed|closure|on_hold|compromised|flagged|paused|inactive|expired|expire|deleted|deletion|revoked|disconnect*|shut_down|shutdown';
 const PARCEL = 'package|packages|parcel|parcels|shipment|delivery|item|goods|consignment|order';
 const FAILED =
   'unable|couldnt|could_not|cannot|cant|can_not|failed|fail|not_able|werent_able|wasnt_able|trouble';
@@ -62,9 +62,11 @@ export const ACCOUNT_PHRASES = {
   delivery_problem: [
     `${PARCEL} ~9 on_hold|held|suspended|undeliverable|returned_to|detained|stuck|awaiting_payment|unclaimed|customs|warehouse|depot|not_be_delivered|cannot_be|failed|waiting_for_delivery|pending_delivery`,
     `${FAILED}|attempted|tried ~3 deliver|delivered|delivery`,
-    'incomplete|incorrect|invalid|wrong|missing|unclear|insufficient ~3 address|house_number|street_number|postcode|zip_code',
-    'address ~4 incomplete|incorrect|invalid|wrong|missing|corrected',
+    'incomplete|incorrect|invalid|wrong|missing|unclear|insufficient ~3 address|door_number|house_number|street_number|postcode|zip_code',
+    'address|postcode|postal_code|zip_code|label ~4 damaged|unclear|incomplete|incorrect|invalid|wrong|missing|corrected',
     'redeliver*|re_deliver*',
+    'to receive|release|claim your package|parcel|shipment',
+    'still on_hold',
     `missed ~2 ${PARCEL}|you`,
     'reschedule|rebook|schedule|arrange ~3 delivery',
     'update|confirm|correct|verify ~3 address',

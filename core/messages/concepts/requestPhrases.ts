@@ -3,9 +3,9 @@ import type {Phrase} from '../phraseMatcher';
 const VERIFY =
   'verify|reverify|confirm|reconfirm|validate|revalidate|update|authenticate|reauthenticate|reactivate|restore|unlock|unblock|recover|regain|secure|upgrade|rectify|resubmit|reenter';
 const CREDENTIAL =
-  'account|accounts|acct|ac|a_c|identity|details|detail|information|info|credentials|password|card|billing|payment|profile|wallet|access|ownership|mailbox|kyc|pan|pancard|aadhaar|aadhar|ssn|login|records|id|banking|netbanking|device';
+  'account|accounts|acct|ac|a_c|identity|details|detail|information|info|credentials|password|card|billing|payment|profile|wallet|access|ownership|mailbox|kyc|pan|pancard|aadhaar|aadhar|ssn|login|records|id|banking|netbanking|device|date_of_birth|medicare';
 const SEND = 'send|give|tell|text|forward|read|share|provide';
-const CODE = 'code|codes|otp|pin|passcode|digits|password';
+const CODE = 'code|codes|otp|pin|passcode|digits';
 const GIFT_CARD =
   'gift_card*|giftcard*|itunes|steam_card*|steam_wallet|google_play_card*|apple_card*|razer_gold|prepaid_card*|vanilla_card*|green_dot|moneypak|gift_voucher*|gift_certificate*';
 const CRYPTO = 'bitcoin*|btc|usdt|ethereum|eth|crypto|cryptocurrency|tether|litecoin|ltc|monero';
@@ -13,7 +13,7 @@ const FUNDS = 'money|funds|savings|balance|cash|<money>';
 const CALL =
   'call|calling|dial|ring|phone|contact|contacting|reach|helpline|helpdesk|hotline|toll_free';
 const DISPUTE =
-  'dispute|unauthori*|not_authori*|didnt_authori*|not_make|didnt_make|not_made|not_place|didnt_place|not_recogni*|dont_recogni*|not_you|wasnt_you|not_order|not_initiate*|not_done|not_approve|stop_this|reverse';
+  'dispute|unauthori*|not_authori*|didnt_authori*|not_make|didnt_make|not_made|not_place|didnt_place|not_recogni*|dont_recogni*|not_request|didnt_request|not_expecting|not_you|wasnt_you|not_order|not_initiate*|not_done|not_approve|stop_this|reverse';
 const CANCEL = 'cancel|cancellation|cancelation|refund|discontinue|terminate';
 const CHAT_APP = 'whatsapp|whats_app|telegram|wechat|hangouts|google_chat|viber|kik|signal_app';
 
@@ -32,7 +32,8 @@ export const REQUEST_PHRASES = {
     'connect|link|sync|synchroni*|validate|verify|migrate|merge|secure ~2 wallet|wallets',
   ],
   code_request: [
-    `${SEND} me|us ~5 ${CODE}`,
+    `${SEND} me|us ~1 the|that|your ${CODE}`,
+    `${SEND} me|us ~3 digit|verification|security|confirmation|time|google|whatsapp|login|sms ${CODE}`,
     `${SEND} ~4 ${CODE} ~4 to_me|to_us|with_me|with_us|back|our_agent|our_representative|our_executive`,
     `reply|respond ~2 with ~4 ${CODE} ~3 sent|received|receive|texted|got`,
     `${CODE} ~8 by_mistake|by_accident|accidentally|mistakenly ~~10 ${SEND}`,
@@ -52,6 +53,7 @@ export const REQUEST_PHRASES = {
     'move|transfer|moved|transferred|send|deposit|moving ~9 safe|secure|protected|holding|safety|safekeeping|secured ~1 account|wallet|locker|vault',
     `move|transfer|withdraw ~3 ${FUNDS} ~8 protect|safeguard|keep_it_safe|safekeeping|safety`,
     `protect|safeguard|secure ~2 money|funds|savings ~6 move|transfer|withdraw`,
+    'safe|safekeeping|holding account ~~8 transfer|move ~2 money|funds|savings|balance',
     'courier|officer|agent ~6 collect|pick_up ~3 cash|card|cards|gold|money',
     'hand|give ~3 cash|card|cards|gold ~4 courier|officer|agent',
   ],
@@ -64,7 +66,7 @@ export const REQUEST_PHRASES = {
     `send|lend|loan|transfer|wire|zelle|venmo|etransfer ~1 me|us ~3 ${FUNDS}|<number>`,
     'can|could|would|will you|u ~3 pay|cover|transfer|settle ~6 bill|bills|invoice|rent|for_me|<money>|fee|fees',
     `can|could|would|please|pls ~4 send|transfer|wire ~2 ${FUNDS}`,
-    `i|im|we ~2 need|needs|borrow|short ~3 ${FUNDS}|bail`,
+    `i|im|we|and ~2 need|needs|borrow|short ~3 ${FUNDS}|bail`,
     'need|have|got to pay ~4 bill|bills|invoice|rent|fine|lawyer',
     'help ~3 pay|paying|with_a_payment|with_a_bill|financially',
     'pay_you_back|pay_u_back|pay_it_back|repay_you|reimburse_you',
@@ -94,6 +96,9 @@ export const REQUEST_PHRASES = {
   remote_access_request: [
     'install|download|open|run ~4 anydesk|any_desk|teamviewer|team_viewer|quicksupport|ultraviewer|logmein|rustdesk|supremo',
     'give|allow|grant|need ~3 remote_access|remote_control',
+  ],
+  overpayment_request: [
+    'refunded|sent|paid|credited|transferred ~8 by_mistake|too_much|in_error|accidentally ~~8 return|send_back|send_it_back|pay_back',
   ],
   call_request: [`${CALL}|callback|whatsapp ~7 <phone>`],
   cancel_callback: [

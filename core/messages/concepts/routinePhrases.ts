@@ -21,6 +21,11 @@ export const ROUTINE_PHRASES = {
     'avl|avbl|available|avail|current|updated|new|remaining ~2 bal|balance|limit|lmt',
     'ending ~2 <number>',
     'debited|credited|spent|withdrawn ~8 a_c|ac|acct|account|card',
+    'a_c|acct ~4 debited|credited',
+    'successfully|successful ~3 processed|updated|added|registered|activated|credited|completed|paid',
+    'processed|updated|added|registered|activated|credited|completed successfully',
+    'min|minimum|total ~1 due',
+    'txn|ref_no|refno|rrn|emi|bal',
     'upi|imps|neft|rtgs|utr|subtotal|sub_total',
   ],
   delivery_update: [

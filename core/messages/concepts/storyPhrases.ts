@@ -1,7 +1,7 @@
 import type {Phrase} from '../phraseMatcher';
 
 const REFUND =
-  'refund|refunds|rebate|reimbursement|compensation|overpayment|grant|stimulus|relief|allowance|subsidy|payout|settlement|cashback|benefit';
+  'refund|refunds|rebate|reimbursement|compensation|overpayment|grant|stimulus|relief|allowance|subsidy|payout|settlement|cashback';
 const PRIZE =
   'prize|prizes|reward|rewards|gift|bonus|voucher|winnings|jackpot|award|free|spins|airdrop|tokens|giftcard|<money>';
 const RELATIVE =
@@ -18,10 +18,12 @@ export const STORY_PHRASES = {
     'paid|charged|billed twice',
     'deposit|claim|accept|collect ~2 funds|money|transfer|payment',
     'tax refund|rebate',
+    'pending|unclaimed ~1 payment|transfer|deposit ~~20 deposit|claim|accept',
+    'ready|waiting to_be claimed|deposited',
   ],
   prize_offer: [
     'you|youve|u|your_number|your_email|your_mobile ~4 won|awarded|winner',
-    'you|youve|youre|u ~3 selected|chosen|picked ~6 receive|win|participate|reward|prize|gift|exclusive|winner|free',
+    'you|youve|youre|u ~3 selected|chosen|picked ~6 voucher|<money>|receive|win|participate|reward|prize|gift|exclusive|winner|free',
     `claim|redeem|collect|unlock ~4 ${PRIZE}`,
     `congrat* ~~8 won|winner|selected|chosen|${PRIZE}`,
     'survey|questions ~~10 reward|gift|prize|receive_a',
@@ -45,6 +47,7 @@ export const STORY_PHRASES = {
   ],
   job_offer: [
     'earn|earning|make|salary|income|pay|paid|commission|wage ~6 <money>|<number> ~4 per_day|a_day|daily|day|per_week|weekly|an_hour|per_hour',
+    'salary|income|pay|wage ~2 <money> ~1 daily',
     'daily ~1 salary|income|pay|wage|earnings ~4 <money>|<number>',
     'part_time|parttime|remote|online|work_from_home|flexible ~3 job|jobs|work|position|role|opportunity|assistant ~~30 <money>|salary|earn',
     'like|liking|rate|rating|review|reviewing|boost*|optimi* ~2 videos|products|hotels|apps|movies|merchants ~~15 earn|paid|commission|<money>',
@@ -57,10 +60,10 @@ export const STORY_PHRASES = {
     'debt|loan|loans ~2 forgiveness|relief|forgiven|written_off',
   ],
   miracle_cure: [
-    'big_pharma|doctors|doctor|scientists ~5 hate|stunned|shocked|furious|baffled|hiding|doesnt_want|dont_want|ban',
-    'weird|strange|simple|secret|ancient|odd|bizarre ~3 trick|ritual|loophole|hack',
+    'doctors|doctor|scientists ~3 hate|stunned|shocked|furious|baffled|hiding|doesnt_want|dont_want',
+    'weird|strange|simple|secret|ancient|odd|bizarre ~3 trick|ritual|loophole ~~12 pain|fat|weight|memory|blood|men|vision|hearing|wealth|lottery|doctors',
     'reverse*|cure|cures|melt*|flush*|eliminat* ~3 diabetes|fat|tinnitus|neuropathy|dementia|memory_loss|fungus',
-    'erectile|erection*|viagra|cialis|keto_gummies|cbd_gummies|penis',
+    'erectile|erection*|viagra|cialis|keto_gummies|cbd_gummies',
   ],
   windfall_story: [
     'next_of_kin|unclaimed_fund*|inheritance|consignment_box*|trunk_box*|dormant_account|atm_card|atm_visa|diplomatic_agent|contract_sum|over_invoiced',
@@ -81,13 +84,13 @@ export const STORY_PHRASES = {
   ],
   formal_introduction: [
     'i_am|im|my_name_is|this_is mr|mrs|miss|ms|dr|barrister|barr|sgt|sergeant|capt|captain|general|prince|engr|rev|sir',
-    'barrister|esq|dearest|dear_beloved|dear_friend|compliments_of_the|remain_blessed|god_bless_you',
+    'barrister|dearest|dear_beloved|compliments_of_the|remain_blessed|god_bless_you',
     'come ~3 as_a_surprise',
     'got|found ~1 your contact|email|address ~3 from|through|on',
   ],
   relative_address: [
     `hi|hey|hello|hiya|morning|dear ${RELATIVE}`,
-    `${RELATIVE} its|it_is|this_is|im|i|ive|my|please|can|help`,
+    `${RELATIVE} its|it_is|this_is|im|i|ive|my|please|can|help|save`,
     'your ~1 grandson|granddaughter|grandchild|son|daughter|nephew|niece',
   ],
   new_number: [
@@ -106,6 +109,7 @@ export const STORY_PHRASES = {
   ],
   secrecy: [
     'dont|do_not|not_to ~1 tell|inform|discuss|mention ~3 anyone|anybody|mom|mum|dad|family|bank|staff|parents|teller',
+    'discreet|discreetly',
     'keep ~3 secret|confidential|between_us|to_yourself|quiet',
     'strictly|utmost|absolute|top confidential*|secrecy|secret',
   ],

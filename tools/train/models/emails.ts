@@ -4,7 +4,12 @@ import {collectMessageEvidence} from '@porchlight/core/messages/messageEvidence'
 import type {LinearModel} from '@porchlight/core/models/linearModel';
 import {writeGeneratedModule} from '../generatedModule';
 import {trainLogisticRegression, type HashedExample} from '../logisticRegression';
-import {readEmailCorpus, readWrittenExamples, type LabelledMessage} from '../messages/corpus';
+import {
+  readEmailCorpus,
+  readTextCorpus,
+  readWrittenExamples,
+  type LabelledMessage,
+} from '../messages/corpus';
 import {
   hashBaselineFeatures,
   printValidation,
@@ -21,8 +26,9 @@ const WEIGHT_BY_SOURCE: Record<string, number> = {
   'transactional-templates': 6,
   'spamassassin-easy-ham': 0.5,
   nazario: 0.7,
-  'emails-train': 6,
-  'texts-train': 1,
+  'emails-train': 8,
+  'texts-train': 1.5,
+  imc25: 0.4,
 };
 
 export async function prepareExamples(messages: LabelledMessage[]): Promise<EmailExample[]> {
@@ -43,34 +49,42 @@ function weighExample({isPositive, source}: LabelledMessage, hashes: number[]): 
   return {hashes, isPositive, weight: WEIGHT_BY_SOURCE[source] ?? 1};
 }
 
-export function readWrittenBodies(): HashedExample[] {
-  return [...readWrittenExamples('emails-train'), ...readWrittenExamples('texts-train')].map(
-    message => weighExample(message, collectMessageEvidence(message.content, {}).wordingHashes),
+/** Scam texts use the same pretexts as today's scam mail, of which the data has little. */
+export function readExtraBodies(dataDirectory: string): HashedExample[] {
+  const serviceTexts = readTextCorpus(dataDirectory).filter(text => text.source !== 'mishra-soni');
+  return [
+    ...serviceTexts,
+    ...readWrittenExamples('emails-train'),
+    ...readWrittenExamples('texts-train'),
+  ].map(message =>
+    weighExample(message, collectMessageEvidence(message.content, {}).wordingHashes),
   );
 }
 
 export function trainWordingModel(
   examples: EmailExample[],
-  writtenBodies: HashedExample[],
+  extraBodies: HashedExample[],
 ): LinearModel {
   const publicBodies = examples.map(example =>
     weighExample(example, example.evidence.wordingHashes),
   );
-  return trainLogisticRegression([...publicBodies, ...writtenBodies], WORDING_OPTIONS);
+  return trainLogisticRegression([...publicBodies, ...extraBodies], WORDING_OPTIONS);
 }
 
 export async function train(dataDirectory: string): Promise<void> {
   const publicExamples = await prepareExamples(readEmailCorpus(dataDirectory));
-  const writtenBodies = readWrittenBodies();
+  const extraBodies = readExtraBodies(dataDirectory);
   writeGeneratedModule('core/email/emailWording.generated.ts', {
-    EMAIL_WORDING_MODEL: trainWordingModel(publicExamples, writtenBodies),
+    EMAIL_WORDING_MODEL: trainWordingModel(publicExamples, extraBodies),
   });
   printValidation({
     publicExamples,
-    checkExamples: await prepareExamples(readWrittenExamples('emails-check')),
+    checkExamples: await prepareExamples(
+      ['emails-tuning', 'emails-check'].flatMap(readWrittenExamples),
+    ),
     threshold: MEDIUM_EMAIL_SCORE,
     fit(training) {
-      const model = trainWordingModel(training, writtenBodies);
+      const model = trainWordingModel(training, extraBodies);
       return example => scoreEmail(example.evidence, model).score;
     },
   });

@@ -24,6 +24,9 @@ const WEIGHT_BY_SOURCE: Record<string, number> = {
   'texts-train': 4,
 };
 
+/** Many user reports without any pretext are genuine service texts with a wrong label. */
+const UNCERTAIN_REPORT_WEIGHT = 0.5;
+
 export function prepareExample(message: LabelledMessage): TextExample {
   return {
     ...message,
@@ -37,7 +40,10 @@ export function trainWordingModel(examples: TextExample[]): LinearModel {
     examples.map(({evidence, isPositive, source}) => ({
       hashes: evidence.wordingHashes,
       isPositive,
-      weight: WEIGHT_BY_SOURCE[source] ?? 1,
+      weight:
+        source === 'imc25' && evidence.patterns.length === 0
+          ? UNCERTAIN_REPORT_WEIGHT
+          : (WEIGHT_BY_SOURCE[source] ?? 1),
     })),
     WORDING_OPTIONS,
   );

@@ -1,0 +1,98 @@
+import {findBrandByDomain, isAmbiguousToken} from '../brands/brands';
+import {findBrandMention} from '../messages/brandMention';
+import {hasAnyConcept, type Concept} from '../messages/findConcepts';
+import type {EmailEvidence} from './emailEvidence';
+import type {Finding} from './finding';
+
+/** The subject and the heading, where a notice names the service that it speaks for. */
+const HEADING_TOKEN_COUNT = 30;
+const MIN_NAME_PREFIX_LENGTH = 4;
+
+/** RFC 2606 names stand for an address that was removed, so they say nothing about a name. */
+const RESERVED_HOST = /(?:^|\.)example\.(?:com|net|org)$/;
+
+const SIGN_IN_CONCEPTS: Concept[] = [
+  'credential_request',
+  'wallet_request',
+  'account_locked',
+  'mailbox_problem',
+  'document_lure',
+];
+const NOTICE_CONCEPTS: Concept[] = [
+  ...SIGN_IN_CONCEPTS,
+  'payment_failed',
+  'delivery_problem',
+  'prize_offer',
+  'refund_offer',
+  'device_problem',
+];
+
+function getUnrelatedLinkPoints({sender, links, concepts, echoesRecipient}: EmailEvidence): number {
+  const isStranger =
+    !links.hasOwnLink && sender.type !== 'established' && hasAnyConcept(concepts, NOTICE_CONCEPTS);
+  if (!links.hasUnrelatedAction) {
+    return links.hasForeignAction && isStranger ? 1 : 0;
+  }
+  const echoPoints = echoesRecipient && hasAnyConcept(concepts, SIGN_IN_CONCEPTS) ? 1.5 : 0;
+  if (sender.owner !== null) {
+    // Without a DMARC pass, anyone can write a brand's address.
+    const unverifiedPoints = links.findings.length > 0 ? 2.5 : 1.5;
+    return (sender.isVerified ? 0.5 : unverifiedPoints) + echoPoints;
+  }
+  return (isStranger ? 1.5 : 0.5) + echoPoints;
+}
+
+/** True when the heading names a brand that neither sent the message nor receives its links. */
+function borrowsBrand({tokens, sender, links, concepts}: EmailEvidence): boolean {
+  const isNotice = hasAnyConcept(concepts, NOTICE_CONCEPTS);
+  if (!isNotice || sender.type === 'established' || !links.hasUnrelatedAction) {
+    return false;
+  }
+  const mention = findBrandMention(tokens.slice(0, HEADING_TOKEN_COUNT));
+  return (
+    mention !== null &&
+    !isAmbiguousToken(mention.token) &&
+    mention.brand !== findBrandByDomain(sender.host ?? '')
+  );
+}
+
+/** True when the display name is an organisation's and appears in no address or link. */
+function hasUnsupportedName({sender, links, tokens, concepts}: EmailEvidence): boolean {
+  const {nameWords, hasServiceName, host} = sender;
+  if (
+    host === null ||
+    RESERVED_HOST.test(host) ||
+    sender.owner !== null ||
+    sender.type === 'webmail'
+  ) {
+    return false;
+  }
+  const hosts = [host, ...links.hosts].join(' ');
+  const initials = nameWords.map(word => word.charAt(0)).join('');
+  const isSupported = [...nameWords, initials].some(
+    word => word.length >= 2 && hosts.includes(word.slice(0, MIN_NAME_PREFIX_LENGTH)),
+  );
+  const isOrganization =
+    hasServiceName ||
+    (nameWords.length > 0 && concepts.has('generic_greeting')) ||
+    (nameWords.length === 1 && tokens.includes(nameWords[0] ?? ''));
+  return isOrganization && !isSupported && links.hasForeignAction;
+}
+
+/** Circumstances that are common in honest mail, and count only when something else is wrong. */
+export function findContextFindings(evidence: EmailEvidence): Finding[] {
+  const {sender, concepts} = evidence;
+  const speaksForService =
+    hasAnyConcept(concepts, ['generic_greeting', 'mail_administrator']) ||
+    (concepts.has('click_request') && hasAnyConcept(concepts, NOTICE_CONCEPTS));
+  const webmailPoints = speaksForService ? 2 : 0.5;
+  const findings: Finding[] = [
+    {signal: 'unrelated_link', points: getUnrelatedLinkPoints(evidence)},
+    {signal: 'brand_name_mismatch', points: borrowsBrand(evidence) ? 1.5 : 0},
+    {signal: 'irregular_address', points: hasUnsupportedName(evidence) ? 1.5 : 0},
+    {signal: 'personal_address', points: sender.type === 'webmail' ? webmailPoints : 0},
+    {signal: 'hidden_recipients', points: evidence.hasHiddenRecipients ? 1.5 : 0},
+    {signal: 'disguised_text', points: evidence.hasDisguisedBody ? 1.5 : 0},
+  ];
+  return findings.filter(finding => finding.points > 0);
+}
