@@ -1,10 +1,12 @@
 import {alertsFeature} from '../features/alerts/feature';
+import {appSecurityFeature} from '../features/app-security/feature';
 import {authFeature} from '../features/auth/feature';
 import {authenticatorFeature} from '../features/authenticator/feature';
 import {breachMonitorFeature} from '../features/breach-monitor/feature';
 import {homeFeature} from '../features/home/feature';
 import {safeModeFeature} from '../features/safe-mode/feature';
 import {scamCheckFeature} from '../features/scam-check/feature';
+import {networkSecurityFeature} from '../features/network-security/feature';
 import {settingsFeature} from '../features/settings/feature';
 import {syncFeature} from '../features/sync/feature';
 import {vpnFeature} from '../features/vpn/feature';
@@ -19,6 +21,8 @@ export const FEATURES: readonly Feature[] = [
   scamCheckFeature,
   breachMonitorFeature,
   vpnFeature,
+  networkSecurityFeature,
+  appSecurityFeature,
   authenticatorFeature,
   alertsFeature,
   settingsFeature,

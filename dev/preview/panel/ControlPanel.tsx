@@ -1,6 +1,7 @@
 import type {ComponentType, ReactElement} from 'react';
 import type {PanelProps} from '../panelProps';
 import {AccountSection} from './AccountSection';
+import {AppsSection} from './AppsSection';
 import {AuthenticatorSection} from './AuthenticatorSection';
 import {BreachSection} from './BreachSection';
 import {BrowserSection} from './BrowserSection';
@@ -11,6 +12,7 @@ import {NotificationsSection} from './NotificationsSection';
 import {PhoneSection} from './PhoneSection';
 import {TunnelSection} from './TunnelSection';
 import {SharedTextSection} from './SharedTextSection';
+import {WifiSection} from './WifiSection';
 
 const SECTIONS: ComponentType<PanelProps>[] = [
   AccountSection,
@@ -20,6 +22,8 @@ const SECTIONS: ComponentType<PanelProps>[] = [
   NotificationsSection,
   TunnelSection,
   BreachSection,
+  WifiSection,
+  AppsSection,
   AuthenticatorSection,
   SharedTextSection,
   CameraSection,
