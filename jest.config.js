@@ -1,5 +1,8 @@
 const expoPreset = require('jest-expo/jest-preset');
 
+// Keeps the Admin SDK from looking for a cloud project when a test runs without the emulators.
+process.env.METADATA_SERVER_DETECTION = 'none';
+
 const ESM_PACKAGES =
   '@noble|@scure|@exodus|htmlparser2|dom|entities|pbf|quick-lru|fast-check|pure-rand|@jitl';
 

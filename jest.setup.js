@@ -7,3 +7,8 @@ jest.mock(
 );
 
 require('react-native-reanimated').setUpTests();
+
+// Tests provoke the failures that logFailure reports. console.error stays visible.
+beforeEach(() => {
+  jest.spyOn(console, 'warn').mockImplementation();
+});

@@ -4,10 +4,6 @@ import {z} from 'zod';
 import {createTestServices, openTestSession} from '../../__tests__/support/createTestServices';
 import {ActionRefusedError, getActionQueue} from '../actionQueue';
 
-beforeEach(() => {
-  jest.spyOn(console, 'warn').mockImplementation();
-});
-
 async function openQueue(apply = jest.fn(), services = createTestServices()) {
   const handler = {kind: 'test', payloadSchema: z.number(), apply};
   const session = await openTestSession(services, [{actions: [handler]}]);

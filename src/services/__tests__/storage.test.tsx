@@ -12,7 +12,6 @@ const UNREADABLE_TEXTS = [
 ];
 
 beforeEach(async () => {
-  jest.spyOn(console, 'warn').mockImplementation();
   await AsyncStorage.clear();
 });
 

@@ -18,10 +18,6 @@ const createEvent = (overrides = {}) => ({
   ...overrides,
 });
 
-beforeEach(() => {
-  jest.spyOn(console, 'warn').mockImplementation();
-});
-
 async function renderWithSafeModeOn() {
   await seedCachedQuery('unread_warnings', []);
   const result = await renderApp({route: {name: 'SafeMode'}});

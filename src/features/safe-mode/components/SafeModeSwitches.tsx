@@ -15,14 +15,37 @@ import {TurnOffDialog} from './TurnOffDialog';
 
 const SWITCH_APPEARANCES = {
   unknown: {title: 'Safe Mode', subtitle: 'Checking', icon: 'shield-sync', tone: 'neutral'},
-  off: {title: 'Safe Mode is off', subtitle: 'Scam websites can still open', icon: 'shield-off', tone: 'warning'},
-  starting: {title: 'Turning on', subtitle: 'This takes a moment', icon: 'shield-sync', tone: 'primary'},
-  filtering: {title: 'Safe Mode is on', subtitle: 'Blocks scam websites in every app', icon: 'shield-check', tone: 'success'},
-  bypassed: {title: 'Safe Mode is not working', subtitle: 'Scam websites can still open', icon: 'shield-alert', tone: 'warning'},
+  off: {
+    title: 'Safe Mode is off',
+    subtitle: 'Scam websites can still open',
+    icon: 'shield-off',
+    tone: 'warning',
+  },
+  starting: {
+    title: 'Turning on',
+    subtitle: 'This takes a moment',
+    icon: 'shield-sync',
+    tone: 'primary',
+  },
+  filtering: {
+    title: 'Safe Mode is on',
+    subtitle: 'Blocks scam websites in every app',
+    icon: 'shield-check',
+    tone: 'success',
+  },
+  bypassed: {
+    title: 'Safe Mode is not working',
+    subtitle: 'Scam websites can still open',
+    icon: 'shield-alert',
+    tone: 'warning',
+  },
 } as const satisfies Record<SafeModeView['state'], object>;
 
 const DISCLOSURE_LINES = [
-  {icon: 'cellphone-lock', text: 'Safe Mode uses your phone’s VPN feature to see which websites your apps ask for.'},
+  {
+    icon: 'cellphone-lock',
+    text: 'Safe Mode uses your phone’s VPN feature to see which websites your apps ask for.',
+  },
   {icon: 'eye-off', text: 'It checks them on this phone. We never learn which websites you visit.'},
   {icon: 'gesture-tap', text: 'When your phone asks, choose OK or Allow.'},
 ] as const;
@@ -32,7 +55,10 @@ interface SafeModeSwitchesProps {
   onTurnOnRequested: () => void;
 }
 
-export function SafeModeSwitches({shouldTurnOn, onTurnOnRequested}: SafeModeSwitchesProps): ReactElement {
+export function SafeModeSwitches({
+  shouldTurnOn,
+  onTurnOnRequested,
+}: SafeModeSwitchesProps): ReactElement {
   const session = useSession();
   const manager = getTunnelManager(session);
   const {safeMode, intent} = useStore(manager);
@@ -43,9 +69,9 @@ export function SafeModeSwitches({shouldTurnOn, onTurnOnRequested}: SafeModeSwit
 
   async function turnOn(): Promise<void> {
     await manager.enableSafeMode();
-    const permission = getNotificationPermission(session);
-    if (isSwitchedOn(manager.getState().safeMode) && permission.getState() === 'requestable') {
-      await permission.request();
+    const permission = await session.services.notifications.getPermission();
+    if (isSwitchedOn(manager.getState().safeMode) && permission === 'requestable') {
+      await getNotificationPermission(session).request();
     }
   }
 

@@ -12,10 +12,6 @@ const PEER = {
   gateway_address: '10.64.0.1',
 };
 
-beforeEach(() => {
-  jest.spyOn(console, 'warn').mockImplementation();
-});
-
 async function openManager() {
   const services = createTestServices();
   services.backend.call.mockResolvedValue(PEER);
