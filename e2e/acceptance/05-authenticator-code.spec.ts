@@ -14,7 +14,9 @@ function generateReferenceCode(timeMs: number) {
   return new RegExp(`^${code.slice(0, 3)} ${code.slice(3)}$`);
 }
 
-test('5. A typed secret shows the reference code, which refreshes on the boundary', async ({phone}) => {
+test('5. A typed secret shows the reference code, which refreshes on the boundary', async ({
+  phone,
+}) => {
   await phone.signIn();
   await phone.openTab('Codes');
   await expect(phone.getHeading('No codes yet')).toBeVisible();
