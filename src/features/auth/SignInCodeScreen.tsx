@@ -3,6 +3,7 @@ import {signInWithCustomToken} from 'firebase/auth';
 import {useRef, type ReactElement} from 'react';
 import {CodeForm} from '../../shared/components/CodeForm';
 import {Screen} from '../../shared/components/Screen';
+import {Slot} from '../../shared/components/Slot';
 import {StateView} from '../../shared/components/StateView';
 import {useServices} from '../../shared/hooks/useRuntime';
 import type {ScreenProps} from '../../shared/navigation/routes';
@@ -36,6 +37,7 @@ export function SignInCodeScreen({route}: ScreenProps<'SignInCode'>): ReactEleme
         onSubmit={signIn}
         onResend={() => backend.call(requestCodeCallable, {email})}
       />
+      <Slot name="welcomeAction" />
     </Screen>
   );
 }
