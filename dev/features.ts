@@ -3,6 +3,7 @@ import {appSecurityFeature} from './features/appSecurity';
 import {blocklistFeature} from './features/blocklist';
 import {breachFeature} from './features/breaches';
 import type {DevFeature} from './features/devFeature';
+import {emailSecurityFeature} from './features/emailSecurity';
 import {mailFeature} from './features/mail';
 import {vpnFeature} from './features/vpn';
 
@@ -13,4 +14,5 @@ export const DEV_FEATURES: DevFeature[] = [
   accountFeature,
   appSecurityFeature,
   breachFeature,
+  emailSecurityFeature,
 ];

@@ -6,3 +6,4 @@ export * from './app-security/entryPoints';
 export * from './network-security/entryPoints';
 export * from './blocklist/entryPoints';
 export * from './vpn/entryPoints';
+export * from './email-security/entryPoints';

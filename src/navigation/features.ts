@@ -3,6 +3,7 @@ import {appSecurityFeature} from '../features/app-security/feature';
 import {authFeature} from '../features/auth/feature';
 import {authenticatorFeature} from '../features/authenticator/feature';
 import {breachMonitorFeature} from '../features/breach-monitor/feature';
+import {emailSecurityFeature} from '../features/email-security/feature';
 import {homeFeature} from '../features/home/feature';
 import {safeModeFeature} from '../features/safe-mode/feature';
 import {scamCheckFeature} from '../features/scam-check/feature';
@@ -17,6 +18,7 @@ export const FEATURES: readonly Feature[] = [
   authFeature,
   syncFeature,
   homeFeature,
+  emailSecurityFeature,
   safeModeFeature,
   scamCheckFeature,
   breachMonitorFeature,

@@ -1,4 +1,5 @@
 import type {AppInventory} from '../native/appInventory';
+import type {MailSettings} from '../config/mailProviders';
 import type {AppState} from '../native/appState';
 import type {Camera} from '../native/camera';
 import type {Clipboard} from '../native/clipboard';
@@ -7,6 +8,7 @@ import type {DeviceInfo} from '../native/deviceInfo';
 import type {Files} from '../native/files';
 import type {Haptics} from '../native/haptics';
 import type {Links} from '../native/links';
+import type {MailConsent} from '../native/mailConsent';
 import type {Notifications} from '../native/notifications';
 import type {ScreenPrivacy} from '../native/screenPrivacy';
 import type {SecureStore} from '../native/secureStore';
@@ -33,6 +35,8 @@ export interface Services {
   getNowMs: () => number;
   haptics: Haptics;
   links: Links;
+  mailConsent: MailConsent;
+  mailSettings: MailSettings;
   notifications: Notifications;
   screenPrivacy: ScreenPrivacy;
   secureStore: SecureStore;

@@ -7,6 +7,7 @@ import {BreachSection} from './BreachSection';
 import {BrowserSection} from './BrowserSection';
 import {CameraSection} from './CameraSection';
 import {FilesSection} from './FilesSection';
+import {MailboxSection} from './MailboxSection';
 import {MailSection} from './MailSection';
 import {NotificationsSection} from './NotificationsSection';
 import {PhoneSection} from './PhoneSection';
@@ -17,6 +18,7 @@ import {WifiSection} from './WifiSection';
 const SECTIONS: ComponentType<PanelProps>[] = [
   AccountSection,
   MailSection,
+  MailboxSection,
   BrowserSection,
   PhoneSection,
   NotificationsSection,

@@ -1,6 +1,11 @@
 import {breachLifecycle} from '../breaches/lifecycle';
+import {emailSecurityLifecycle} from '../email-security/mailboxes';
 import type {AccountLifecycle} from '../shared/accountLifecycle';
 import {vpnLifecycle} from '../vpn/removePeers';
 
 /** Every feature that keeps state for a phone, or outside `users/{userId}`. */
-export const ACCOUNT_LIFECYCLES: AccountLifecycle[] = [vpnLifecycle, breachLifecycle];
+export const ACCOUNT_LIFECYCLES: AccountLifecycle[] = [
+  emailSecurityLifecycle,
+  vpnLifecycle,
+  breachLifecycle,
+];

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {getReactNativePersistence} from 'firebase/auth';
 import {install as installWebCrypto} from 'react-native-quick-crypto';
 import type {BackendSettings} from '../../config/backendSettings';
+import type {MailSettings} from '../../config/mailProviders';
 import {createBackend, getFunctionUrl} from '../../services/backend';
 import {createFirestorePushGateway} from '../../services/pushGateway';
 import type {Services} from '../../services/services';
@@ -14,6 +15,7 @@ import {phoneDeviceInfo} from './deviceInfo';
 import {createPhoneFiles} from './files';
 import {phoneHaptics} from './haptics';
 import {phoneLinks} from './links';
+import {createMailConsent} from './mailConsent';
 import {phoneNotifications} from './notifications';
 import {createPhoneScreenPrivacy} from './screenPrivacy';
 import {createPhoneSecureStore} from './secureStore';
@@ -22,7 +24,10 @@ import {phoneSharedText} from './sharedText';
 import {createPhoneTunnel} from './tunnel';
 import {createPhoneWifi} from './wifi';
 
-export function createPhoneServices(settings: BackendSettings): Services {
+export function createPhoneServices(
+  settings: BackendSettings,
+  mailSettings: MailSettings,
+): Services {
   installWebCrypto();
   const files = createPhoneFiles();
   const probeUrl = getFunctionUrl(settings, 'probe');
@@ -40,6 +45,8 @@ export function createPhoneServices(settings: BackendSettings): Services {
     getNowMs: Date.now,
     haptics: phoneHaptics,
     links: phoneLinks,
+    mailConsent: createMailConsent(),
+    mailSettings,
     notifications: phoneNotifications,
     screenPrivacy: createPhoneScreenPrivacy(),
     secureStore: createPhoneSecureStore(files.privateDirectory),
