@@ -14,13 +14,26 @@ function createExpoCommand(args: string[]): Command {
     program: process.execPath,
     args: [require.resolve('expo/bin/cli'), ...args],
     cwd: PREVIEW_DIRECTORY,
-    env: {EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', BROWSER: 'none'},
+    env: {
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
+      // One bundle, so that the first page load does not wait for the parts behind `import()`.
+      EXPO_NO_METRO_LAZY: '1',
+      BROWSER: 'none',
+    },
   };
 }
 
 /** Starts Metro with live reload, and resolves once the first bundle is built. */
 export async function startLivePreview(services: ServiceGroup): Promise<void> {
-  const command = createExpoCommand(['start', '--web', '--port', String(DEV_PORTS.preview)]);
+  const command = createExpoCommand([
+    'start',
+    '--web',
+    '--localhost',
+    '--port',
+    String(DEV_PORTS.preview),
+  ]);
   await services.add(startLoggedProcess('preview', command)).waitForOutput(/Waiting on http/);
   const html = await (await fetch(PREVIEW_URL)).text();
   const bundlePath = html.match(/<script src="([^"]+\.bundle[^"]*)"/)?.[1];

@@ -1,14 +1,15 @@
-import {spawn, type ChildProcess, type SpawnOptions} from 'node:child_process';
+import {execFileSync, spawn, type ChildProcess, type SpawnOptions} from 'node:child_process';
 import {createWriteStream, mkdirSync} from 'node:fs';
 import path from 'node:path';
 import {createInterface} from 'node:readline';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {stripVTControlCharacters} from 'node:util';
 import {SECOND_MS} from '@porchlight/core/time';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache');
 
-const STOP_TIMEOUT_MS = 15 * SECOND_MS;
+const STOP_TIMEOUT_MS = 5 * SECOND_MS;
 
 export interface Command extends Pick<SpawnOptions, 'cwd' | 'env'> {
   program: string;
@@ -27,7 +28,7 @@ export interface LoggedProcess extends RunningProcess {
   waitForSuccess(): Promise<void>;
 }
 
-/** Each child leads its own process group, so that stopping it also stops its descendants. */
+/** Each child leads its own process group, so that Ctrl+C reaches it only through `stop`. */
 function spawnGroup({program, args, cwd, env}: Command, output: 'inherit' | 'pipe'): ChildProcess {
   return spawn(program, args, {
     cwd: cwd ?? ROOT_DIRECTORY,
@@ -37,23 +38,44 @@ function spawnGroup({program, args, cwd, env}: Command, output: 'inherit' | 'pip
   });
 }
 
+/** Returns `rootId` and the ids of its descendants. */
+function listProcessTree(rootId: number): number[] {
+  const rows = execFileSync('ps', ['-A', '-o', 'pid=', '-o', 'ppid='], {encoding: 'utf8'})
+    .trim()
+    .split('\n')
+    .map(line => line.trim().split(/\s+/).map(Number));
+  const listTree = (id: number): number[] => [
+    id,
+    ...rows.flatMap(([childId, parentId]) => (childId && parentId === id ? listTree(childId) : [])),
+  ];
+  return listTree(rootId);
+}
+
+function killIfRunning(processId: number): void {
+  try {
+    process.kill(processId, 'SIGKILL');
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'ESRCH') {
+      throw error;
+    }
+  }
+}
+
 function controlProcess(child: ChildProcess): RunningProcess {
   const exitCode = new Promise<number>((resolve, reject) => {
     child.once('exit', code => resolve(code ?? 1)).once('error', reject);
   });
-
-  function signalGroup(signal: NodeJS.Signals): void {
-    if (child.pid !== undefined && child.exitCode === null && child.signalCode === null) {
-      process.kill(-child.pid, signal);
-    }
-  }
-
   return {
     exitCode,
     async stop() {
-      signalGroup('SIGINT');
-      const killTimer = setTimeout(() => signalGroup('SIGKILL'), STOP_TIMEOUT_MS);
-      await exitCode.finally(() => clearTimeout(killTimer));
+      if (child.pid === undefined || child.exitCode !== null || child.signalCode !== null) {
+        return;
+      }
+      // The Firebase CLI detaches its Java process, which a signal to the process group would miss.
+      const processIds = listProcessTree(child.pid);
+      child.kill('SIGINT');
+      await Promise.race([exitCode, sleep(STOP_TIMEOUT_MS)]);
+      processIds.forEach(killIfRunning);
     },
   };
 }

@@ -1,4 +1,3 @@
-import {createUniqueEmail} from '../../dev/testing/users';
 import {leakAddress, requestMonitoringCode} from '../support/breaches';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
@@ -21,7 +20,7 @@ test('breach monitor', async ({phone}) => {
   await phone.getButton('Check now').click();
   await expect(phone.getText('Leaked on 2 August 2025')).toBeVisible();
   await phone.getButton('Mark resolved, Garden Supply Club').click();
-  await requestMonitoringCode(phone, createUniqueEmail());
+  await requestMonitoringCode(phone, 'r.miller@work.example');
   await captureScreen(phone, 'breach-monitor-code');
   await phone.getButton('Back').click();
   await captureScreen(phone, 'breach-monitor-add');

@@ -14,7 +14,7 @@ import {describeBreachError} from './wording';
 
 function describeLastCheck({verified, last_checked_at}: MonitoredEmail, nowMs: number): string {
   if (!verified) {
-    return 'Tap to confirm it is yours';
+    return 'Tap to confirm';
   }
   return last_checked_at === null
     ? 'Not checked yet'
@@ -60,6 +60,8 @@ export function MonitoredEmailRow({email, nowMs}: MonitoredEmailRowProps): React
     onPress: remove.run,
     isLoading: remove.isPending,
   };
+  // The zero-width space lets a long address wrap at its @ and not inside a word.
+  const title = email.address.replace('@', '\u200B@');
   const statusLabel = email.verified ? 'Verified' : 'Not verified';
   const lastCheck = describeLastCheck(email, nowMs);
   const icon = email.verified ? 'email-check' : 'email-alert';
@@ -68,7 +70,7 @@ export function MonitoredEmailRow({email, nowMs}: MonitoredEmailRowProps): React
       <ListRow
         icon={icon}
         tone={email.verified ? 'primary' : 'warning'}
-        title={email.address}
+        title={title}
         subtitle={lastCheck}
         aria-label={`${email.address}, ${statusLabel}, ${lastCheck}`}
         trailing={<Chip label={statusLabel} tone={email.verified ? 'success' : 'warning'} />}
@@ -77,7 +79,7 @@ export function MonitoredEmailRow({email, nowMs}: MonitoredEmailRowProps): React
       <Dialog
         isVisible={isDialogOpen}
         icon={icon}
-        title={email.address}
+        title={title}
         message={
           email.verified
             ? 'We check this address every day. If you remove it, we stop, and its leaks leave this list.'

@@ -5,7 +5,7 @@ import {parseISO} from 'date-fns/parseISO';
 import {getErrorDetails} from '../../services/backendErrors';
 import {describeCodeError} from '../../shared/format/errors';
 
-export const LIMIT_MESSAGE = `You can watch up to ${MAX_MONITORED_EMAILS} addresses. Remove one to add another.`;
+export const LIMIT_MESSAGE = `You can watch up to ${MAX_MONITORED_EMAILS} addresses. To add another, tap one and remove it.`;
 
 const ERROR_DESCRIPTIONS: Record<BreachErrorReason, string> = {
   monitored_email_limit: LIMIT_MESSAGE,

@@ -6,7 +6,7 @@ export const PRIVACY_SECTIONS: LineSectionProps[] = [
     label: 'Stays on this phone',
     tone: 'success',
     lines: [
-      {icon: 'web', text: 'The websites you visit, and which ones were blocked.'},
+      {icon: 'web', text: 'Your browsing history, and which websites were blocked.'},
       {icon: 'message-text-outline', text: 'The messages and links that you ask us to check.'},
       {icon: 'email-lock', text: 'What your emails say, and the keys to your mailbox.'},
       {icon: 'key-outline', text: 'Your sign-in codes in the Codes tab.'},
@@ -43,7 +43,7 @@ export const PRIVACY_SECTIONS: LineSectionProps[] = [
       },
       {
         icon: 'vpn',
-        text: 'With the VPN on, our VPN server sees your internet address and the names of the websites you visit. It keeps no record, and holds a blocked name only until this phone collects it.',
+        text: 'With the VPN on, our VPN server sees your internet address and which websites you connect to. It keeps no record, and holds a blocked name only until this phone collects it.',
       },
     ],
   },

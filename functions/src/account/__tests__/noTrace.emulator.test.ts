@@ -1,0 +1,106 @@
+import {randomBytes} from 'node:crypto';
+import {HOUR_MS} from '@porchlight/core/time';
+import {DEV_PORTS, DEV_PROJECT_ID} from '../../../../dev/ports';
+import {createSignedOutClient} from '../../../../dev/testing/clients';
+import {createTestDependencies} from '../../../../dev/testing/dependencies';
+import {DEV_SERVER_URL} from '../../../../dev/testing/mail';
+import {createDeviceIdentity, createUniqueEmail} from '../../../../dev/testing/users';
+import {waitUntil} from '../../../../dev/testing/waitUntil';
+import {sendSignInCode} from '../../auth/signIn';
+import {addAddress} from '../../breaches/monitoredEmails';
+import {saveMailbox} from '../../email-security/mailboxes';
+import {recordScan} from '../../email-security/recordScan';
+import {getDependencies} from '../../shared/dependencies';
+import {applyOnce} from '../../shared/idempotency';
+import {verifySession} from '../../shared/sessions';
+import {registerPeer} from '../../vpn/registerPeer';
+import {enqueueErasures, erasureQueue, requestDeletion} from '../deleteMyData';
+import {getDeletionJobs} from '../deletion';
+import {exportAccount} from '../exportMyData';
+
+const dependencies = createTestDependencies();
+
+/** Returns the path of every document, in any collection, whose path or data holds one of `texts`. */
+async function findDocumentsContaining(texts) {
+  const database = `projects/${DEV_PROJECT_ID}/databases/(default)`;
+  const url = `http://127.0.0.1:${DEV_PORTS.firestore}/v1/${database}/documents:runQuery`;
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: {Authorization: 'Bearer owner'},
+    body: JSON.stringify({structuredQuery: {from: [{allDescendants: true}]}}),
+  });
+  return (await response.json())
+    .filter(({document}) => document && texts.some(text => JSON.stringify(document).includes(text)))
+    .map(({document}) => document.name.slice(`${database}/documents/`.length));
+}
+
+/** The sample account holds the data of every feature that seeds any. */
+async function signInToSampleAccount(email) {
+  const response = await fetch(`${DEV_SERVER_URL}/sample-account`, {
+    method: 'POST',
+    headers: {'Content-Type': 'application/json'},
+    body: JSON.stringify({email, device: createDeviceIdentity()}),
+  });
+  const client = createSignedOutClient();
+  await client.signIn((await response.json()).custom_token);
+  return verifySession(dependencies, await client.getIdToken());
+}
+
+async function connectMailboxWithFinding(caller, address) {
+  const {mailbox} = await saveMailbox(dependencies, caller, {provider: 'gmail', address});
+  const finding = {
+    message_ref: 'message',
+    sender: 'billing@scam.test',
+    sender_name: 'Billing',
+    subject: `Invoice for ${address}`,
+    reasons: ['fake_invoice'],
+    signals: [],
+    risk: 'high',
+    partly_checked: false,
+    at: dependencies.clock.now(),
+  };
+  const report = {mailbox_id: mailbox.id, findings: [finding], scan_status: 'completed'};
+  await recordScan(dependencies, caller, report);
+}
+
+/** Returns the caller, and everything that identifies them. */
+async function useEveryFeature() {
+  const [email, monitoredAddress, mailboxAddress] = Array.from({length: 3}, createUniqueEmail);
+  const publicKey = randomBytes(32).toString('base64');
+  const caller = await signInToSampleAccount(email);
+  await sendSignInCode(dependencies, {ipAddress: '192.0.2.44'}, {email});
+  await addAddress(dependencies, caller, {address: monitoredAddress});
+  await connectMailboxWithFinding(caller, mailboxAddress);
+  await registerPeer(dependencies, caller, {
+    device_id: caller.deviceId,
+    region_id: 'uk',
+    public_key: publicKey,
+  });
+  await applyOnce(dependencies, {userId: caller.userId, key: 'queued'}, async () => ({email}));
+  await exportAccount(dependencies, caller);
+  const addresses = [email, monitoredAddress, mailboxAddress];
+  return {caller, identifiers: [caller.userId, caller.deviceId, publicKey, ...addresses]};
+}
+
+it('leaves no trace of an account that used every feature', async () => {
+  const {caller, identifiers} = await useEveryFeature();
+  const collectionNames = (await findDocumentsContaining(identifiers)).map(path =>
+    path.split('/').at(-2),
+  );
+  expect(collectionNames).toEqual(
+    expect.arrayContaining(['account_index', 'breaches', 'email_findings', 'leases']),
+  );
+
+  await requestDeletion(dependencies, caller);
+  dependencies.clock.advance(HOUR_MS);
+  await enqueueErasures(dependencies);
+  const task = dependencies.enqueuedTasks.find(({payload}) => payload.user_id === caller.userId);
+  await getDependencies().tasks.enqueue(erasureQueue, task.payload);
+  const job = getDeletionJobs(dependencies.firestore).doc(caller.userId);
+  await waitUntil(async () => !(await job.get()).exists);
+
+  expect(await findDocumentsContaining(identifiers)).toEqual([]);
+  await expect(dependencies.auth.getUser(caller.userId)).rejects.toMatchObject({
+    code: 'auth/user-not-found',
+  });
+});
