@@ -56,7 +56,7 @@ export function Dialog({
       onBackdropPress={onDismiss}
       onBackButtonPress={onDismiss}
       style={[styles.modal, {paddingTop: insets.top, paddingBottom: insets.bottom}]}>
-      <View aria-modal style={styles.sheet}>
+      <View style={styles.sheet}>
         <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
           <IconWell icon={icon} tone={tone} />
           <Heading>{title}</Heading>
