@@ -6,20 +6,12 @@ import {loadRuntime} from '../../src/navigation/loadRuntime';
 import {runDetached} from '../../src/services/log';
 import {createFirestorePushGateway} from '../../src/services/pushGateway';
 import type {Services} from '../../src/services/services';
-import {createStandIns, type StandIns} from '../stand-ins/createStandIns';
+import {createStandIns} from '../stand-ins/createStandIns';
 import {createEmulatorBackend} from '../stand-ins/emulatorBackend';
 import {createFakePushGateway} from '../stand-ins/pushGateway';
 import {ControlPanel} from './panel/ControlPanel';
 import type {PanelProps} from './panelProps';
-
-/** Makes the app's requests fail while the panel says offline. The panel uses the parent's fetch. */
-function simulateOfflineRequests({connectivity}: StandIns): void {
-  const sendRequest = window.fetch.bind(window);
-  window.fetch = (...args) =>
-    connectivity.getState().isOnline
-      ? sendRequest(...args)
-      : Promise.reject(new TypeError('Failed to fetch'));
-}
+import {simulateConnectivity} from './simulateConnectivity';
 
 /** The panel shares this frame's objects, and draws into the page around the frame. */
 function showControlPanel(props: PanelProps): void {
@@ -30,11 +22,12 @@ function showControlPanel(props: PanelProps): void {
 
 export function startPreview(): void {
   const standIns = createStandIns(localStorage);
-  simulateOfflineRequests(standIns);
+  const backend = createEmulatorBackend(browserLocalPersistence);
+  simulateConnectivity(standIns.connectivity, backend.firestore);
   const pushGateway = createFakePushGateway();
   const services: Services = {
     ...standIns,
-    backend: createEmulatorBackend(browserLocalPersistence),
+    backend,
     createPushGateway(session) {
       const firestoreGateway = createFirestorePushGateway(session);
       firestoreGateway.onMessage(pushGateway.deliver);
