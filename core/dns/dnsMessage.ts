@@ -53,7 +53,8 @@ interface RecordFrame {
 
 function readName(bytes: Uint8Array, offset: number): {name: string; endOffset: number} {
   const name = nameCodec.decode(bytes, offset).toLowerCase();
-  const {bytes: byteCount} = nameCodec.decode as unknown as {bytes: number};
+  // The library's types omit the documented `bytes`: the length that the last call consumed.
+  const byteCount = (nameCodec as unknown as {decode: {bytes: number}}).decode.bytes;
   return {name, endOffset: offset + byteCount};
 }
 

@@ -31,7 +31,7 @@ export const BLOCKLIST_COMMANDS: OperatorCommand[] = [
     name: 'set-feed',
     usage: '<id> --url <url> --format <hosts|domains|adblock|urls> --category <category|allowlist>',
     summary: 'Adds or replaces a feed. The next refresh reads it.',
-    async run(dependencies, args) {
+    async run(dependencies: Dependencies, args: string[]): Promise<void> {
       const {values, positionals} = parseArgs({
         args,
         allowPositionals: true,
@@ -47,7 +47,7 @@ export const BLOCKLIST_COMMANDS: OperatorCommand[] = [
     name: 'remove-feed',
     usage: '<id>',
     summary: 'Removes a feed. Its entries leave the list at the next build.',
-    async run(dependencies, [feedId]) {
+    async run(dependencies: Dependencies, [feedId]: string[]): Promise<void> {
       const feeds = await getFeeds(dependencies);
       const feed = feeds.find(({id}) => id === feedId);
       if (!feed) throw new Error(`Expected one of the ids ${feeds.map(({id}) => id).join(', ')}`);
@@ -63,7 +63,7 @@ export const BLOCKLIST_COMMANDS: OperatorCommand[] = [
     name: 'build-blocklist',
     usage: '',
     summary: 'Reads every feed and publishes a new list now.',
-    async run(dependencies) {
+    async run(dependencies: Dependencies): Promise<void> {
       const {list} = await refreshRelease(dependencies, {forceBuild: true}).finally(() =>
         printFeeds(dependencies),
       );

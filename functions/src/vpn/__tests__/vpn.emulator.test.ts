@@ -12,8 +12,10 @@ import {createSignedInClient} from '../../../../dev/testing/clients';
 import {createTestDependencies} from '../../../../dev/testing/dependencies';
 import {createFunctionConnection} from '../../../../dev/testing/functionConnection';
 import {createTestUser, createUniqueEmail} from '../../../../dev/testing/users';
+import {VPN_COMMANDS} from '../../../operator/vpnCommands';
 import {endSession} from '../../auth/endSession';
-import {getPeerCollection} from '../documents';
+import {getPeerCollection, readRegions} from '../documents';
+import {hashGatewayToken} from '../gatewayTokens';
 import {readChangedLeases} from '../leases';
 import {deleteRegion, saveRegion} from '../regions';
 import {registerPeer} from '../registerPeer';
@@ -175,6 +177,23 @@ describe('removal', () => {
     expect(await readHolders()).toEqual([]);
     expect((await getPeerCollection(dependencies.firestore, phones[0].userId).get()).size).toBe(0);
   });
+});
+
+it('set-vpn-region prints a token and stores only its hash', async () => {
+  const log = jest.spyOn(console, 'log').mockImplementation(() => {});
+  const command = VPN_COMMANDS.find(({name}) => name === 'set-vpn-region');
+  const options = ['--name=Leeds', '--country=gb', '--endpoint=vpn.test:51820'];
+
+  await command.run(dependencies, [region.id, ...options, `--public-key=${createKey()}`]);
+
+  const token = log.mock.calls[0][0].replace('GATEWAY_TOKEN=', '');
+  expect(await readRegions(dependencies)).toContainEqual(
+    expect.objectContaining({
+      id: region.id,
+      country_code: 'GB',
+      token_hash: hashGatewayToken(token),
+    }),
+  );
 });
 
 describe('the rules', () => {
