@@ -1,4 +1,5 @@
 import {HOUR_MS} from '@porchlight/core/time';
+import {Timestamp} from 'firebase-admin/firestore';
 import type {Dependencies} from '../shared/dependencies';
 import {getUserCollection} from '../shared/documents';
 import {consumeRateLimit} from '../shared/rateLimit';
@@ -21,6 +22,13 @@ const OWNER_COLLECTIONS = [
   'family_links',
 ];
 
+/** TTL fields are Firestore Timestamps, whereas every other time is in epoch milliseconds. */
+function convertTimestamps(data: Record<string, unknown>): Record<string, unknown> {
+  return data.expires_at instanceof Timestamp
+    ? {...data, expires_at: data.expires_at.toMillis()}
+    : data;
+}
+
 export async function exportAccount(
   dependencies: Dependencies,
   {userId}: Caller,
@@ -29,7 +37,7 @@ export async function exportAccount(
   const sections = await Promise.all([
     ...OWNER_COLLECTIONS.map(async name => {
       const {docs} = await getUserCollection(dependencies.firestore, userId, name).get();
-      return {[name]: docs.map(snapshot => snapshot.data())};
+      return {[name]: docs.map(snapshot => convertTimestamps(snapshot.data()))};
     }),
     ...ACCOUNT_LIFECYCLES.map(async feature => feature.onExport?.(dependencies, userId)),
   ]);

@@ -1,6 +1,6 @@
 import type {LineSectionProps} from './LineSection';
 
-/** docs/privacy.md names the code behind each statement. Change both with it. */
+/** docs/accounts.md names the code behind each statement. Change both with it. */
 export const PRIVACY_SECTIONS: LineSectionProps[] = [
   {
     label: 'Stays on this phone',
