@@ -10,3 +10,16 @@ test('the name appears once location is allowed', async ({phone}) => {
 
   await expect(phone.getHeading('Maple House')).toBeVisible();
 });
+
+test('Turn on VPN connects and ends the warning', async ({phone}) => {
+  await phone.selectControl('Network', 'Open cafe');
+  await phone.signIn();
+  await phone.getTile('Network Security').click();
+
+  await phone.getButton('Turn on VPN').click();
+  await phone.getButton('Continue').click();
+
+  await expect(phone.getText(/^Connected$/)).toBeVisible();
+  await phone.getButton('Back').click();
+  await expect(phone.getText('your VPN keeps what you do private')).toBeVisible();
+});

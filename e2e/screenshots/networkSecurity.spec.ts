@@ -32,3 +32,14 @@ test('network security', async ({phone}) => {
   await expect(phone.getHeading('Village Hall')).toBeVisible();
   await captureScreen(phone, 'network-security-earlier');
 });
+
+test('network security with the VPN on', async ({phone}) => {
+  await phone.selectControl('Network', 'Open cafe');
+  await phone.signIn();
+  await phone.getTile('Network Security').click();
+  await phone.getButton('Turn on VPN').click();
+  await phone.getButton('Continue').click();
+  await expect(phone.getText(/^Connected$/)).toBeVisible();
+  await phone.getButton('Back').click();
+  await captureScreen(phone, 'network-security-vpn');
+});
