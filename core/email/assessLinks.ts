@@ -1,5 +1,6 @@
 import {findBrandByDomain} from '../brands/brands';
-import {analyzeLink, type LinkOptions} from '../links/analyzeLink';
+import type {LinkOptions} from '../links/analyzeLink';
+import {servesUserContent} from '../links/host';
 import type {LinkVerdict} from '../links/linkVerdict';
 import {parseUrl} from '../links/url';
 import {getLinkTrust, type LinkTrust} from '../messages/linkTrust';
@@ -7,15 +8,10 @@ import type {SenderAssessment} from './assessSender';
 import type {Finding} from './finding';
 import {areRelatedHosts} from './mailDomains';
 import type {Anchor} from './readHtml';
+import {selectLinks, type SelectedLink} from './selectLinks';
 
 export const MAX_LINK_COUNT = 1000;
-/** Further links to one host are checked against the blocklist only. */
-const MAX_ANALYZED_LINKS_PER_HOST = 3;
-const MAX_URL_LENGTH = 4096;
 
-const ACTION_TEXT =
-  /click|here|verif|confirm|log ?[io]n|sign[ -]?[io]n|update|upgrade|review|view|open|download|claim|pay|continue|restore|release|keep|activate|unlock|renew|track|start|access|secure|cancel|aqui|hier|ici/i;
-const FOOTER_TEXT = /unsubscribe|opt[ -]?out|preferences|privacy|terms|browser|web version/i;
 /** A web page served straight from object storage, which costs nothing and needs no domain. */
 const STORED_PAGE_URL =
   /^https?:\/\/[^/]*(?:storage\.googleapis\.com|amazonaws\.com|core\.windows\.net|r2\.dev|ipfs)[^?]*(?:\.html?|\/ipfs\/)/;
@@ -26,14 +22,11 @@ const DECEPTIVE_LINK_CODES = new Set([
   'executable_download',
   'user_info',
 ]);
-const URL_TEXT = /^\s*(?:https?:\/\/|www\.)\S+\s*$/i;
 
 /** `own` is the sender's domain, and `tracker` a mailing service's redirect. */
 type Destination = LinkTrust | 'own' | 'tracker';
 
-interface AssessedLink {
-  anchor: Anchor;
-  verdict: LinkVerdict;
+interface AssessedLink extends SelectedLink {
   destination: Destination;
 }
 
@@ -51,19 +44,26 @@ export interface LinkAssessment {
   isTruncated: boolean;
 }
 
+function isOwnHost(host: string, sender: SenderAssessment): boolean {
+  return sender.host !== null && sender.type !== 'webmail' && areRelatedHosts(sender.host, host);
+}
+
 function getDestination(verdict: LinkVerdict, sender: SenderAssessment): Destination {
   const trust = getLinkTrust(verdict);
-  const isOwn =
-    sender.host !== null && sender.type !== 'webmail' && areRelatedHosts(sender.host, verdict.host);
-  if (isOwn && (trust !== 'hosted' || sender.type === 'established')) {
+
+  const isDownload = verdict.category === 'download';
+  if (
+    isOwnHost(verdict.host, sender) &&
+    (sender.type === 'established' || (trust !== 'hosted' && !isDownload))
+  ) {
     return 'own';
   }
   const isTracker = verdict.reasons.some(reason => reason.code === 'click_tracker');
   return isTracker && trust !== 'risky' ? 'tracker' : trust;
 }
 
-function showsOtherHost({anchor, verdict, destination}: AssessedLink): boolean {
-  if (['own', 'tracker', 'established'].includes(destination) || !URL_TEXT.test(anchor.text)) {
+function showsOtherHost({anchor, role, verdict, destination}: AssessedLink): boolean {
+  if (['own', 'tracker', 'established'].includes(destination) || role !== 'address') {
     return false;
   }
   const shownHost = parseUrl(anchor.text.trim())?.host;
@@ -106,26 +106,13 @@ export function assessLinks(
   sender: SenderAssessment,
   options: LinkOptions,
 ): LinkAssessment {
-  const links: AssessedLink[] = [];
-  const linkCountsByOrigin = new Map<string, number>();
-  for (const anchor of anchors.slice(0, MAX_LINK_COUNT)) {
-    const url = anchor.url.slice(0, MAX_URL_LENGTH);
-    const origin = url.split(/[/?#]/, 3).join('/');
-    const linkCount = (linkCountsByOrigin.get(origin) ?? 0) + 1;
-    linkCountsByOrigin.set(origin, linkCount);
-    const parsedUrl = options.lookupBlocklist ? parseUrl(url) : null;
-    const isListed = parsedUrl !== null && Boolean(options.lookupBlocklist?.(parsedUrl));
-    const verdict =
-      isListed || linkCount <= MAX_ANALYZED_LINKS_PER_HOST ? analyzeLink(url, options) : null;
-    if (verdict) {
-      links.push({anchor, verdict, destination: getDestination(verdict, sender)});
-    }
-  }
-
-  const bodyLinks = links.filter(link => !FOOTER_TEXT.test(link.anchor.text));
-  const labelledActions = bodyLinks.filter(
-    ({anchor}) => ACTION_TEXT.test(anchor.text) || URL_TEXT.test(anchor.text),
-  );
+  const links = selectLinks(
+    anchors.slice(0, MAX_LINK_COUNT),
+    host => isOwnHost(host, sender) && !servesUserContent(host),
+    options,
+  ).map(link => ({...link, destination: getDestination(link.verdict, sender)}));
+  const bodyLinks = links.filter(link => link.role !== 'footer');
+  const labelledActions = bodyLinks.filter(link => link.role !== 'other');
   const hasOwnLink = links.some(link => link.destination === 'own');
   // Without a labelled button, a sender who links to its own site is taken to send readers there.
   const unlabelledActions = hasOwnLink && sender.owner === null ? [] : bodyLinks;

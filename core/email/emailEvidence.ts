@@ -1,5 +1,5 @@
 import type {LinkOptions} from '../links/analyzeLink';
-import {extractLinks} from '../links/extractLinks';
+import type {ExtractedLink} from '../links/extractLinks';
 import {findConcepts, type Concepts} from '../messages/findConcepts';
 import {tokenizeText} from '../messages/tokenizeText';
 import {hashWording} from '../messages/wordingFeatures';
@@ -14,13 +14,17 @@ import {resolveSender, type SenderOptions} from './resolveSender';
 export type EmailAnalysisOptions = SenderOptions & LinkOptions;
 
 /** A scam makes its request early. Reading further mostly adds chance matches in newsletters. */
-export const MAX_WORDING_LENGTH = 3000;
+export const MAX_WORDING_LENGTH = 2000;
 export const MAX_PLAIN_TEXT_LENGTH = 256 * 1024;
 /** The wording model also learns from texts, so it reads a comparable length. */
 const MODEL_TOKEN_COUNT = 120;
+const MAX_PADDED_OPENING_LENGTH = 10 * MAX_WORDING_LENGTH;
 const MAX_SUBJECT_LENGTH = 1000;
 /** Preview-text padding: runs of invisible characters between spaces. */
 const PADDING = /(?:[\s\u00ad\u200b-\u200d\u2060\ufeff]|\u034f){4,}/g;
+
+const CLICKABLE_LINK =
+  /(?:https?:\/\/|www\.|\b(?:[a-z\d-]{1,63}\.){1,4}[a-z]{2,12}\/)[^\s<>"]{0,4096}[^\s<>".,;:!?')\]]/gi;
 
 export interface EmailEvidence {
   from: EmailSender;
@@ -41,6 +45,18 @@ export interface EmailEvidence {
   isPartlyChecked: boolean;
 }
 
+/**
+ * Finds what a mail app turns into a link. `extractLinks` also repairs wrapped and defanged links,
+ * which nobody can tap in mail, at several times the cost.
+ */
+function findClickableLinks(text: string): ExtractedLink[] {
+  return Array.from(text.matchAll(CLICKABLE_LINK), ({0: url, index}) => ({
+    url,
+    start: index,
+    end: index + url.length,
+  }));
+}
+
 /** Mail apps show the HTML alternative, so a harmless plain-text twin is ignored. */
 function readBody(email: ParsedEmail): HtmlContent {
   const html = email.html === '' ? null : readHtml(email.html);
@@ -50,7 +66,10 @@ function readBody(email: ParsedEmail): HtmlContent {
   const text = html?.text || email.text;
   return {
     text,
-    anchors: extractLinks(text.slice(0, MAX_PLAIN_TEXT_LENGTH)).map(({url}) => ({url, text: ''})),
+    anchors: findClickableLinks(text.slice(0, MAX_PLAIN_TEXT_LENGTH)).map(({url}) => ({
+      url,
+      text: '',
+    })),
     hasPasswordField: html?.hasPasswordField ?? false,
     isTruncated: html?.isTruncated === true || text.length > MAX_PLAIN_TEXT_LENGTH,
   };
@@ -86,11 +105,11 @@ export async function collectEmailEvidence(
 
   const subject = email.subject.slice(0, MAX_SUBJECT_LENGTH);
   const opening = body.text
-    .slice(0, MAX_PLAIN_TEXT_LENGTH)
+    .slice(0, MAX_PADDED_OPENING_LENGTH)
     .replace(PADDING, padding => (/\n\s*\n/.test(padding.slice(0, 20)) ? '\n\n' : ' '))
     .slice(0, MAX_WORDING_LENGTH);
   const wording = `${subject}\n\n${opening}`;
-  const {tokens, disguisedWordCount} = tokenizeText(wording, extractLinks(wording));
+  const {tokens, disguisedWordCount} = tokenizeText(wording, findClickableLinks(wording));
   const concepts = findConcepts(tokens);
   return {
     from: {name: resolvedSender.name, address: resolvedSender.address},

@@ -29,16 +29,21 @@ interface Alternative {
 }
 
 interface Slot {
-  alternativesByKey: Map<string, Alternative[]>;
+  alternativesByKey: Map<number, Alternative[]>;
   maxGap: number;
   crossesSentences: boolean;
 }
 
-function getIndexKey(word: string): string {
-  return word.slice(0, INDEX_KEY_LENGTH);
+/** Hashes the first characters of `word` to a small integer, which is faster to look up. */
+function getIndexKey(word: string): number {
+  let key = 0;
+  for (let index = 0; index < INDEX_KEY_LENGTH && index < word.length; index++) {
+    key = (key * 131 + word.charCodeAt(index)) & 0xfffffff;
+  }
+  return key;
 }
 
-function appendToIndex<Value>(index: Map<string, Value[]>, key: string, value: Value): void {
+function appendToIndex<Value>(index: Map<number, Value[]>, key: number, value: Value): void {
   const values = index.get(key);
   if (values) {
     values.push(value);
@@ -48,7 +53,7 @@ function appendToIndex<Value>(index: Map<string, Value[]>, key: string, value: V
 }
 
 function compileAlternatives(source: string): Slot['alternativesByKey'] {
-  const alternativesByKey = new Map<string, Alternative[]>();
+  const alternativesByKey = new Map<number, Alternative[]>();
   for (const alternative of source.split('|')) {
     const isPrefix = alternative.endsWith('*');
     const body = isPrefix ? alternative.slice(0, -1) : alternative;
@@ -98,7 +103,7 @@ function matchesAlternative(
 export function createPhraseMatcher<Label>(
   labelledPhrases: readonly (readonly [Label, readonly Phrase[]])[],
 ): PhraseMatcher<Label> {
-  const phrasesByKey = new Map<string, {label: Label; slots: Slot[]}[]>();
+  const phrasesByKey = new Map<number, {label: Label; slots: Slot[]}[]>();
   for (const [label, phrases] of labelledPhrases) {
     for (const slots of phrases.map(compilePhrase)) {
       for (const key of slots[0]?.alternativesByKey.keys() ?? []) {
@@ -117,7 +122,7 @@ export function createPhraseMatcher<Label>(
       }
       const lastIndex = Math.min(startIndex + slot.maxGap, tokens.length - 1);
       for (let index = startIndex; index <= lastIndex; index++) {
-        const alternatives = slot.alternativesByKey.get(keys[index] ?? '');
+        const alternatives = slot.alternativesByKey.get(keys[index] ?? 0);
         if (alternatives) {
           for (const alternative of alternatives) {
             if (

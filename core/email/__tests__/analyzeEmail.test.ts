@@ -173,6 +173,16 @@ describe('analyzeEmail', () => {
     expect(verdict).toMatchObject({risk: 'high', signals: ['listed_link']});
   });
 
+  it('follows a redirect that hides among other links to the same host', async () => {
+    const urls = ['a', 'b', 'c', 'url?q=https://paypa1.com/signin'].map(
+      path => `https://www.google.com/${path}`,
+    );
+
+    const verdict = await analyze({html: urls.map(url => `<a href="${url}">Open</a>`).join('')});
+
+    expect(verdict.signals).toContain('risky_link');
+  });
+
   it('reads past hidden filler text', async () => {
     const filler = `<div style="display:none">${'Minutes of the garden club. '.repeat(500)}</div>`;
 

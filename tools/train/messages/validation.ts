@@ -5,7 +5,7 @@ import {trainLogisticRegression, type RegressionOptions} from '../logisticRegres
 import {findThreshold, formatPercent, type ScoredExample} from '../metrics';
 import type {LabelledMessage} from './corpus';
 
-export interface Fold<Example> {
+interface Fold<Example> {
   training: Example[];
   validation: Example[];
 }
@@ -15,7 +15,7 @@ export type BaselineExample = LabelledMessage & {baselineHashes: number[]};
 type ScoredMessage = ScoredExample & {source: string};
 
 /** Fits to `training` and returns a scoring function. */
-export type Fit<Example> = (training: Example[]) => (example: Example) => number;
+type Fit<Example> = (training: Example[]) => (example: Example) => number;
 
 export const WORDING_OPTIONS: RegressionOptions = {
   bucketCount: 131_071,
@@ -30,9 +30,7 @@ const RANDOM_FOLD_COUNT = 5;
 const BASELINE_NGRAMS = {minLength: 3, maxLength: 5};
 const BASELINE_FALSE_POSITIVE_RATE = 0.01;
 
-export function splitRandomly<Example extends LabelledMessage>(
-  examples: Example[],
-): Fold<Example>[] {
+function splitRandomly<Example extends LabelledMessage>(examples: Example[]): Fold<Example>[] {
   const foldIndexes = examples.map(example => getFoldIndex(example.content, RANDOM_FOLD_COUNT));
   return Array.from({length: RANDOM_FOLD_COUNT}, (_, foldIndex) => ({
     training: examples.filter((_, index) => foldIndexes[index] !== foldIndex),
@@ -40,21 +38,19 @@ export function splitRandomly<Example extends LabelledMessage>(
   }));
 }
 
-export function getGroupName({source, isPositive}: Omit<LabelledMessage, 'content'>): string {
+function getGroupName({source, isPositive}: Omit<LabelledMessage, 'content'>): string {
   return `${isPositive ? 'scam' : 'legitimate'} ${source}`;
 }
 
 /** Leaves out each source's messages of one label in turn. */
-export function splitBySource<Example extends LabelledMessage>(
-  examples: Example[],
-): Fold<Example>[] {
+function splitBySource<Example extends LabelledMessage>(examples: Example[]): Fold<Example>[] {
   return [...new Set(examples.map(getGroupName))].map(groupName => ({
     training: examples.filter(example => getGroupName(example) !== groupName),
     validation: examples.filter(example => getGroupName(example) === groupName),
   }));
 }
 
-export function scoreFolds<Example extends LabelledMessage>(
+function scoreFolds<Example extends LabelledMessage>(
   folds: Fold<Example>[],
   fit: Fit<Example>,
 ): (Example & ScoredMessage)[] {

@@ -31,7 +31,7 @@ const WEIGHT_BY_SOURCE: Record<string, number> = {
   imc25: 0.4,
 };
 
-export async function prepareExamples(messages: LabelledMessage[]): Promise<EmailExample[]> {
+async function prepareExamples(messages: LabelledMessage[]): Promise<EmailExample[]> {
   const examples: EmailExample[] = [];
   for (const message of messages) {
     const rawMessage = new TextEncoder().encode(message.content);
@@ -50,7 +50,7 @@ function weighExample({isPositive, source}: LabelledMessage, hashes: number[]): 
 }
 
 /** Scam texts use the same pretexts as today's scam mail, of which the data has little. */
-export function readExtraBodies(dataDirectory: string): HashedExample[] {
+function readExtraBodies(dataDirectory: string): HashedExample[] {
   const serviceTexts = readTextCorpus(dataDirectory).filter(text => text.source !== 'mishra-soni');
   return [
     ...serviceTexts,
@@ -61,10 +61,7 @@ export function readExtraBodies(dataDirectory: string): HashedExample[] {
   );
 }
 
-export function trainWordingModel(
-  examples: EmailExample[],
-  extraBodies: HashedExample[],
-): LinearModel {
+function trainWordingModel(examples: EmailExample[], extraBodies: HashedExample[]): LinearModel {
   const publicBodies = examples.map(example =>
     weighExample(example, example.evidence.wordingHashes),
   );

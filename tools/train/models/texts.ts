@@ -27,7 +27,7 @@ const WEIGHT_BY_SOURCE: Record<string, number> = {
 /** Many user reports without any pretext are genuine service texts with a wrong label. */
 const UNCERTAIN_REPORT_WEIGHT = 0.5;
 
-export function prepareExample(message: LabelledMessage): TextExample {
+function prepareExample(message: LabelledMessage): TextExample {
   return {
     ...message,
     evidence: collectMessageEvidence(message.content, {}),
@@ -35,7 +35,7 @@ export function prepareExample(message: LabelledMessage): TextExample {
   };
 }
 
-export function trainWordingModel(examples: TextExample[]): LinearModel {
+function trainWordingModel(examples: TextExample[]): LinearModel {
   return trainLogisticRegression(
     examples.map(({evidence, isPositive, source}) => ({
       hashes: evidence.wordingHashes,

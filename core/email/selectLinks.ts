@@ -1,0 +1,89 @@
+import {findBrandByDomain} from '../brands/brands';
+import {analyzeLink, type LinkOptions} from '../links/analyzeLink';
+import {findExecutableFile} from '../links/downloads';
+import type {LinkVerdict} from '../links/linkVerdict';
+import {parseUrl} from '../links/url';
+import type {Anchor} from './readHtml';
+
+const MAX_URL_LENGTH = 4096;
+
+const ACTION_TEXT =
+  /click|here|verif|confirm|log ?[io]n|sign[ -]?[io]n|update|upgrade|review|view|open|download|claim|pay|continue|restore|release|keep|activate|unlock|renew|track|start|access|secure|cancel|aqui|hier|ici/i;
+const FOOTER_TEXT = /unsubscribe|opt[ -]?out|preferences|privacy|terms|browser|web version/i;
+const URL_TEXT = /^\s*(?:https?:\/\/|www\.)\S+\s*$/i;
+const URL_PARTS = /^([^/?#]*(?:\/\/[^/?#]*)?)([^?#]*)/;
+const EMBEDDED_URL = /https?(?::|%3a|-3a)|=(?:\/\/|%2f%2f)|\/amp\//i;
+
+/** What a link's text tells the reader: to act, an address, small print, or nothing particular. */
+export type LinkRole = 'action' | 'address' | 'footer' | 'other';
+
+export interface SelectedLink {
+  anchor: Anchor;
+  role: LinkRole;
+  verdict: LinkVerdict;
+}
+
+function getRole(anchorText: string): LinkRole {
+  if (URL_TEXT.test(anchorText)) {
+    return 'address';
+  }
+  if (FOOTER_TEXT.test(anchorText)) {
+    return 'footer';
+  }
+  return ACTION_TEXT.test(anchorText) ? 'action' : 'other';
+}
+
+function isListed(url: string, {lookupBlocklist}: LinkOptions): boolean {
+  const parsedUrl = lookupBlocklist ? parseUrl(url) : null;
+  return parsedUrl !== null && Boolean(lookupBlocklist?.(parsedUrl));
+}
+
+/** Returns a verdict without running the link models, when the sender's own site needs none. */
+function judgeOwnLink(origin: string, isOwnHost: (host: string) => boolean): LinkVerdict | null {
+  const url = parseUrl(origin);
+  if (url === null || url.userInfo !== null || !isOwnHost(url.host)) {
+    return null;
+  }
+  const {host} = url;
+  return {
+    url: origin,
+    host,
+    risk: 'none',
+    category: null,
+    reasons: [],
+    officialBrand: findBrandByDomain(host),
+  };
+}
+
+/**
+ * Returns one link for each host and role, because a newsletter repeats a few hosts in dozens of
+ * links. A link that is listed, forwards elsewhere or downloads a program is always analyzed.
+ */
+export function selectLinks(
+  anchors: readonly Anchor[],
+  isOwnHost: (host: string) => boolean,
+  options: LinkOptions,
+): SelectedLink[] {
+  const linksByKey = new Map<string, SelectedLink>();
+  const verdictsByTarget = new Map<string, LinkVerdict | null>();
+  for (const anchor of anchors) {
+    const url = anchor.url.slice(0, MAX_URL_LENGTH);
+    const role = getRole(anchor.text);
+    const [, origin = '', path = ''] = URL_PARTS.exec(url) ?? [];
+    const isDistinct =
+      EMBEDDED_URL.test(url.slice(origin.length)) ||
+      findExecutableFile(path) !== null ||
+      isListed(url, options);
+    const target = isDistinct ? url : `${origin} ${role === 'action'}`;
+    if (!verdictsByTarget.has(target)) {
+      const ownVerdict = isDistinct ? null : judgeOwnLink(origin, isOwnHost);
+      verdictsByTarget.set(target, ownVerdict ?? analyzeLink(url, options));
+    }
+    const verdict = verdictsByTarget.get(target);
+    if (verdict) {
+      const shownOrigin = role === 'address' ? URL_PARTS.exec(anchor.text.trim())?.[1] : '';
+      linksByKey.set(`${target} ${role} ${shownOrigin}`, {anchor, role, verdict});
+    }
+  }
+  return [...linksByKey.values()];
+}
