@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {EMAIL_REASONS, EMAIL_SIGNALS} from '../email/emailVerdict';
+import {EMAIL_REASONS, EMAIL_SIGNALS, type EmailReason} from '../email/emailVerdict';
 import {idSchema, timestampSchema} from './fields';
 import {riskSchema} from './risk';
 
@@ -33,3 +33,17 @@ export const emailFindingSchema = z.object({
   user_verdict: userVerdictSchema,
 });
 export type EmailFinding = z.infer<typeof emailFindingSchema>;
+
+const REASONS_BY_SPECIFICITY: EmailReason[] = [
+  'bad_attachment',
+  'fake_invoice',
+  'payment_request',
+  'phishing',
+  'bad_link',
+  'suspicious_sender',
+];
+
+/** Returns the reasons of `finding`, starting with the one that best describes the message. */
+export function listReasons(finding: EmailFinding): EmailReason[] {
+  return REASONS_BY_SPECIFICITY.filter(reason => finding.reasons.includes(reason));
+}

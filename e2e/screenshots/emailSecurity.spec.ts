@@ -1,4 +1,7 @@
-import {HOUR_MS} from '@porchlight/core/time';
+import {DAY_MS, HOUR_MS} from '@porchlight/core/time';
+import {createTestDependencies} from '../../dev/testing/dependencies';
+import {createTestUser} from '../../dev/testing/users';
+import {getFindings, getMailboxes} from '../../functions/src/email-security/documents';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {TestMailbox} from '../support/mailbox';
@@ -75,4 +78,35 @@ test('flagged messages', async ({phone}) => {
   await phone.getButton('Retry').click();
   await expect(phone.getButton('Reconnect')).toBeVisible();
   await captureScreen(phone, 'email-expired');
+});
+
+test('rare states', async ({phone}) => {
+  const email = await phone.openSampleAccount('ruth.b@mail.example');
+  const otherPhone = await createTestUser({email});
+  const {firestore} = createTestDependencies();
+  const [mailboxReference] = await getMailboxes(firestore, otherPhone.userId).listDocuments();
+  const findings = await getFindings(firestore, otherPhone.userId).orderBy('at', 'desc').get();
+  await phone.getTile('Email Security').click();
+  await expect(phone.getText('Checked just now')).toBeVisible();
+
+  await findings.docs[0].ref.update({
+    sender_name: 'Customer Satisfaction and Subscription Renewal Department (do not reply)',
+    sender: 'automatic-notification-8f2c41d97be05a63@billing.mail-delivery.renew-desk.example',
+    subject: 'Important information about your subscription. '.repeat(5),
+    risk: 'medium',
+    reasons: ['suspicious_sender'],
+    partly_checked: true,
+  });
+  await findings.docs[1].ref.update({risk: 'low'});
+  await mailboxReference.update({last_scanned_at: Date.now() - 3 * DAY_MS});
+  await expect(phone.getText('Checked 3 days ago')).toBeVisible();
+  await captureScreen(phone, 'email-stale', {height: 1100});
+
+  await phone.getButton(/^Medium risk/).click();
+  await captureScreen(phone, 'email-partly-checked', {height: 1100});
+  await phone.getButton('Back').click();
+
+  await mailboxReference.update({device_id: otherPhone.deviceId, last_scanned_at: Date.now()});
+  await phone.getButton(/Connected on another phone/).click();
+  await captureScreen(phone, 'email-other-phone');
 });

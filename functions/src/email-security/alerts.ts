@@ -1,17 +1,18 @@
 import type {EmailReason} from '@porchlight/core/email/emailVerdict';
-import type {EmailFinding} from '@porchlight/core/schemas/emailFinding';
+import {listReasons, type EmailFinding} from '@porchlight/core/schemas/emailFinding';
 import type {Mailbox} from '@porchlight/core/schemas/mailbox';
 import type {NewAlert} from '../shared/alerts';
 import type {MailContent} from '../shared/mailTemplate';
 
-/** Most specific first. Titles never quote the message, because they show on the lock screen. */
-const TITLE_BY_REASON: [EmailReason, string][] = [
-  ['bad_attachment', 'An email with a dangerous attachment arrived'],
-  ['fake_invoice', 'A fake invoice arrived'],
-  ['payment_request', 'A suspicious request for money arrived'],
-  ['phishing', 'A phishing email arrived'],
-  ['bad_link', 'An email with a dangerous link arrived'],
-];
+/** Titles never quote the message, because they show on the lock screen. */
+const TITLE_BY_REASON: Record<EmailReason, string> = {
+  bad_attachment: 'An email with a dangerous attachment arrived',
+  fake_invoice: 'A fake invoice arrived',
+  payment_request: 'A suspicious request for money arrived',
+  phishing: 'A phishing email arrived',
+  bad_link: 'An email with a dangerous link arrived',
+  suspicious_sender: 'A suspicious email arrived',
+};
 
 /** Quotes nothing of the scam, because this mail may reach the mailbox that is being scanned. */
 export const SCAM_NOTICE: MailContent = {
@@ -32,14 +33,14 @@ export function isAlertRisk({risk}: EmailFinding): boolean {
 }
 
 export function createFindingAlert(userId: string, finding: EmailFinding): NewAlert {
-  const title = TITLE_BY_REASON.find(([reason]) => finding.reasons.includes(reason))?.[1];
+  const [mainReason = 'suspicious_sender'] = listReasons(finding);
   return {
     user_id: userId,
     source: 'email',
     eventKey: finding.id,
     ref_id: finding.id,
     severity: getAlertSeverity([finding]),
-    title: title ?? 'A suspicious email arrived',
+    title: TITLE_BY_REASON[mainReason],
   };
 }
 

@@ -123,7 +123,7 @@ export async function recordScan(
       report,
     );
     const alerts = await listAlerts(dependencies, transaction, mailbox, newFindings, status);
-    // The user has the app open when the summary appears, so only later findings are mailed.
+    // The summary is about old mail, so only a newly arrived scam is worth a notice.
     const isNoticeDue =
       alerts.some(alert => alert.severity === 'critical' && alert.ref_id !== mailbox.id) &&
       now - mailbox.last_notice_at >= MIN_NOTICE_INTERVAL_MS;

@@ -2,6 +2,8 @@ import {DAY_MS} from '@porchlight/core/time';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createTestServices, seedCachedQuery} from '../../../__tests__/support/createTestServices';
 import {renderApp} from '../../../__tests__/support/renderApp';
+import {emailSecurityFeature} from '../feature';
+import {getCredentialStore} from '../store/credentials';
 import {createMailbox, createStoredFinding} from './fixtures';
 
 const FINDING_ROUTE = {name: 'EmailFinding', params: {findingId: 'finding-1'}};
@@ -77,4 +79,14 @@ it('does not open consent while offline', async () => {
   await pressButton(/^Outlook/);
 
   expect(await screen.findByText(/This phone is offline/)).toBeOnTheScreen();
+});
+
+it('deletes the tokens at sign-out', async () => {
+  const {session, services} = await renderMailbox();
+  const credential = {provider: 'outlook', address: 'ruth@outlook.example', refreshToken: 'token'};
+  await getCredentialStore(session).update(() => ({'mailbox-1': credential}));
+
+  await emailSecurityFeature.clearUserData(session);
+
+  await expect(services.secureStore.getSecret('mail-credentials')).resolves.toBeNull();
 });

@@ -1,4 +1,4 @@
-import type {EmailFinding} from '@porchlight/core/schemas/emailFinding';
+import {listReasons, type EmailFinding} from '@porchlight/core/schemas/emailFinding';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {getCardSurface} from '../../../shared/components/Card';
@@ -15,7 +15,7 @@ export function FindingCard({finding}: {finding: EmailFinding}): ReactElement {
   const navigation = useAppNavigation();
   const {name, address, subject} = getHeaderTexts(finding);
   const chip = getFindingChip(finding);
-  const reasonLabels = finding.reasons.map(reason => REASON_TEXTS[reason].label);
+  const reasonLabels = listReasons(finding).map(reason => REASON_TEXTS[reason].label);
   return (
     <Touchable
       label={[chip.label, name, address, subject, ...reasonLabels].filter(Boolean).join(', ')}

@@ -6,7 +6,7 @@ import {SCAM_LABEL_NAME} from '../providers/mailClient';
 const LINES: IconLine[] = [
   {
     icon: 'cellphone-lock',
-    text: 'Your mail is checked on your phone. What it says is never saved or sent to us.',
+    text: 'Your mail is checked on your phone. Its text is never saved or sent to us.',
   },
   {
     icon: 'flag-outline',

@@ -64,7 +64,6 @@ export function VerdictActions({finding, mailbox}: VerdictActionsProps): ReactEl
         action={{
           label: 'Undo',
           icon: 'undo',
-          variant: 'outlined',
           onPress: () => verdictChange.run('none'),
         }}
       />

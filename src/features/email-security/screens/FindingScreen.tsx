@@ -1,4 +1,4 @@
-import type {EmailFinding} from '@porchlight/core/schemas/emailFinding';
+import {listReasons, type EmailFinding} from '@porchlight/core/schemas/emailFinding';
 import type {Mailbox} from '@porchlight/core/schemas/mailbox';
 import {MINUTE_MS} from '@porchlight/core/time';
 import type {ReactElement} from 'react';
@@ -65,7 +65,7 @@ function FindingSummary({
           {formatDayAndTime(finding.at, nowMs)} · to {mailbox.address}
         </Text>
       </View>
-      {finding.reasons.map(reason => (
+      {listReasons(finding).map(reason => (
         <View key={reason} style={styles.reason}>
           <Icon name={REASON_TEXTS[reason].icon} tone={tone} />
           <View style={styles.reasonText}>

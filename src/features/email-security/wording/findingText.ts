@@ -3,7 +3,7 @@ import {
   type EmailReason,
   type EmailSignal,
 } from '@porchlight/core/email/emailVerdict';
-import type {EmailFinding} from '@porchlight/core/schemas/emailFinding';
+import {listReasons, type EmailFinding} from '@porchlight/core/schemas/emailFinding';
 import type {IconName} from '../../../shared/components/Icon';
 import type {Tone} from '../../../shared/theme/palette';
 
@@ -123,9 +123,9 @@ export function explainReason(finding: EmailFinding, reason: EmailReason): strin
   return signals.map(signal => SIGNAL_SENTENCES[signal]).join(' ') || REASON_TEXTS[reason].sentence;
 }
 
-export function listAdvice({reasons, risk}: EmailFinding): string[] {
-  const advice = reasons.map(reason => REASON_TEXTS[reason].advice);
-  return risk === 'low'
+export function listAdvice(finding: EmailFinding): string[] {
+  const advice = listReasons(finding).map(reason => REASON_TEXTS[reason].advice);
+  return finding.risk === 'low'
     ? advice
     : [...advice, 'Already paid or gave details? Call your bank now, on the number on your card.'];
 }
