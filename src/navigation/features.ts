@@ -4,6 +4,7 @@ import {authFeature} from '../features/auth/feature';
 import {authenticatorFeature} from '../features/authenticator/feature';
 import {breachMonitorFeature} from '../features/breach-monitor/feature';
 import {emailSecurityFeature} from '../features/email-security/feature';
+import {helpFeature} from '../features/help/feature';
 import {homeFeature} from '../features/home/feature';
 import {safeModeFeature} from '../features/safe-mode/feature';
 import {scamCheckFeature} from '../features/scam-check/feature';
@@ -26,6 +27,7 @@ export const FEATURES: readonly Feature[] = [
   networkSecurityFeature,
   appSecurityFeature,
   authenticatorFeature,
+  helpFeature,
   alertsFeature,
   settingsFeature,
 ];

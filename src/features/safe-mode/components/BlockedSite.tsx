@@ -1,5 +1,6 @@
 import type {BlockEvent} from '@porchlight/core/schemas/blockEvent';
 import type {ReactElement} from 'react';
+import {AskSomeone} from '../../../shared/components/AskSomeone';
 import {Button} from '../../../shared/components/Button';
 import {HoldButton} from '../../../shared/components/HoldButton';
 import {Text} from '../../../shared/components/Text';
@@ -19,12 +20,22 @@ function getTitle({action, category, origin}: BlockEvent): string {
   if (category === 'adult') {
     return 'This website is blocked';
   }
-  return origin === 'signals' ? 'We stopped a suspicious website' : 'We stopped a dangerous website';
+  return origin === 'signals'
+    ? 'We stopped a suspicious website'
+    : 'We stopped a dangerous website';
 }
 
-export function BlockedSite({event, onClose}: {event: BlockEvent; onClose: () => void}): ReactElement {
+export function BlockedSite({
+  event,
+  onClose,
+}: {
+  event: BlockEvent;
+  onClose: () => void;
+}): ReactElement {
   const session = useSession();
-  const override = useAsyncAction((isPermanent: boolean) => overrideBlock(session, event, {isPermanent}));
+  const override = useAsyncAction((isPermanent: boolean) =>
+    overrideBlock(session, event, {isPermanent}),
+  );
   const {name, explanation} = BLOCK_CATEGORIES[event.category];
   const hero = event.category === 'adult' ? 'inactive' : 'atRisk';
   const isUnlisted = event.origin === 'signals';
@@ -34,12 +45,34 @@ export function BlockedSite({event, onClose}: {event: BlockEvent; onClose: () =>
       icon="hand-back-right"
       categoryName={name}
       title={getTitle(event)}
-      message={isUnlisted ? 'Nobody has reported it yet, but its address looks like those that scammers use.' : explanation}
+      message={
+        isUnlisted
+          ? 'Nobody has reported it yet, but its address looks like those that scammers use.'
+          : explanation
+      }
       domain={event.domain}>
       <Button hero={hero} label="Go back" onPress={onClose} />
-      <HoldButton hero={hero} label="Proceed anyway" warning={CALLER_WARNING} onComplete={() => override.run(false)} />
+      {event.category !== 'adult' && (
+        <AskSomeone
+          hero={hero}
+          variant="tonal"
+          question="Porchlight blocked this website. Do you think it is a scam?"
+          quotedText={event.domain}
+        />
+      )}
+      <HoldButton
+        hero={hero}
+        label="Proceed anyway"
+        warning={CALLER_WARNING}
+        onComplete={() => override.run(false)}
+      />
       {isUnlisted && (
-        <HoldButton hero={hero} label="Always allow" warning={CALLER_WARNING} onComplete={() => override.run(true)} />
+        <HoldButton
+          hero={hero}
+          label="Always allow"
+          warning={CALLER_WARNING}
+          onComplete={() => override.run(true)}
+        />
       )}
       <Text variant="secondary" color={HERO_COLORS[hero].text} isCentered>
         {`Hold for 3 seconds. ${CALLER_WARNING}`}

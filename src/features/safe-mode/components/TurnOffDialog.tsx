@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {getTunnelManager} from '../../../services/tunnel/tunnelManager';
-import {showBanner} from '../../../shared/components/Banner';
 import {Dialog} from '../../../shared/components/Dialog';
 import {useAsyncAction} from '../../../shared/hooks/useAsyncAction';
 import {useSession} from '../../../shared/hooks/useSession';
+import {openRoute} from '../../../shared/navigation/openRoute';
 
 interface TurnOffDialogProps {
   isVisible: boolean;
@@ -19,7 +19,7 @@ export function TurnOffDialog({isVisible, onDismiss}: TurnOffDialogProps): React
 
   function warnAboutCaller(): void {
     onDismiss();
-    showBanner({title: 'That is a scam. Hang up now.', message: 'Safe Mode is still on.', tone: 'danger', icon: 'phone-hangup'});
+    openRoute({name: 'RequestAdvice', params: {sign: 'protection_off'}});
   }
 
   return (
