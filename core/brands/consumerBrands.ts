@@ -1,8 +1,8 @@
 import {parseBrandTable, type Brand} from './brand';
 
 const TECHNOLOGY_COMPANIES = `
-Apple | apple appleid icloud itunes | apple.com icloud.com apple.co me.com itunes.com apple.news cdn-apple.com apple-dns.net icloud-content.com apple-cloudkit.com apple
-Microsoft | microsoft office365 outlook onedrive hotmail sharepoint microsoftonline | microsoft.com live.com office.com outlook.com office365.com microsoftonline.com microsoft365.com hotmail.com onedrive.com sharepoint.com office.net msn.com aka.ms xbox.com microsoft
+Apple | apple appleid icloud itunes | apple.com icloud.com appleid.com icloud.com.cn apple.co me.com itunes.com apple.news cdn-apple.com apple-dns.net icloud-content.com apple-cloudkit.com apple
+Microsoft | microsoft office365 outlook onedrive hotmail sharepoint microsoftonline | microsoft.com live.com office.com outlook.com office365.com microsoftonline.com microsoftonline-p.com microsoftonline-p.net microsoft.us office365.us microsoft365.com hotmail.com onedrive.com sharepoint.com office.net msn.com aka.ms xbox.com microsoft
 Google | google gmail | google.com gmail.com google.co.uk google.ca google.com.au g.co googlemail.com googleapis.com gstatic.com google
 YouTube | youtube | youtube.com youtu.be
 Facebook | facebook meta | facebook.com fb.com meta.com fb.me messenger.com facebookmail.com fbcdn.net facebook.net
@@ -15,7 +15,7 @@ Yahoo | yahoo | yahoo.com yahoo.co.jp yahoo.co.uk yahoo.net
 AOL | aol | aol.com aol.co.uk
 Netflix | netflix | netflix.com netflix.net
 Spotify | spotify | spotify.com spotifycdn.com
-Disney+ | disneyplus | disneyplus.com
+Disney+ | disneyplus | disneyplus.com disney-plus.net
 Adobe | adobe | adobe.com adobe.io adobelogin.com adobesign.com
 DocuSign | docusign | docusign.com docusign.net
 Dropbox | dropbox | dropbox.com dropboxmail.com
@@ -28,7 +28,7 @@ Discord | discord | discord.com discord.gg discordapp.com discordapp.net
 `;
 
 const RETAILERS = `
-Amazon | amazon | amazon.com amazon.co.uk amazon.ca amazon.com.au amazon.de amazon.fr amazon.it amazon.es amazon.in amazon.co.jp amazon.com.br amazon.com.mx a.co amzn.to amzn.eu primevideo.com media-amazon.com
+Amazon | amazon | amazon.com amazon.co.uk amazon.ca amazon.com.au amazon.de amazon.fr amazon.it amazon.es amazon.in amazon.co.jp amazon.com.br amazon.com.mx amazon.dev a.co amzn.to amzn.eu primevideo.com media-amazon.com
 eBay | ebay | ebay.com ebay.co.uk ebay.ca ebay.com.au ebay.de ebay.fr ebay.it ebay.us
 Walmart | walmart | walmart.com walmart.ca
 Costco | costco | costco.com costco.ca costco.co.uk costco.com.au
@@ -48,7 +48,7 @@ Vinted | vinted | vinted.com vinted.co.uk vinted.fr
 const TELECOM_OPERATORS = `
 AT&T | att | att.com att.net currently.com
 Verizon | verizon | verizon.com verizonwireless.com verizon.net vzw.com
-T-Mobile | tmobile | t-mobile.com
+T-Mobile | tmobile | t-mobile.com tmobile.com
 Xfinity | xfinity comcast | xfinity.com comcast.com comcast.net
 Spectrum | spectrum | spectrum.com spectrum.net
 Cox | cox | cox.com cox.net

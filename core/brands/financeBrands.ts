@@ -1,7 +1,7 @@
 import {parseBrandTable, type Brand} from './brand';
 
 const BANKS = `
-Chase | chase chasebank jpmorgan | chase.com jpmorgan.com jpmorganchase.com chase.co.uk chasecdn.com jpmchase.com
+Chase | chase chasebank jpmorgan | chase.com jpmorgan.com jpmorganchase.com chase.co.uk chasecdn.com jpmchase.com chasepaymentech.com
 Bank of America | bankofamerica bofa | bankofamerica.com bofa.com ml.com merrilledge.com bac-assets.com
 Wells Fargo | wellsfargo | wellsfargo.com wf.com wellsfargoadvisors.com wellsfargomedia.com
 Citi | citi citibank | citi.com citibank.com citigroup.com citibankonline.com citidirect.com
@@ -24,7 +24,7 @@ American Express | americanexpress amex | americanexpress.com aexp.com aexp-stat
 Charles Schwab | schwab charlesschwab | schwab.com schwabcdn.com schwabplan.com
 Fidelity | fidelity | fidelity.com fidelity.co.uk fidelity.ca netbenefits.com
 Vanguard | vanguard | vanguard.com vanguardinvestor.co.uk vanguard.com.au
-Chime | chime | chime.com
+Chime | chime | chime.com chimebank.com
 Synchrony | synchrony | synchrony.com synchronybank.com mysynchrony.com syf.com
 America First Credit Union | americafirst | americafirst.com
 Robinhood | robinhood | robinhood.com

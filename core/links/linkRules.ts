@@ -13,7 +13,7 @@ import {
   servesUserContent,
   splitHost,
 } from './host';
-import {isBareTypo, isBrandLure} from './hostRules';
+import {isBareTypo, isBrandLure, isNationalBrandSite} from './hostRules';
 import {isIpAddress, isPrivateIpv4} from './ipAddress';
 import type {LinkFinding, LinkReason} from './linkVerdict';
 import {collectHostEvidence, type HostEvidence} from './model/hostFeatures';
@@ -32,10 +32,7 @@ export interface LinkAssessment {
 }
 
 /** The paths of mailing services' click counters, which senders run under their own domains. */
-const CLICK_PATH_PATTERN = /^\/(?:(?:ls|wf|uni\/ls|track)\/click|e3t\/|ss\/c\/|f\/a\/|ls\/|CL0\/)/;
-/** A brand's own site in another country: `hsbc.be`, `citibank.com.br`. */
-const NATIONAL_SUFFIX_PATTERN =
-  /^(?:(?:com?|org|net)\.)?(?!cc|cf|co$|ga|gq|me|ml|pw|tk|ws)[a-z]{2}$/;
+const CLICK_PATH_PATTERN = /^\/(?:(?:ls|wf|uni\/ls|track)\/click|e3t\/|ss\/c\/|f\/a\/|CL0\/)/;
 
 function describeImitation(imitation: BrandImitation, domain: string): LinkReason {
   const {brand, type} = imitation;
@@ -51,8 +48,8 @@ function describeImitation(imitation: BrandImitation, domain: string): LinkReaso
 }
 
 function getImitationRisk(evidence: HostEvidence, {brand, token, type}: BrandImitation): Risk {
-  const {subdomain, label, suffix} = evidence.parts;
-  if (label === token && NATIONAL_SUFFIX_PATTERN.test(suffix)) {
+  const {subdomain, label} = evidence.parts;
+  if (isNationalBrandSite(evidence)) {
     return 'none';
   }
   const name = `.${subdomain}.${label}`.replace(/-/g, '.');
@@ -71,12 +68,12 @@ function getImitationRisk(evidence: HostEvidence, {brand, token, type}: BrandImi
 function findNameFindings(host: string, evidence: HostEvidence): LinkFinding[] {
   const {parts, imitation} = evidence;
   const findings: LinkFinding[] = [];
-  if (
-    imitation !== null &&
-    (imitation.type === 'word' || !isAmbiguousToken(imitation.token) || imitation.usesHomoglyphs)
-  ) {
-    const reason = describeImitation(imitation, parts.registrableDomain);
-    findings.push({reason, risk: getImitationRisk(evidence, imitation)});
+  if (imitation !== null) {
+    const risk = getImitationRisk(evidence, imitation);
+    // "Spelled almost like Apple" would be a poor explanation for ample-data.top.
+    if (risk !== 'none' || imitation.type === 'word' || !isAmbiguousToken(imitation.token)) {
+      findings.push({reason: describeImitation(imitation, parts.registrableDomain), risk});
+    }
   }
   if (!imitation?.usesHomoglyphs && host.includes('xn--') && hasMixedScripts(decodeHost(host))) {
     findings.push({reason: {code: 'homoglyphs'}, risk: 'medium'});
@@ -121,6 +118,19 @@ function findPathFindings(url: ParsedUrl, evidence: LinkEvidence): LinkFinding[]
   return findings;
 }
 
+/**
+ * The training data has few harmless documents, meetings or tokens on well-known hosts, so the
+ * model may warn there only about a path that also has a lure.
+ */
+function getWellKnownRiskLimit({path, servesUserContent}: LinkEvidence): Risk {
+  const namesBrand = path.brandMatch?.type === 'word' && !isAmbiguousToken(path.brandMatch.token);
+  const hasActionWord = path.actionWordCount > 0;
+  if (servesUserContent) {
+    return namesBrand || hasActionWord ? 'medium' : 'low';
+  }
+  return namesBrand && hasActionWord ? 'medium' : 'none';
+}
+
 /** Applies every rule that needs no score to one URL, without following redirects. */
 export function assessLink(wellKnownDomains: BloomFilter, url: ParsedUrl): LinkAssessment {
   const host = removeWwwPrefix(url.host);
@@ -157,7 +167,7 @@ export function assessLink(wellKnownDomains: BloomFilter, url: ParsedUrl): LinkA
 
   const isLocal = isIpAddress(host) ? isPrivateIpv4(host) : !parts.hasKnownSuffix;
   const isModelExempt = officialBrand !== null || isShortenerHost(host) || isTrackerHost || isLocal;
-  const isCapped = evidence.isWellKnown || isBareTypo(evidence.host);
-  const maxModelRisk = isModelExempt ? 'none' : isCapped ? 'medium' : 'high';
-  return {evidence, findings, maxModelRisk, officialBrand};
+  const unknownHostLimit = isBareTypo(evidence.host) ? 'medium' : 'high';
+  const riskLimit = evidence.isWellKnown ? getWellKnownRiskLimit(evidence) : unknownHostLimit;
+  return {evidence, findings, maxModelRisk: isModelExempt ? 'none' : riskLimit, officialBrand};
 }

@@ -28,6 +28,8 @@ export type LinkReason =
   | {code: 'double_extension'; extension: string}
   /** The link forwards to `host`, which was analyzed in its place. */
   | {code: 'redirect'; host: string}
+  /** More redirects than are followed. */
+  | {code: 'nested_redirects'}
   | {code: 'shortener'}
   | {code: 'click_tracker'}
   /** The host has words such as "verify" or "refund". */

@@ -4,12 +4,13 @@ import {parseUrl, type ParsedUrl} from './url';
 
 export interface RedirectHop {
   url: ParsedUrl;
-  /** A known service that only forwards to the next hop. */
-  isWrapper: boolean;
+  /** A `wrapper` only forwards to the next hop. An `unfollowed` hop forwards past the limit. */
+  role: 'page' | 'wrapper' | 'unfollowed';
 }
 
 interface Redirect {
   destination: ParsedUrl;
+  /** False when the page may have content of its own. */
   isWrapper: boolean;
 }
 
@@ -96,16 +97,16 @@ function findRedirect(url: ParsedUrl): Redirect | null {
 }
 
 /** Returns `url` followed by the addresses that it forwards to. The last hop is never a wrapper. */
-export function listRedirectChain(url: ParsedUrl): RedirectHop[] {
-  const hops: RedirectHop[] = [];
-  let currentUrl = url;
-  while (hops.length < MAX_REDIRECT_COUNT) {
-    const redirect = findRedirect(currentUrl);
-    if (redirect === null) {
-      break;
-    }
-    hops.push({url: currentUrl, isWrapper: redirect.isWrapper});
-    currentUrl = redirect.destination;
+export function listRedirectChain(
+  url: ParsedUrl,
+  remainingCount = MAX_REDIRECT_COUNT,
+): RedirectHop[] {
+  const redirect = findRedirect(url);
+  if (redirect === null || remainingCount === 0) {
+    return [{url, role: redirect === null ? 'page' : 'unfollowed'}];
   }
-  return [...hops, {url: currentUrl, isWrapper: false}];
+  return [
+    {url, role: redirect.isWrapper ? 'wrapper' : 'page'},
+    ...listRedirectChain(redirect.destination, remainingCount - 1),
+  ];
 }

@@ -4,7 +4,7 @@ import {
   ZERO_WEIGHT_CODE,
 } from '@porchlight/core/models/linearModel';
 import {
-  BIN_COUNT,
+  BIN_COUNT as IMPORTED_BIN_COUNT,
   binFeatures,
   FIRST_NODE_CODE,
   type FeatureBinning,
@@ -57,6 +57,8 @@ interface Split {
   boundary: number;
 }
 
+/** Under tsx an import is a getter call, which is too slow for the histogram loops. */
+const BIN_COUNT = IMPORTED_BIN_COUNT;
 const MAX_LEAF_VALUE = 2.5;
 const RANGE_QUANTILE = 0.0005;
 /** No bin exceeds the last, so every example goes to the first child. */
@@ -137,6 +139,7 @@ function getBranch(state: TrainingState, row: number, split: Split): 0 | 1 {
   return state.bins[row * state.featureCount + split.feature]! > split.bin ? 1 : 0;
 }
 
+/** Reuses the histogram of `node` for its larger child. */
 function splitNode(state: TrainingState, node: TreeNode, split: Split): TreeNode[] {
   const childRows: [number[], number[]] = [[], []];
   for (const row of node.rows) {
@@ -144,7 +147,10 @@ function splitNode(state: TrainingState, node: TreeNode, split: Split): TreeNode
   }
   const smallerRows = childRows[childRows[0].length < childRows[1].length ? 0 : 1];
   const smallerHistogram = buildHistogram(state, smallerRows);
-  const largerHistogram = node.histogram.map((sum, index) => sum - smallerHistogram[index]!);
+  const largerHistogram = node.histogram;
+  for (let index = 0; index < largerHistogram.length; index++) {
+    largerHistogram[index]! -= smallerHistogram[index]!;
+  }
   const direction = split === NO_SPLIT ? 0 : state.options.directions[split.feature]!;
   return childRows.map((rows, branch) => {
     const side = branch === 0 ? -direction : direction;

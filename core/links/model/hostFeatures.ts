@@ -68,14 +68,19 @@ export function hashHost({parts, imitation}: HostEvidence): HostHashes {
 }
 
 export function listHostHashes(hashes: HostHashes): number[] {
-  return [...hashes.label, ...hashes.subdomain, ...hashes.structure];
+  return hashes.label.concat(hashes.subdomain, hashes.structure);
+}
+
+/** Lets a word weigh differently in a subdomain than in the registrable label. */
+export function hashSubdomainApart({parts}: HostEvidence): number[] {
+  return hashCharacterNgrams(`.${parts.subdomain}.`, {minLength: 3, maxLength: 4}, 4);
 }
 
 export function getHostFeatures(
   scorers: HostScorers,
   evidence: HostEvidence,
+  hashes = hashHost(evidence),
 ): Record<string, number> {
-  const hashes = hashHost(evidence);
   const {parts, imitation} = evidence;
   const {subdomain, label, suffix} = parts;
   const labelSum = sumWeights(scorers.host, hashes.label);

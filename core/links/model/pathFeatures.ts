@@ -1,8 +1,7 @@
 import {findBrandToken, getMatchStrength, type TokenMatch} from '../../brands/tokenMatching';
 import {hashCharacterNgrams, hashFeature} from '../../models/featureHashing';
-import {scoreLinearModel, type LinearModel} from '../../models/linearModel';
 import {countLureWords, type LureWordCounts} from '../lureWords';
-import {formatPathAndQuery, type ParsedUrl} from '../url';
+import type {ParsedUrl} from '../url';
 import {measureSurprisal} from './characterModel';
 
 export interface PathEvidence extends LureWordCounts {
@@ -12,16 +11,18 @@ export interface PathEvidence extends LureWordCounts {
   brandMatch: TokenMatch | null;
 }
 
-export interface PathScorers {
-  path: LinearModel;
-}
-
 const MAX_TEXT_LENGTH = 200;
 const PATH_NGRAMS = {minLength: 3, maxLength: 5};
 
+/** Campaign parameters, which any link in an email or an advertisement can carry. */
+const TRACKING_PARAMETER_PATTERN =
+  /^(?:utm_\w+|[a-z]{1,3}clid|mc_[ce]id|_hs\w+|_g[al]|mkt_tok|igsh\w*|srsltid|gad_\w+|[gw]braid|mibextid|si)=/;
+
 export function collectPathEvidence(url: ParsedUrl): PathEvidence {
-  const fragment = url.fragment === null ? '' : `#${url.fragment}`;
-  const text = (formatPathAndQuery(url) + fragment).slice(1, MAX_TEXT_LENGTH);
+  const parameters = url.query?.split('&').filter(pair => !TRACKING_PARAMETER_PATTERN.test(pair));
+  const query = parameters?.length ? `?${parameters.join('&')}` : '';
+  const fragment = url.fragment ? `#${url.fragment}` : '';
+  const text = (url.path + query + fragment).slice(1, MAX_TEXT_LENGTH);
   const path = url.path.slice(1, MAX_TEXT_LENGTH);
   return {
     text,
@@ -40,6 +41,9 @@ function getShape(segment: string): string {
 }
 
 export function hashPath({text, path}: PathEvidence): number[] {
+  if (text === '') {
+    return [];
+  }
   // A trailing slash tells the training sources apart, not phishing from benign pages.
   const lowerText = text.toLowerCase().replace(/\/$/, '');
   const segments = path.split('/').filter(Boolean);
@@ -54,21 +58,19 @@ export function hashPath({text, path}: PathEvidence): number[] {
   ];
   return [
     ...new Set([
-      ...hashCharacterNgrams(`/${lowerText.replace(/\d/g, '0')}/`, PATH_NGRAMS, 1),
-      ...structure.map(feature => hashFeature(feature, 2)),
+      ...hashCharacterNgrams(`/${lowerText.replace(/\d/g, '0')}/`, PATH_NGRAMS, 5),
+      ...structure.map(feature => hashFeature(feature, 6)),
     ]),
   ];
 }
 
 export function getPathFeatures(
-  scorers: PathScorers,
   trigramCosts: string,
   evidence: PathEvidence,
 ): Record<string, number> {
   const {text, path} = evidence;
   const segments = path.split('/').filter(Boolean);
   return {
-    pathScore: text === '' ? 0 : scoreLinearModel(scorers.path, hashPath(evidence)),
     pathLength: Math.min(path.length, 89),
     pathDepth: Math.min(segments.length, 10),
     hasQuery: Number(text.length > path.length),

@@ -1,17 +1,36 @@
-import {scoreTreeEnsemble, type TreeEnsemble} from '../../models/treeEnsemble';
-import {getHostFeatures, type HostEvidence, type HostScorers} from './hostFeatures';
-import {getPathFeatures, type PathEvidence, type PathScorers} from './pathFeatures';
+import type {BloomFilter} from '../../models/bloomFilter';
+import {scoreLinearModel, type LinearModel} from '../../models/linearModel';
+import type {TreeEnsemble} from '../../models/treeEnsemble';
+import {
+  getHostFeatures,
+  hashHost,
+  hashSubdomainApart,
+  listHostHashes,
+  type HostEvidence,
+  type HostScorers,
+} from './hostFeatures';
+import {getPathFeatures, hashPath, type PathEvidence} from './pathFeatures';
+
+/** The inputs of a tree ensemble, in key order. */
+export type Features = Record<string, number>;
 
 /** What the DNS filter needs. */
 export interface HostModel {
+  wellKnownDomains: BloomFilter;
   scorers: HostScorers;
   trees: TreeEnsemble;
   blockThreshold: number;
 }
 
+export interface LinkScorers {
+  path: LinearModel;
+  /** Trained on the host and the path together, from links only. */
+  link: LinearModel;
+}
+
 /** What a link check needs in addition. */
 export interface LinkModel {
-  scorers: PathScorers;
+  scorers: LinkScorers;
   trees: TreeEnsemble;
   thresholds: {low: number; medium: number; high: number};
 }
@@ -23,29 +42,24 @@ export interface LinkEvidence {
   servesUserContent: boolean;
 }
 
-/** The order of the keys is the order of the trees' inputs. */
+export function hashLink(evidence: Pick<LinkEvidence, 'host' | 'path'>) {
+  const host = hashHost(evidence.host);
+  const path = hashPath(evidence.path);
+  return {host, path, link: listHostHashes(host).concat(hashSubdomainApart(evidence.host), path)};
+}
+
+/** The link features start with the host features, so both ensembles can read them. */
 export function getLinkFeatures(
   hostScorers: HostScorers,
-  pathScorers: PathScorers,
+  linkScorers: LinkScorers,
   evidence: LinkEvidence,
-): Record<string, number> {
+): Features {
+  const hashes = hashLink(evidence);
   return {
-    ...getHostFeatures(hostScorers, evidence.host),
-    ...getPathFeatures(pathScorers, hostScorers.trigramCosts, evidence.path),
+    ...getHostFeatures(hostScorers, evidence.host, hashes.host),
+    ...getPathFeatures(hostScorers.trigramCosts, evidence.path),
+    pathScore: hashes.path.length === 0 ? 0 : scoreLinearModel(linkScorers.path, hashes.path),
+    linkScore: scoreLinearModel(linkScorers.link, hashes.link),
     isWellKnown: Number(evidence.isWellKnown),
-    servesUserContent: Number(evidence.servesUserContent),
   };
-}
-
-export function scoreHost(model: HostModel, evidence: HostEvidence): number {
-  return scoreTreeEnsemble(model.trees, Object.values(getHostFeatures(model.scorers, evidence)));
-}
-
-export function scoreLink(
-  hostModel: HostModel,
-  linkModel: LinkModel,
-  evidence: LinkEvidence,
-): number {
-  const features = getLinkFeatures(hostModel.scorers, linkModel.scorers, evidence);
-  return scoreTreeEnsemble(linkModel.trees, Object.values(features));
 }

@@ -5,13 +5,23 @@ import {getFoldIndex, readLines, readTsv} from '../dataset';
 
 export const FOLD_COUNT = 4;
 const CAMPAIGN_PREFIX_LENGTH = 5;
+/** Recent reports resemble future campaigns more than the old entries of a feed do. */
+const WEIGHTS_BY_SOURCE: Record<string, number> = {
+  tweetfeed: 1.6,
+  'phishing-database': 0.7,
+  'phishing-database-backlog': 0.4,
+};
 
 export interface LinkExample {
   url: ParsedUrl;
   isPositive: boolean;
   source: string;
   registrableDomain: string;
+  /** Equal for the domains of one campaign, as far as their names show it. */
+  campaignKey: string;
   foldIndex: number;
+  /** The example's weight when the link models are trained. */
+  weight: number;
 }
 
 export interface LinkData {
@@ -29,13 +39,16 @@ function createExample(text: string, label: string, source: string): LinkExample
   }
   const parts = splitHost(removeWwwPrefix(url.host));
   // Campaigns register series such as tap3847.cc and tap3458.cc, which must share a fold.
-  const campaignKey = parts.label.replace(/[^a-z]/g, '').slice(0, CAMPAIGN_PREFIX_LENGTH);
+  const campaignKey =
+    parts.label.replace(/[^a-z]/g, '').slice(0, CAMPAIGN_PREFIX_LENGTH) || parts.registrableDomain;
   return {
     url,
     isPositive: label === 'phishing',
     source,
     registrableDomain: parts.registrableDomain,
-    foldIndex: getFoldIndex(campaignKey || parts.registrableDomain, FOLD_COUNT),
+    campaignKey,
+    foldIndex: getFoldIndex(campaignKey, FOLD_COUNT),
+    weight: WEIGHTS_BY_SOURCE[source] ?? 1,
   };
 }
 

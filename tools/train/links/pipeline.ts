@@ -1,38 +1,40 @@
-import type {BloomFilter} from '@porchlight/core/models/bloomFilter';
-import type {TreeEnsemble} from '@porchlight/core/models/treeEnsemble';
+import type {LinkModels} from '@porchlight/core/links/judgeLink';
 import type {Risk} from '@porchlight/core/schemas/risk';
 import {findThreshold} from '../metrics';
-import {FOLD_COUNT, type LinkData, type LinkExample} from './examples';
-import {createScorerTrainer, type Scorers} from './scorers';
+import {AUGMENTED_SOURCE, createAccountPageExamples} from './augmentation';
+import {FOLD_COUNT, type LinkData} from './examples';
+import {createScorerTrainer} from './scorers';
 import {
-  HOST_STACKER,
-  LINK_STACKER,
+  assessHostExample,
+  assessLinkExample,
   scoreForRisk,
-  type StackedExample,
-  type Stacker,
+  stackExamples,
+  trainTrees,
+  type StackedData,
+  type TreeShape,
 } from './stacking';
+import {createRankingFilter} from './wellKnownFilter';
 
 /** The cross-validated false-positive rates at which the thresholds are set. */
-export const CALIBRATION_RATES = {block: 0.0004, high: 0.0008, medium: 0.008, low: 0.02};
-
-export interface TrainedModels {
-  scorers: Scorers;
-  hostTrees: TreeEnsemble;
-  linkTrees: TreeEnsemble;
-  thresholds: Record<keyof typeof CALIBRATION_RATES, number>;
-}
+const CALIBRATION_RATES = {block: 0.00033, high: 0.0008, medium: 0.0085, low: 0.02};
+/** The host trees run on every unknown DNS name, so they are few. */
+const HOST_TREES: TreeShape = {treeCount: 45, depth: 6, learningRate: 0.18};
+const LINK_TREES: TreeShape = {treeCount: 120, depth: 6, learningRate: 0.08};
 
 /** Returns a function that sets a threshold on scores from trees that never saw the example. */
-function createCalibrator(stacker: Stacker, examples: readonly StackedExample[]) {
-  const halves = [0, 1].map(half => examples.filter(example => example.foldIndex % 2 === half));
-  const [firstHalf = [], secondHalf = []] = halves;
-  const pairs = [
-    {trees: stacker.train(firstHalf), negatives: secondHalf.filter(example => !example.isPositive)},
-    {trees: stacker.train(secondHalf), negatives: firstHalf.filter(example => !example.isPositive)},
-  ];
+function createCalibrator(data: StackedData, shape: TreeShape) {
+  const halves = [0, 1].map(half => ({
+    trees: trainTrees(
+      {...data, examples: data.examples.filter(row => row.foldIndex % 2 !== half)},
+      shape,
+    ),
+    negatives: data.examples.filter(
+      row => row.foldIndex % 2 === half && !row.isPositive && row.source !== AUGMENTED_SOURCE,
+    ),
+  }));
   return (risk: Risk, falsePositiveRate: number): number => {
-    const scored = pairs.flatMap(({trees, negatives}) =>
-      negatives.map(example => scoreForRisk(trees, example, risk)),
+    const scored = halves.flatMap(({trees, negatives}) =>
+      negatives.map(example => ({score: scoreForRisk(trees, example, risk), isPositive: false})),
     );
     const threshold = findThreshold(scored, falsePositiveRate);
     if (!Number.isFinite(threshold)) {
@@ -45,26 +47,39 @@ function createCalibrator(stacker: Stacker, examples: readonly StackedExample[])
 }
 
 /** Trains the linear scorers, then the trees on out-of-fold scores, then the thresholds. */
-export function trainModels(data: LinkData, wellKnownDomains: BloomFilter): TrainedModels {
+export function trainModels(labelledData: LinkData): LinkModels {
+  const data = {
+    ...labelledData,
+    urls: [...labelledData.urls, ...createAccountPageExamples(labelledData)],
+  };
+  const wellKnownDomains = createRankingFilter(data);
   const trainScorers = createScorerTrainer(data, wellKnownDomains);
   const foldScorers = Array.from({length: FOLD_COUNT}, (_, foldIndex) => trainScorers(foldIndex));
-  const stackAll = (stacker: Stacker, examples: readonly LinkExample[]): StackedExample[] =>
-    examples.map(example =>
-      stacker.stack(wellKnownDomains, foldScorers[example.foldIndex]!, example),
-    );
-  const hosts = stackAll(HOST_STACKER, data.hosts);
-  const urls = stackAll(LINK_STACKER, data.urls);
-  const calibrateHosts = createCalibrator(HOST_STACKER, hosts);
-  const calibrateLinks = createCalibrator(LINK_STACKER, urls);
+  const hosts = stackExamples(
+    data.hosts.map(row => ({...row, weight: 1})),
+    row => assessHostExample(wellKnownDomains, foldScorers[row.foldIndex]!, row),
+  );
+  const urls = stackExamples(data.urls, row =>
+    assessLinkExample(wellKnownDomains, foldScorers[row.foldIndex]!, row),
+  );
+  const calibrateHosts = createCalibrator(hosts, HOST_TREES);
+  const calibrateLinks = createCalibrator(urls, LINK_TREES);
+  const scorers = trainScorers(null);
   return {
-    scorers: trainScorers(null),
-    hostTrees: HOST_STACKER.train(hosts),
-    linkTrees: LINK_STACKER.train(urls),
-    thresholds: {
-      block: calibrateHosts('high', CALIBRATION_RATES.block),
-      high: calibrateLinks('high', CALIBRATION_RATES.high),
-      medium: calibrateLinks('medium', CALIBRATION_RATES.medium),
-      low: calibrateLinks('low', CALIBRATION_RATES.low),
+    host: {
+      wellKnownDomains,
+      scorers: scorers.host,
+      trees: trainTrees(hosts, HOST_TREES),
+      blockThreshold: calibrateHosts('high', CALIBRATION_RATES.block),
+    },
+    link: {
+      scorers: scorers.link,
+      trees: trainTrees(urls, LINK_TREES),
+      thresholds: {
+        high: calibrateLinks('high', CALIBRATION_RATES.high),
+        medium: calibrateLinks('medium', CALIBRATION_RATES.medium),
+        low: calibrateLinks('low', CALIBRATION_RATES.low),
+      },
     },
   };
 }

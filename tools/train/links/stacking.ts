@@ -1,98 +1,100 @@
 import {assessHost} from '@porchlight/core/links/hostRules';
 import {assessLink} from '@porchlight/core/links/linkRules';
 import {getHostFeatures} from '@porchlight/core/links/model/hostFeatures';
-import {getLinkFeatures} from '@porchlight/core/links/model/scoring';
+import {getLinkFeatures, type Features} from '@porchlight/core/links/model/scoring';
 import {listRedirectChain} from '@porchlight/core/links/redirects';
 import type {BloomFilter} from '@porchlight/core/models/bloomFilter';
 import {scoreTreeEnsemble, type TreeEnsemble} from '@porchlight/core/models/treeEnsemble';
 import {compareRisks, getHighestRisk, type Risk} from '@porchlight/core/schemas/risk';
-import {trainTreeEnsemble} from '../gradientBoosting';
-import type {ScoredExample} from '../metrics';
+import {trainTreeEnsemble, type DenseExample} from '../gradientBoosting';
 import type {LinkExample} from './examples';
 import type {Scorers} from './scorers';
 
-/** An example after the rules and the linear scorers, as the trees see it. */
-export interface StackedExample extends LinkExample {
-  /** Empty when the rules leave nothing to the model. */
-  features: number[];
+/** What the rules decide about an example, and what they leave to the trees. */
+interface Assessment {
+  /** Empty when `maxModelRisk` is none. */
+  features: Features;
   ruleRisk: Risk;
   maxModelRisk: Risk;
 }
 
-export interface Stacker {
-  stack(wellKnownDomains: BloomFilter, scorers: Scorers, example: LinkExample): StackedExample;
-  train(examples: readonly StackedExample[]): TreeEnsemble;
+export interface StackedExample extends DenseExample, Omit<Assessment, 'features'> {
+  source: string;
+  foldIndex: number;
 }
+
+export interface StackedData {
+  featureNames: string[];
+  examples: StackedExample[];
+}
+
+export interface TreeShape {
+  treeCount: number;
+  depth: number;
+  learningRate: number;
+}
+
+type Assess = (wellKnownDomains: BloomFilter, scorers: Scorers, example: LinkExample) => Assessment;
 
 /** The score never falls as one of these grows. */
-const INCREASING_FEATURE_PATTERN = /^(?:hostScore|pathScore|suffixScore|.*[aA]ctionWordCount)$/;
+const INCREASING_FEATURE_PATTERN = /^(?:(?:host|path|link|suffix)Score|.*[aA]ctionWordCount)$/;
 const BOOSTING = {l2Penalty: 10, minLeafHessian: 5, sampleRate: 0.5, seed: 1};
 
-function createStacker(
-  assess: (
-    wellKnownDomains: BloomFilter,
-    scorers: Scorers,
-    example: LinkExample,
-  ) => {features: Record<string, number>; ruleRisk: Risk; maxModelRisk: Risk},
-  shape: {treeCount: number; depth: number; learningRate: number},
-): Stacker {
-  let featureNames: string[] = [];
+export const assessHostExample: Assess = (wellKnownDomains, scorers, {url}) => {
+  const assessment = assessHost(wellKnownDomains, url.host);
+  if (assessment.decision === 'pass') {
+    return {features: {}, ruleRisk: 'none', maxModelRisk: 'none'};
+  }
   return {
-    stack(wellKnownDomains, scorers, example) {
-      const {features, ...risks} = assess(wellKnownDomains, scorers, example);
-      featureNames = featureNames.length > 0 ? featureNames : Object.keys(features);
-      return {...example, ...risks, features: Object.values(features)};
-    },
-    train(examples) {
-      const directions = featureNames.map(name => Number(INCREASING_FEATURE_PATTERN.test(name)));
-      return trainTreeEnsemble(
-        examples
-          .filter(example => example.features.length > 0)
-          .map(example => ({...example, weight: 1})),
-        {...BOOSTING, ...shape, directions},
-      );
-    },
+    features: getHostFeatures(scorers.host, assessment.evidence),
+    ruleRisk: assessment.decision === 'block' ? 'high' : 'none',
+    maxModelRisk: 'high',
   };
-}
+};
 
-export const HOST_STACKER = createStacker(
-  (wellKnownDomains, scorers, {url}) => {
-    const assessment = assessHost(wellKnownDomains, url.host);
-    if (assessment.decision === 'pass') {
-      return {features: {}, ruleRisk: 'none', maxModelRisk: 'none'};
-    }
-    return {
-      features: getHostFeatures(scorers.host, assessment.evidence),
-      ruleRisk: assessment.decision === 'block' ? 'high' : 'none',
-      maxModelRisk: 'high',
-    };
-  },
-  {treeCount: 60, depth: 6, learningRate: 0.15},
-);
+export const assessLinkExample: Assess = (wellKnownDomains, scorers, example) => {
+  const page = listRedirectChain(example.url).find(hop => hop.role !== 'wrapper');
+  const {evidence, findings, maxModelRisk} = assessLink(wellKnownDomains, page?.url ?? example.url);
+  return {
+    features: maxModelRisk === 'none' ? {} : getLinkFeatures(scorers.host, scorers.link, evidence),
+    ruleRisk: getHighestRisk(findings.map(finding => finding.risk)),
+    maxModelRisk,
+  };
+};
 
-export const LINK_STACKER = createStacker(
-  (wellKnownDomains, scorers, example) => {
-    const url = listRedirectChain(example.url).find(hop => !hop.isWrapper)?.url ?? example.url;
-    const {evidence, findings, maxModelRisk} = assessLink(wellKnownDomains, url);
+export function stackExamples(
+  rows: readonly LinkExample[],
+  assess: (example: LinkExample) => Assessment,
+): StackedData {
+  let featureNames: string[] = [];
+  const examples = rows.map(row => {
+    const {features, ruleRisk, maxModelRisk} = assess(row);
+    const {isPositive, weight, source, foldIndex} = row;
+    featureNames = featureNames.length > 0 ? featureNames : Object.keys(features);
     return {
-      features:
-        maxModelRisk === 'none' ? {} : getLinkFeatures(scorers.host, scorers.path, evidence),
-      ruleRisk: getHighestRisk(findings.map(finding => finding.risk)),
+      features: Object.values(features),
+      isPositive,
+      weight,
+      source,
+      foldIndex,
+      ruleRisk,
       maxModelRisk,
     };
-  },
-  {treeCount: 150, depth: 6, learningRate: 0.08},
-);
+  });
+  return {featureNames, examples};
+}
+
+export function trainTrees({featureNames, examples}: StackedData, shape: TreeShape): TreeEnsemble {
+  const directions = featureNames.map(name => Number(INCREASING_FEATURE_PATTERN.test(name)));
+  const scoredExamples = examples.filter(example => example.maxModelRisk !== 'none');
+  return trainTreeEnsemble(scoredExamples, {...BOOSTING, ...shape, directions});
+}
 
 /** Scores `example` for the decision "at least `risk`". A rule's decision is an infinite score. */
-export function scoreForRisk<Example extends StackedExample>(
-  trees: TreeEnsemble,
-  example: Example,
-  risk: Risk,
-): Example & ScoredExample {
+export function scoreForRisk(trees: TreeEnsemble, example: StackedExample, risk: Risk): number {
   if (compareRisks(example.ruleRisk, risk) >= 0) {
-    return {...example, score: Infinity};
+    return Infinity;
   }
   const isReachable = compareRisks(example.maxModelRisk, risk) >= 0;
-  return {...example, score: isReachable ? scoreTreeEnsemble(trees, example.features) : -Infinity};
+  return isReachable ? scoreTreeEnsemble(trees, example.features) : -Infinity;
 }

@@ -91,6 +91,11 @@ export function describeLinkReason(reason: LinkReason): IconLine {
       };
     case 'redirect':
       return {icon: 'arrow-u-right-top', text: `The link sends you on to ${reason.host}.`};
+    case 'nested_redirects':
+      return {
+        icon: 'eye-off-outline',
+        text: 'The link bounces through many addresses to hide where it goes.',
+      };
     case 'shortener':
       return {icon: 'eye-off-outline', text: 'It is a shortened link, which hides where it goes.'};
     case 'click_tracker':

@@ -1,0 +1,113 @@
+import fc from 'fast-check';
+import {defangLinks} from '../defangLinks';
+import {extractLinks} from '../extractLinks';
+
+const listUrls = (text: string) => extractLinks(text).map(link => link.url);
+
+it.each([
+  ['no scheme', 'Pay at toll-pay.top/now today', 'toll-pay.top/now'],
+  ['capitals', 'GO TO HTTPS://EXAMPLE.COM/A NOW', 'HTTPS://EXAMPLE.COM/A'],
+  ['trailing punctuation', 'See (example.com/a).', 'example.com/a'],
+  ['balanced brackets', 'See https://example.com/a_(b)!', 'https://example.com/a_(b)'],
+  ['quotes', 'Open “example.com/a” or', 'example.com/a'],
+  ['no space before it', 'Click here:https://example.com/a', 'https://example.com/a'],
+  ['a word joined to the scheme', 'Verifyhttps://example.com', 'https://example.com'],
+  ['an ellipsis before it', 'wait...example.com', 'example.com'],
+  ['defanging', 'hxxps[:]//evil[.]example(dot)com/a', 'https://evil.example.com/a'],
+  ['zero-width characters', 'ex\u200bam\u2060ple.c\u00adom/a', 'example.com/a'],
+  ['full-width letters', 'ｅｘａｍｐｌｅ．ｃｏｍ', 'example.com'],
+  ['homoglyphs', 'Go to pаypal.com now', 'pаypal.com'],
+  ['user information', 'Go to bank.com@evil.top/login', 'bank.com@evil.top/login'],
+  ['an IP host', 'Open 192.0.2.1/login', '192.0.2.1/login'],
+  ['a port', 'Open example.com:8080/a', 'example.com:8080/a'],
+  ['an emoji after it', 'example.com/a👍', 'example.com/a'],
+  ['Markdown', '[Sign in](https://example.com/a)', 'https://example.com/a'],
+  [
+    'a break after a hyphen',
+    'returned: usps-\nredeliver.example/pay',
+    'usps-redeliver.example/pay',
+  ],
+  [
+    'a break in the host',
+    'https://usps-redel\r\niver.example/pay',
+    'https://usps-redeliver.example/pay',
+  ],
+  ['a break in the suffix', 'https://example.co\nm/pay', 'https://example.com/pay'],
+  ['a break after the scheme', 'https://\nexample.com/pay', 'https://example.com/pay'],
+  [
+    'quoted breaks in the path',
+    '> https://example.com/a?b=\n> 1&c=\n> 2 ok',
+    'https://example.com/a?b=1&c=2',
+  ],
+  ['a sentence on the next line', 'Visit example.com.\nLove, Ann', 'example.com'],
+  ['a word on the next line', 'https://example.com/a\nThanks', 'https://example.com/a'],
+])('reads a link with %s', (_, text, expected) => {
+  expect(listUrls(text)).toEqual([expected]);
+});
+
+it.each([
+  'a.com b.org',
+  'a.com,b.org',
+  'a.com\nb.org',
+  'https://a.com,https://b.org',
+  'https://a.com/x\nhttps://b.org/y',
+  '[https://a.com](https://b.org)',
+])('separates the links in %j', text => {
+  expect(listUrls(text)).toEqual([
+    expect.stringContaining('a.com'),
+    expect.stringContaining('b.org'),
+  ]);
+});
+
+it.each([
+  'It costs $1.99, e.g. on 10.01.2027 at 5 p.m.',
+  'Write to ann.lee@example.com please',
+  'I am home.Call me when you can',
+  'ok.so what now',
+  'Open report.pdf and notes.zip',
+  'Version 1.2.3.4 is out',
+  'and/or 24/7',
+])('finds no link in "%s"', text => {
+  expect(listUrls(text)).toEqual([]);
+});
+
+it('accepts a domain that reads as prose when it is the whole input', () => {
+  expect(listUrls(' prize.win\n')).toEqual(['prize.win']);
+});
+
+it('reports the range of the link as it was written', () => {
+  const text = 'A\u200b: hxxp://evil[.]test/a, then';
+
+  const [link] = extractLinks(text);
+
+  expect(text.slice(link.start, link.end)).toBe('hxxp://evil[.]test/a');
+});
+
+it('returns ordered ranges that do not overlap, for any text', () => {
+  const piece = fc.constantFrom(
+    'https://',
+    'a',
+    '.com',
+    '.',
+    '/',
+    '\n',
+    ' ',
+    '-',
+    '[.]',
+    ',',
+    ')',
+    '@',
+    '\u200b',
+  );
+  const property = fc.property(fc.string({unit: piece, maxLength: 40}), text => {
+    const bounds = extractLinks(text).flatMap(link => [link.start, link.end]);
+    expect([0, ...bounds, text.length]).toEqual([0, ...bounds, text.length].sort((a, b) => a - b));
+  });
+  fc.assert(property, {seed: 1, numRuns: 2000});
+});
+
+it('makes every link in a text untappable', () => {
+  expect(defangLinks('Pay at https://a.example/x or b.com. Thanks.')).toBe(
+    'Pay at hxxps://a[.]example/x or b[.]com. Thanks.',
+  );
+});
