@@ -5,11 +5,11 @@ import type {AppInventory} from '../../src/native/appInventory';
 import {ORDINARY_APPS} from '../sample-data/sampleApps';
 import {createPersistentStore} from './persistentStore';
 
-const SLOW_READ_MS = 3000;
+const POLL_INTERVAL_MS = 100;
 
 interface AppInventoryControls {
   apps: InstalledApp[];
-  listing: 'normal' | 'slow' | 'empty';
+  listing: 'normal' | 'paused' | 'empty';
   /** How the user answers the system's uninstall dialog. */
   isUninstallConfirmed: boolean;
 }
@@ -53,8 +53,8 @@ export function createAppInventoryStandIn(storage: StateStorage): AppInventorySt
       return Promise.resolve(listing === 'empty' ? [] : apps.map(app => app.packageName));
     },
     async readApps(packageNames) {
-      if (controls.getState().listing === 'slow') {
-        await new Promise(resolve => setTimeout(resolve, SLOW_READ_MS));
+      while (controls.getState().listing === 'paused') {
+        await new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
       }
       return packageNames.flatMap(packageName => findApp(packageName) ?? []);
     },

@@ -5,8 +5,9 @@ test('app security scan', async ({phone}) => {
   await phone.signIn();
   await phone.getTile('App Security').click();
   await captureScreen(phone, 'app-security-clean');
-  await phone.selectControl('App list', 'Slow');
+  await phone.selectControl('App list', 'Paused');
   await phone.getButton('Scan').click();
+  await expect(phone.getHeading('Scanning…')).toBeVisible();
   await captureScreen(phone, 'app-security-scanning');
   await phone.selectControl('App list', 'Empty');
   await phone.getButton('Scan').click();

@@ -27,6 +27,7 @@ test('network security', async ({phone}) => {
   await phone.selectControl('Reading the network', 'Works');
   await phone.selectControl('Connection', 'Offline');
   await captureScreen(phone, 'network-security-offline');
+  await phone.selectControl('Connection', 'Online');
   await phone.openTab('Alerts');
   await phone.getButton(/You joined a weakly protected Wi-Fi/).click();
   await expect(phone.getHeading('Village Hall')).toBeVisible();

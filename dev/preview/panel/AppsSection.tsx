@@ -23,7 +23,7 @@ export function AppsSection({standIns}: PanelProps): ReactElement | null {
       <Choice
         label="App list"
         value={listing}
-        options={{Normal: 'normal', Slow: 'slow', Empty: 'empty'} as const}
+        options={{Normal: 'normal', Paused: 'paused', Empty: 'empty'} as const}
         onChange={value => appInventory.controls.setState({listing: value})}
       />
     </Section>

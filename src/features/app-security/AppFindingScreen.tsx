@@ -21,6 +21,9 @@ import {getScanResult, markFindingRead} from './findingStore';
 import {REMOTE_CONTROL_QUESTION} from './findingText';
 
 const CALL_BANK_STEP = 'If you used your bank on this phone since, call the number on your card.';
+/** Removing stalkerware tells the person who installed it, so this step comes first. */
+const STALKERWARE_STEP =
+  'If someone close to you may be watching this phone, they could notice its removal. Get help first.';
 
 function listAdvice({risk, reasons, is_system: isSystem}: AppFinding): string[] {
   const removeStep = isSystem ? 'Turn the app off.' : 'Uninstall the app.';
@@ -28,14 +31,7 @@ function listAdvice({risk, reasons, is_system: isSystem}: AppFinding): string[] 
     return ['Hang up. Do not read out any code from the app.', removeStep, CALL_BANK_STEP];
   }
   if (risk === 'high') {
-    return [
-      removeStep,
-      CALL_BANK_STEP,
-      // Removing stalkerware tells the person who installed it.
-      ...(reasons.includes('hidden')
-        ? ['If someone close to you may be watching this phone, they could notice. Get help first.']
-        : []),
-    ];
+    return [...(reasons.includes('hidden') ? [STALKERWARE_STEP] : []), removeStep, CALL_BANK_STEP];
   }
   return [
     'If you do not remember installing it, or no longer use it, uninstall it.',

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {ProgressBar} from 'react-native-paper';
 import {useStore} from 'zustand';
+import {Button} from '../../shared/components/Button';
 import {Card} from '../../shared/components/Card';
 import {Hero} from '../../shared/components/Hero';
 import {formatCount} from '../../shared/format/count';
@@ -57,19 +58,26 @@ export function ScanHero({isScanRequested, onScan}: ScanHeroProps): ReactElement
     return <ScanProgress />;
   }
   const riskyApps = result.findings.filter(needsAttention);
-  const common = {
-    message: `${formatCount(result.app_count, 'app')} checked ${formatTimeAgo(result.scanned_at, nowMs)}.`,
-    action: {label: 'Scan', onPress: onScan},
-  };
+  const message = `${formatCount(result.app_count, 'app')} checked ${formatTimeAgo(result.scanned_at, nowMs)}.`;
   return riskyApps.length === 0 ? (
-    <Hero {...common} kind="protected" icon="cellphone-check" title="No risky apps" />
-  ) : (
     <Hero
-      {...common}
-      kind={riskyApps.some(({risk}) => risk === 'high') ? 'atRisk' : 'attention'}
-      icon="cellphone-remove"
-      title={formatCount(riskyApps.length, 'risky app')}
+      kind="protected"
+      icon="cellphone-check"
+      title="No risky apps"
+      message={message}
+      action={{label: 'Scan', onPress: onScan}}
     />
+  ) : (
+    <>
+      <Hero
+        kind={riskyApps.some(({risk}) => risk === 'high') ? 'atRisk' : 'attention'}
+        icon="cellphone-remove"
+        title={formatCount(riskyApps.length, 'risky app')}
+        message={message}
+      />
+      {/* Secondary here, because the main action is the first app's Uninstall. */}
+      <Button label="Scan" icon="magnify" variant="tonal" isCompact onPress={onScan} />
+    </>
   );
 }
 

@@ -89,7 +89,6 @@ export function WifiReport({check, locationAccess}: WifiReportProps): ReactEleme
       <CheckList check={check} />
       {differsFromBaseline(check) && (
         <Notice
-          tone="neutral"
           icon="router-wireless"
           title="Did you get a new router?"
           message="If you know why this Wi-Fi changed, we can remember it as it is now."

@@ -51,7 +51,7 @@ const CAPTIVE_PORTAL_RESULTS: Record<CheckOutcomes['captive_portal'], CheckResul
 const GATEWAY_RESULTS: Record<CheckOutcomes['gateway'], CheckResult> = {
   same: ['pass', 'The same as last time'],
   changed: ['warn', 'Not the one we saw before'],
-  same_address: ['unknown', 'No change seen, but your phone hides its identity'],
+  same_address: ['unknown', 'Your phone hides which one it is'],
   first_visit: ['unknown', 'First time here'],
   unknown: ['unknown', 'Nothing to compare'],
 };
