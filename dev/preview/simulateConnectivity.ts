@@ -2,7 +2,7 @@ import {disableNetwork, enableNetwork, type Firestore} from 'firebase/firestore'
 import type {Connectivity} from '../../src/native/connectivity';
 import {runDetached} from '../../src/services/log';
 
-/** When a request of this stream fails, the SDK tests the connection against a Google address. */
+/** `disableNetwork` closes this stream, which takes one last request. */
 const FIRESTORE_STREAM_PATH = '/google.firestore.v1.Firestore/';
 
 /** Cuts the app off while the panel says offline. The panel itself uses the parent page's fetch. */

@@ -3,6 +3,8 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <!-- After a transport error, the Firestore SDK loads an image from Google to test the connection. -->
+    <meta http-equiv="Content-Security-Policy" content="img-src 'self' data: blob:" />
     <title>Porchlight preview</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="/preview.css" />

@@ -1,9 +1,11 @@
 import type {Alert} from '@porchlight/core/schemas/alert';
 import {
+  getInboxQuery,
   getUnreadAlertsQuery,
   getUnreadWarningsQuery,
   listUnreadAlerts,
 } from '../../services/alerts';
+import {getDevicesQuery} from '../../services/devices';
 import type {Feature} from '../../services/feature';
 import {runDetached} from '../../services/log';
 import {memoizeByObject} from '../../services/memoize';
@@ -41,7 +43,12 @@ export const alertsFeature: Feature = {
     activeIcon: 'bell',
     getBadgeCount: getUnreadCount,
   },
-  start: session => runDetached('push_registration_failed', deliverAlerts(session)),
+  start(session) {
+    // Starting these queries now caches the inbox, so that it opens offline.
+    getInboxQuery(session);
+    getDevicesQuery(session);
+    runDetached('push_registration_failed', deliverAlerts(session));
+  },
   runBackgroundTask: deliverAlerts,
   clearUserData: session => session.services.notifications.dismissAll(),
 };
