@@ -62,12 +62,24 @@ function getDestination(verdict: LinkVerdict, sender: SenderAssessment): Destina
   return isTracker && trust !== 'risky' ? 'tracker' : trust;
 }
 
-function showsOtherHost({anchor, role, verdict, destination}: AssessedLink): boolean {
-  if (['own', 'tracker', 'established'].includes(destination) || role !== 'address') {
-    return false;
+function getTextMismatchPoints(
+  {anchor, role, verdict, destination}: AssessedLink,
+  sender: SenderAssessment,
+): number {
+  const shownHost = role === 'address' ? parseUrl(anchor.text.trim())?.host : undefined;
+  if (
+    shownHost === undefined ||
+    ['tracker', 'established'].includes(destination) ||
+    areRelatedHosts(shownHost, verdict.host)
+  ) {
+    return 0;
   }
-  const shownHost = parseUrl(anchor.text.trim())?.host;
-  return shownHost !== undefined && !areRelatedHosts(shownHost, verdict.host);
+  const showsBrand = findBrandByDomain(shownHost) !== null;
+  if (destination === 'own') {
+    // Newsletters count clicks on their own domain, also for links to brands.
+    return showsBrand && sender.findings.length > 0 ? 1.5 : 0;
+  }
+  return showsBrand ? 3 : 1;
 }
 
 function getRiskyLinkPoints({risk, reasons}: LinkVerdict): number {
@@ -78,8 +90,12 @@ function getRiskyLinkPoints({risk, reasons}: LinkVerdict): number {
   return codes.includes('ip_host') || codes.includes('user_content') ? 2.5 : 1.5;
 }
 
-function findLinkFindings(link: AssessedLink, isAction: boolean): Finding[] {
-  const {anchor, verdict, destination} = link;
+function findLinkFindings(
+  link: AssessedLink,
+  isAction: boolean,
+  sender: SenderAssessment,
+): Finding[] {
+  const {verdict, destination} = link;
   if (verdict.reasons.some(reason => reason.code === 'listed')) {
     return [{signal: 'listed_link', points: 7}];
   }
@@ -93,11 +109,8 @@ function findLinkFindings(link: AssessedLink, isAction: boolean): Finding[] {
       points: STORED_PAGE_URL.test(verdict.url) ? 2.5 : 1.5,
     });
   }
-  if (showsOtherHost(link)) {
-    const showsBrand = findBrandByDomain(parseUrl(anchor.text.trim())?.host ?? '') !== null;
-    findings.push({signal: 'link_text_mismatch', points: showsBrand ? 3 : 1});
-  }
-  return findings;
+  findings.push({signal: 'link_text_mismatch', points: getTextMismatchPoints(link, sender)});
+  return findings.filter(finding => finding.points > 0);
 }
 
 /** Judges where the links lead, in relation to the sender. */
@@ -134,7 +147,7 @@ export function assessLinks(
         link => link.destination !== 'tracker' && link.verdict.officialBrand === null,
       ),
     hosts: links.map(link => link.verdict.host),
-    findings: links.flatMap(link => findLinkFindings(link, actions.has(link))),
+    findings: links.flatMap(link => findLinkFindings(link, actions.has(link), sender)),
     isTruncated: anchors.length > MAX_LINK_COUNT,
   };
 }

@@ -61,7 +61,11 @@ function getCallbackPoints({concepts, sender, links}: EmailEvidence): number {
     return 0;
   }
   if (sender.type === 'webmail') {
-    return isCallback || (namesProduct && concepts.has('call_request')) ? 4 : 0;
+    return isCallback ||
+      concepts.has('support_number') ||
+      (namesProduct && concepts.has('call_request'))
+      ? 4
+      : 0;
   }
   if (!isCallback || sender.owner?.kind === 'bank') {
     return 0;
@@ -97,7 +101,10 @@ export function findRequestFindings(evidence: EmailEvidence): Finding[] {
   if (evidence.hasHiddenRecipients && concepts.has('large_sum')) {
     findings.push({signal: 'advance_fee', points: 1.5});
   }
-  if (sender.type === 'webmail' && concepts.has('favor_request') && concepts.has('secrecy')) {
+  if (
+    sender.type === 'webmail' &&
+    meetsCondition(concepts, [['favor_request'], ['secrecy', 'personal_data_request']])
+  ) {
     findings.push({signal: 'stranger_approach', points: 2});
   }
   if (concepts.has('changed_bank_details')) {

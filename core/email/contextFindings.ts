@@ -29,7 +29,9 @@ const NOTICE_CONCEPTS: Concept[] = [
 
 function getUnrelatedLinkPoints({sender, links, concepts, echoesRecipient}: EmailEvidence): number {
   const isStranger =
-    !links.hasOwnLink && sender.type !== 'established' && hasAnyConcept(concepts, NOTICE_CONCEPTS);
+    !links.hasOwnLink &&
+    sender.type !== 'established' &&
+    hasAnyConcept(concepts, [...NOTICE_CONCEPTS, 'service_topic', 'investment_offer']);
   if (!links.hasUnrelatedAction) {
     return links.hasForeignAction && isStranger ? 1 : 0;
   }

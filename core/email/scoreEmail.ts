@@ -9,8 +9,9 @@ import {sumPoints, type Finding} from './finding';
 
 // Points are set by judgement: the development mail is too narrow to fit them. One point is a
 // hint, two or three are an irregularity that honest mail sometimes shows, and four are decisive.
-export const MEDIUM_EMAIL_SCORE = 4;
-const LOW_EMAIL_SCORE = 3.5;
+export const MEDIUM_EMAIL_SCORE = 3.75;
+const DECISIVE_POINTS = 4;
+const LOW_EMAIL_SCORE = 3.25;
 const HIGH_EMAIL_SCORE = 6.5;
 
 const MAX_PRETEXT_POINTS = 2.5;
@@ -33,7 +34,7 @@ const PRESSURE_CONCEPTS: Concept[] = ['urgency', 'consequence', 'generic_greetin
 const POINTS_BY_ATTACHMENT_SIGNAL: Partial<Record<EmailSignal, number>> = {
   disguised_attachment: 7,
   executable_attachment: 5.5,
-  web_page_attachment: 3,
+  web_page_attachment: 3.5,
   macro_attachment: 2.5,
   archive_attachment: 1,
 };
@@ -70,6 +71,7 @@ export function scoreEmail(evidence: EmailEvidence, wordingModel: LinearModel): 
   const isSuspicious =
     pretextFindings.length > 0 ||
     mayBeForgedBrand ||
+    (concepts.has('service_topic') && !links.hasOwnLink) ||
     hasScamWording ||
     sumPoints(sender.findings) >= SUSPICIOUS_SENDER_POINTS;
   const supportFindings = [
@@ -95,7 +97,7 @@ export function scoreEmail(evidence: EmailEvidence, wordingModel: LinearModel): 
   // Harmless wording does not excuse a decisive finding.
   for (const {signal, points} of supportFindings) {
     const isExcused = signal === 'brand_name_mismatch' && isHarmlessDestination;
-    score = points >= MEDIUM_EMAIL_SCORE && !isExcused ? Math.max(score, points) : score;
+    score = points >= DECISIVE_POINTS && !isExcused ? Math.max(score, points) : score;
   }
 
   const findings = [...supportFindings, ...pretextFindings];

@@ -103,11 +103,11 @@ function matchesAlternative(
 export function createPhraseMatcher<Label>(
   labelledPhrases: readonly (readonly [Label, readonly Phrase[]])[],
 ): PhraseMatcher<Label> {
-  const phrasesByKey = new Map<number, {label: Label; slots: Slot[]}[]>();
+  const entriesByKey = new Map<number, {label: Label; slots: Slot[]; opening: Alternative}[]>();
   for (const [label, phrases] of labelledPhrases) {
     for (const slots of phrases.map(compilePhrase)) {
-      for (const key of slots[0]?.alternativesByKey.keys() ?? []) {
-        appendToIndex(phrasesByKey, key, {label, slots});
+      for (const [key, openings] of slots[0]?.alternativesByKey ?? []) {
+        openings.forEach(opening => appendToIndex(entriesByKey, key, {label, slots, opening}));
       }
     }
   }
@@ -142,8 +142,15 @@ export function createPhraseMatcher<Label>(
 
     const matches: PhraseMatch<Label>[] = [];
     keys.forEach((key, startIndex) => {
-      for (const {label, slots} of phrasesByKey.get(key) ?? []) {
-        if (matchesSlots(slots, 0, startIndex)) {
+      const entries = entriesByKey.get(key);
+      if (entries === undefined) {
+        return;
+      }
+      for (const {label, slots, opening} of entries) {
+        if (
+          matchesAlternative(opening, tokens, startIndex) &&
+          matchesSlots(slots, 1, startIndex + opening.words.length)
+        ) {
           matches.push({label, startIndex});
         }
       }

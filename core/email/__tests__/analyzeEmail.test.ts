@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import {createSignInCodeMail} from '../../../functions/src/auth/mails';
+import {renderMail} from '../../../functions/src/shared/mailTemplate';
 import {analyzeEmail} from '../analyzeEmail';
 import {buildEmail, formatAuthenticationHeader} from './buildEmail';
 
@@ -181,6 +183,27 @@ describe('analyzeEmail', () => {
     const verdict = await analyze({html: urls.map(url => `<a href="${url}">Open</a>`).join('')});
 
     expect(verdict.signals).toContain('risky_link');
+  });
+
+  it("reports a brand's address as the text of an impostor's own link", async () => {
+    const verdict = await analyze({
+      from: 'PayPal <a@login.example>',
+      html: '<a href="https://login.example/a">https://www.paypal.com/signin</a>',
+    });
+
+    expect(verdict.signals).toContain('link_text_mismatch');
+  });
+
+  it("passes Porchlight's own sign-in code", async () => {
+    const {subject, html} = renderMail(createSignInCodeMail('481516'));
+
+    const verdict = await analyze({
+      from: 'Porchlight <no-reply@porchlight.example>',
+      subject,
+      html,
+    });
+
+    expect(verdict.risk).toBe('none');
   });
 
   it('reads past hidden filler text', async () => {

@@ -39,6 +39,8 @@ export const ACCOUNT_PHRASES = {
   mailbox_problem: [
     `${MAILBOX} ~5 full|exceeded|quota|limit_reached|out_of_space|deactivation|termination|upgrade_required|validation|revalidat*`,
     'exceeded|reached ~4 storage|quota',
+    'stop|unable|not_be_able|no_longer ~3 receiv*|sending ~2 mail|mails|email|emails|messages',
+    'storage|mailbox|quota ~2 <number> used|full',
     'password ~6 expire|expires|expired|expiring|expiry|expiration',
     'pending|undelivered|held|quarantined|delayed|blocked|withheld|suspended ~2 messages|mails|emails|incoming',
     'messages|mails|emails ~5 pending|on_hold|quarantine*|withheld|stuck|held',
@@ -67,15 +69,20 @@ export const ACCOUNT_PHRASES = {
     'redeliver*|re_deliver*',
     'to receive|release|claim your package|parcel|shipment',
     'still on_hold',
+    'parcel|package|shipment ~10 fee|is_due|unpaid|surcharge|postage',
     `missed ~2 ${PARCEL}|you`,
     'reschedule|rebook|schedule|arrange ~3 delivery',
     'update|confirm|correct|verify ~3 address',
+  ],
+  service_topic: [
+    'your ~2 account|password|mailbox|storage|subscription|membership|plan|balance|wallet|session|fax|voicemail|package|parcel',
   ],
   charge_notice: [
     'been|be|was|being ~2 charged|debited|deducted|billed|renewed',
     'auto_renew*|autorenew*|automatically_renew*|auto_debit*|renewal',
     'order|purchase|payment|transaction|charge ~8 <money>',
     '<money> ~6 charged|debited|deducted|order|purchase|payment',
+    'fee|membership|subscription ~4 <money>',
     'thank* ~3 order|purchase|payment|subscription|renewing',
     'money_request|sent_you_an_invoice|requested_<money>',
   ],
@@ -100,6 +107,7 @@ export const ACCOUNT_PHRASES = {
     'unpaid|outstanding|overdue|pay|settle|owe|missed|delinquent ~5 toll|tolls|trip|etoll',
     'toll|tolls|etoll|ezpass|e_zpass|ez_pass|fastrak|sunpass|linkt|txtag|eflow|407_etr|ipass|peach_pass ~8 unpaid|outstanding|overdue|bill|invoice|notice|violation|evasion|due|debt|not_paid|penalty',
     'unpaid|outstanding|overdue ~3 ticket|fine|fines|citation|violation|penalty|infringement',
+    'toll|tolls|turnpike|speeding|citation ~~14 pay|settle*|fee|penalty|owe|owed',
     'parking|traffic|speeding ~1 fine|ticket|penalty|violation|citation|charge_notice|offence',
   ],
   government_agency: [

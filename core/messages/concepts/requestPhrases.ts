@@ -40,6 +40,7 @@ export const REQUEST_PHRASES = {
     `accidentally|mistakenly ~6 ${CODE} ~~12 ${SEND}`,
     `${CODE} ~~12 ${SEND} it|that|them ~1 to_me|to_us|back`,
     'i|we need ~3 digit_code|verification_code|security_code|otp',
+    'code ~3 got|received ~~12 is_mine|meant_for_me|what_is_it|wrong_number',
     'whats|what_is ~2 code ~3 received|got|sent',
   ],
   gift_card_request: [
@@ -55,6 +56,7 @@ export const REQUEST_PHRASES = {
     `protect|safeguard|secure ~2 money|funds|savings ~6 move|transfer|withdraw`,
     'safe|safekeeping|holding account ~~8 transfer|move ~2 money|funds|savings|balance',
     'courier|officer|agent ~6 collect|pick_up ~3 cash|card|cards|gold|money',
+    'withdraw ~~10 give|hand ~4 courier|officer|agent',
     'hand|give ~3 cash|card|cards|gold ~4 courier|officer|agent',
   ],
   transfer_request: [
@@ -68,12 +70,13 @@ export const REQUEST_PHRASES = {
     `can|could|would|please|pls ~4 send|transfer|wire ~2 ${FUNDS}`,
     `i|im|we|and ~2 need|needs|borrow|short ~3 ${FUNDS}|bail`,
     'need|have|got to pay ~4 bill|bills|invoice|rent|fine|lawyer',
+    'bill|invoice|rent|payment ~8 can|could you|u ~1 pay|cover',
     'help ~3 pay|paying|with_a_payment|with_a_bill|financially',
     'pay_you_back|pay_u_back|pay_it_back|repay_you|reimburse_you',
   ],
   crypto_request: [
     `send|pay|transfer|deposit ~7 ${CRYPTO} ~~10 address|wallet|atm|machine`,
-    `<money> ~3 in|of ${CRYPTO} ~3 to`,
+    `<money> ~1 in|worth_of ${CRYPTO}`,
     `${CRYPTO} atm|machine|kiosk`,
     `my ${CRYPTO} wallet|address`,
   ],
@@ -81,6 +84,7 @@ export const REQUEST_PHRASES = {
     'unpaid|outstanding|small|pay|settle|insufficient|additional ~4 shipping|delivery|redelivery|customs|postage|handling|processing|clearance|release|import|activation|registration|transfer|insurance fee|fees|charge|charges|duty|cost|costs',
     'unpaid|outstanding ~1 fee|fees|postage|duty',
     'pay|settle|confirm ~3 fee|fees|postage|settlement',
+    'pay ~4 tax|deposit|commission ~3 to release|unlock|withdraw',
     'fee|fees ~4 to release|receive|claim|unlock|withdraw|redeliver|reschedule',
   ],
   changed_bank_details: [
@@ -91,7 +95,7 @@ export const REQUEST_PHRASES = {
   personal_data_request: [
     'full_name|full_names|your_name|your_names ~~10 occupation|nationality|marital_status|sex|passport|next_of_kin',
     'send|provide|forward|reconfirm|furnish ~5 full_name|full_names|bank_details|banking_details|private_phone|private_telephone|direct_phone|copy_of_your',
-    'send|provide|reply|give|drop|share ~3 your ~1 cell|whatsapp|mobile|personal ~1 number',
+    'send|provide|reply|give|drop|share|let_me_have ~3 your ~1 cell|whatsapp|mobile|personal ~1 number',
   ],
   remote_access_request: [
     'install|download|open|run ~4 anydesk|any_desk|teamviewer|team_viewer|quicksupport|ultraviewer|logmein|rustdesk|supremo',
@@ -108,6 +112,9 @@ export const REQUEST_PHRASES = {
   dispute_callback: [
     `${DISPUTE} ~~22 ${CALL}|support|billing ~~10 <phone>`,
     `${CALL} ~8 <phone> ~10 ${DISPUTE}`,
+  ],
+  support_number: [
+    'customer_care|customer_support|customer_service|helpline|helpdesk|help_desk|toll_free|support_team|billing_department|billing_team ~~5 <phone>',
   ],
   click_request: [
     'click|tap|press|follow|open|visit|use ~3 here|link|below|url|button|<link>',
@@ -131,7 +138,8 @@ export const REQUEST_PHRASES = {
   ],
   favor_request: [
     'need|do_me ~3 favor|favour',
-    'are_you ~1 available|at_your_desk ~~12 task|favor|favour|request|something|urgent*|assistance',
+    'have|got a ~1 task|errand for_you',
+    'are_you ~1 available|free|at_your_desk ~~12 task|favor|favour|request|something|urgent*|assistance',
     'in_a_meeting|in_a_conference ~~10 cant|cannot|unable|no_calls ~3 talk|call|calls|text|email',
     'do_you ~2 order|shop ~2 amazon',
     'need you to ~2 handle|complete|run|do ~3 task|errand',
