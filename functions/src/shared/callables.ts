@@ -16,7 +16,7 @@ import {
   parseRequest,
   type SizeLimitOption,
 } from './requests';
-import {verifyIdToken, verifySession, type Caller} from './sessions';
+import {verifySession, type Caller} from './sessions';
 
 type Options = CallableOptions & SettingsOption & SizeLimitOption;
 type EntryPoint = CallableFunction<unknown, Promise<unknown>>;
@@ -61,19 +61,6 @@ export function createCallable<Request extends z.ZodType, Response extends z.Zod
           runHandler,
         )
       : runHandler();
-  });
-}
-
-/** For data that belongs to no user: verifies the ID token alone, which needs no database read. */
-export function createIdTokenCallable<Request extends z.ZodType, Response extends z.ZodType>(
-  definition: Callable<Request, Response>,
-  handler: Handler<{userId: string}, Request, Response>,
-  options: Options = {},
-): EntryPoint {
-  return createEntryPoint(options, async (dependencies, call) => {
-    const idToken = getBearerToken(call.rawRequest);
-    const {uid} = await verifyIdToken(dependencies, idToken, {checkRevoked: false});
-    return handler(dependencies, {userId: uid}, parseRequest(definition.requestSchema, call.data));
   });
 }
 

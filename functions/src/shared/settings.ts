@@ -26,7 +26,7 @@ export function defineSettings<
     if (!result.success) {
       throw new Error(`Invalid environment configuration:\n${z.prettifyError(result.error)}`);
     }
-    return result.data as z.output<typeof schema>;
+    return result.data;
   }
 
   return {
