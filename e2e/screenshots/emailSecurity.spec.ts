@@ -98,7 +98,7 @@ test('rare states', async ({phone}) => {
     partly_checked: true,
   });
   await findings.docs[1].ref.update({risk: 'low'});
-  await mailboxReference.update({last_scanned_at: Date.now() - 3 * DAY_MS});
+  await mailboxReference.update({last_scanned_at: Date.now() - 3.5 * DAY_MS});
   await expect(phone.getText('Checked 3 days ago')).toBeVisible();
   await captureScreen(phone, 'email-stale', {height: 1100});
 
