@@ -41,7 +41,7 @@ const SWITCH_APPEARANCES = {
   },
 } as const satisfies Record<SafeModeView['state'], object>;
 
-const DISCLOSURE_LINES = [
+export const DISCLOSURE_LINES = [
   {
     icon: 'cellphone-lock',
     text: 'Safe Mode uses your phone’s VPN feature to see which websites your apps ask for.',
