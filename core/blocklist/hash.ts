@@ -54,14 +54,20 @@ export function computeChecksum(bytes: Uint8Array): number {
   // Engines without a JIT index a typed array several times faster than they call a DataView. It
   // needs alignment, and reads little-endian on every supported processor.
   const aligned = bytes.byteOffset % 4 === 0 ? bytes : new Uint8Array(bytes);
-  const wordCount = bytes.length >>> 2;
+  const wordCount = (bytes.length >>> 4) * 4;
   const words = new Int32Array(aligned.buffer, aligned.byteOffset, wordCount);
   const {imul} = Math;
-  let state = bytes.length;
-  for (let index = 0; index < wordCount; index++) {
-    state = imul(state ^ words[index]!, 0x9e3779b1);
-    state ^= state >>> 15;
+  // The processor computes four independent lanes in parallel.
+  let first = bytes.length;
+  let second = 1;
+  let third = 2;
+  let fourth = 3;
+  for (let index = 0; index < wordCount; index += 4) {
+    first = imul(first ^ (first >>> 15) ^ words[index]!, 0x9e3779b1);
+    second = imul(second ^ (second >>> 15) ^ words[index + 1]!, 0x9e3779b1);
+    third = imul(third ^ (third >>> 15) ^ words[index + 2]!, 0x9e3779b1);
+    fourth = imul(fourth ^ (fourth >>> 15) ^ words[index + 3]!, 0x9e3779b1);
   }
-  for (const byte of bytes.subarray(wordCount * 4)) state = imul(state ^ byte, 0x9e3779b1);
-  return avalanche(state) >>> 0;
+  const remainder = [first, second, third, fourth, ...bytes.subarray(wordCount * 4)];
+  return remainder.reduce((state, value) => avalanche(state ^ value), 0) >>> 0;
 }
