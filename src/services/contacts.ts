@@ -20,7 +20,7 @@ export function toDialableNumber(text: string): string | null {
 }
 
 /** `phone_number` is kept as typed, for display. */
-const contactSchema = z.object({name: z.string(), phone_number: z.string()});
+export const contactSchema = z.object({name: z.string(), phone_number: z.string()});
 export type Contact = z.infer<typeof contactSchema>;
 
 const contactsSchema = z.object({
