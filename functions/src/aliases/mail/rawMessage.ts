@@ -1,0 +1,98 @@
+import {createHash} from 'node:crypto';
+
+const CRLF = '\r\n';
+const MAX_HEADER_BYTES = 64 * 1024;
+
+export interface HeaderField {
+  /** In lowercase. */
+  name: string;
+  /** The whole field with its folding, one character for each byte. */
+  line: string;
+}
+
+/** A message whose header and body are never decoded, so that they pass through unchanged. */
+export interface RawMessage {
+  fields: HeaderField[];
+  headerBytes: Buffer;
+  bodyBytes: Buffer;
+  bytes: Buffer;
+}
+
+/** Without these, the body cannot be read. */
+export const CONTENT_FIELD_NAMES = [
+  'subject',
+  'mime-version',
+  'content-type',
+  'content-transfer-encoding',
+  'content-disposition',
+  'content-language',
+];
+
+/**
+ * Returns null if the header section is too large. A bare CR or LF becomes CRLF first, so that
+ * every later reader finds the same fields.
+ */
+export function splitMessage(input: Buffer): RawMessage | null {
+  const text = input.toString('latin1').replace(/\r(?!\n)|(?<!\r)\n/g, CRLF);
+  const separatorIndex = text.indexOf(CRLF + CRLF);
+  const headerLength = separatorIndex === -1 ? text.length : separatorIndex + 2 * CRLF.length;
+  if (headerLength > MAX_HEADER_BYTES) {
+    return null;
+  }
+  const fields = text
+    .slice(0, headerLength)
+    .split(/\r\n(?![ \t])/)
+    .map(line => ({name: /^([!-9;-~]+)[ \t]*:/.exec(line)?.[1]?.toLowerCase() ?? '', line}))
+    .filter(({name}) => name);
+  const bytes = Buffer.from(text, 'latin1');
+  return {
+    fields,
+    headerBytes: bytes.subarray(0, headerLength),
+    bodyBytes: bytes.subarray(headerLength),
+    bytes,
+  };
+}
+
+/** Returns the unfolded value of each field called `name`. */
+export function getFieldValues({fields}: RawMessage, name: string): string[] {
+  return fields
+    .filter(field => field.name === name.toLowerCase())
+    .map(({line}) =>
+      line
+        .slice(line.indexOf(':') + 1)
+        .replaceAll(CRLF, '')
+        .trim(),
+    );
+}
+
+/** Takes the bottom field of each name, which is the one that a DKIM signature covers. */
+export function copyFields({fields}: RawMessage, names: string[]): string[] {
+  return names.flatMap(name => fields.findLast(field => field.name === name)?.line ?? []);
+}
+
+export function joinMessage(lines: string[], bodyBytes: Buffer): Buffer {
+  return Buffer.concat([Buffer.from(lines.join(CRLF) + CRLF + CRLF, 'latin1'), bodyBytes]);
+}
+
+/** Identifies a message across retries, which may add trace fields and signatures. */
+export function computeMessageKey(message: RawMessage): string {
+  const lines = copyFields(message, ['message-id', 'date', 'from', 'subject']);
+  return createHash('sha256').update(JSON.stringify(lines)).update(message.bodyBytes).digest('hex');
+}
+
+/** RFC 3834, and the older fields that out-of-office responders still use. */
+export function isAutomaticMessage(message: RawMessage): boolean {
+  return (
+    getFieldValues(message, 'auto-submitted').some(value => !/^no\b/i.test(value)) ||
+    getFieldValues(message, 'precedence').some(value => /^(auto_reply|bulk|junk)$/i.test(value)) ||
+    message.fields.some(({name}) => name === 'x-autoreply' || name === 'x-autorespond')
+  );
+}
+
+/** A delivery status notification (RFC 3464) of a failure, and not of a delay. */
+export function isFailureReport(message: RawMessage): boolean {
+  return (
+    getFieldValues(message, 'content-type').some(value => /^multipart\/report\b/i.test(value)) &&
+    /^Action:[ \t]*failed/im.test(message.bodyBytes.toString('latin1'))
+  );
+}

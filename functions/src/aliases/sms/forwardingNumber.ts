@@ -1,0 +1,87 @@
+import type {MobileNumber} from '@porchlight/core/aliases/phoneNumbers';
+import type {User} from '@porchlight/core/schemas/user';
+import {DAY_MS} from '@porchlight/core/time';
+import type {Dependencies} from '../../shared/dependencies';
+import {consumeRateLimit} from '../../shared/rateLimit';
+import {createSessionRevokedError, type Caller} from '../../shared/sessions';
+import {getActiveUser, sendNotice} from '../../shared/users';
+import {
+  redeemVerificationCode,
+  sendVerificationCode,
+  type CodeTarget,
+} from '../../shared/verificationCodes';
+import {createRefusal, getAliases, getForwardingNumberReference} from '../documents';
+import {createForwardingNumberNotice} from '../notices';
+import {isPoolNumber} from './numberPool';
+import {parseDestination, sendSms} from './sendSms';
+import {smsSettings} from './settings';
+
+/** Bounds the texts that one account can cause to strangers. */
+const CODE_REQUEST_LIMIT = {name: 'forwarding_code', maxCount: 10, windowMs: DAY_MS};
+
+function getCodeTarget(userId: string, number: string): CodeTarget {
+  return {purpose: 'forwarding_number', subject: number, userId};
+}
+
+export async function sendForwardingCode(
+  dependencies: Dependencies,
+  {userId}: Caller,
+  request: {number: string},
+): Promise<{resend_after_seconds: number}> {
+  const {number} = parseDestination(request.number);
+  await consumeRateLimit(dependencies, CODE_REQUEST_LIMIT, userId);
+  if (await isPoolNumber(dependencies, number)) {
+    throw createRefusal('alias_number', 'number must not be in the alias pool');
+  }
+  return sendVerificationCode(dependencies, getCodeTarget(userId, number), code =>
+    sendSms(dependencies, userId, {
+      from: smsSettings.get().SMS_CODE_SENDER,
+      to: number,
+      text: `${code} is your Porchlight code. It confirms this number for your phone aliases. Never tell it to anyone.`,
+    }),
+  );
+}
+
+/** Points every phone alias of the user at `destination`, and returns the user. */
+export function saveForwardingNumber(
+  dependencies: Dependencies,
+  userId: string,
+  destination: MobileNumber,
+): Promise<User> {
+  const {firestore, clock} = dependencies;
+  return firestore.runTransaction(async transaction => {
+    const user = await getActiveUser(dependencies, userId, transaction);
+    if (!user) {
+      throw createSessionRevokedError();
+    }
+    const aliases = await transaction.get(
+      getAliases(firestore, userId).where('type', '==', 'phone'),
+    );
+    aliases.forEach(alias => transaction.update(alias.ref, {forward_to: destination.number}));
+    transaction.set(getForwardingNumberReference(firestore, userId), {
+      ...destination,
+      verified_at: clock.now(),
+    });
+    return user;
+  });
+}
+
+export async function verifyNumber(
+  dependencies: Dependencies,
+  {userId}: Caller,
+  request: {number: string; code: string},
+): Promise<Record<string, never>> {
+  const destination = parseDestination(request.number);
+  const current = await getForwardingNumberReference(dependencies.firestore, userId).get();
+  // A repeat after a lost response succeeds, although its code is used up.
+  if (current.get('number') !== destination.number) {
+    await redeemVerificationCode(
+      dependencies,
+      getCodeTarget(userId, destination.number),
+      request.code,
+    );
+    const user = await saveForwardingNumber(dependencies, userId, destination);
+    await sendNotice(dependencies, user, createForwardingNumberNotice(destination.number));
+  }
+  return {};
+}
