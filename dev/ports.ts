@@ -7,6 +7,8 @@ export const DEV_PORTS = {
   firestore: 8080,
   functions: 5001,
   smtp: 2525,
+  mailGateway: 2526,
+  dns: 5354,
   devServer: 4010,
   preview: 8081,
 } as const;

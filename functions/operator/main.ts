@@ -1,4 +1,5 @@
 import {getDependencies} from '../src/shared/dependencies';
+import {ALIAS_COMMANDS} from './aliasCommands';
 import {BLOCKLIST_COMMANDS} from './blocklistCommands';
 import type {OperatorCommand} from './command';
 import {importAppThreatsCommand} from './importAppThreats';
@@ -8,6 +9,7 @@ import {VPN_COMMANDS} from './vpnCommands';
 const COMMANDS: OperatorCommand[] = [
   ...BLOCKLIST_COMMANDS,
   ...VPN_COMMANDS,
+  ...ALIAS_COMMANDS,
   importAppThreatsCommand,
   importBreachCommand,
 ];

@@ -7,3 +7,4 @@ export * from './network-security/entryPoints';
 export * from './blocklist/entryPoints';
 export * from './vpn/entryPoints';
 export * from './email-security/entryPoints';
+export * from './aliases/entryPoints';

@@ -1,4 +1,5 @@
 import {alertsFeature} from '../features/alerts/feature';
+import {aliasesFeature} from '../features/aliases/feature';
 import {appSecurityFeature} from '../features/app-security/feature';
 import {authFeature} from '../features/auth/feature';
 import {authenticatorFeature} from '../features/authenticator/feature';
@@ -26,6 +27,7 @@ export const FEATURES: readonly Feature[] = [
   vpnFeature,
   networkSecurityFeature,
   appSecurityFeature,
+  aliasesFeature,
   authenticatorFeature,
   helpFeature,
   alertsFeature,

@@ -1,3 +1,4 @@
+import {aliasLifecycle} from '../aliases/lifecycle';
 import {breachLifecycle} from '../breaches/lifecycle';
 import {emailSecurityLifecycle} from '../email-security/mailboxes';
 import type {AccountLifecycle} from '../shared/accountLifecycle';
@@ -8,4 +9,5 @@ export const ACCOUNT_LIFECYCLES: AccountLifecycle[] = [
   emailSecurityLifecycle,
   vpnLifecycle,
   breachLifecycle,
+  aliasLifecycle,
 ];
