@@ -29,7 +29,7 @@ it('gives the kind, the reasons and the advice for a pasted scam', async () => {
 
   await findHeading('This looks like a scam');
 
-  expect(screen.getByText('Fake delivery notice')).toBeOnTheScreen();
+  expect(screen.getByText('Fake delivery fee')).toBeOnTheScreen();
   expect(
     screen.getByText('The link uses the USPS name, but it is not their website.'),
   ).toBeOnTheScreen();
@@ -107,4 +107,25 @@ it('asks someone with the links made untappable', async () => {
   await pressButton('Ask someone I trust');
 
   expect(services.files.controls.getState().sharedText).toContain('usps-redeliver[.]example/pay');
+});
+
+describe('on the Safe Mode screen', () => {
+  async function checkLink(text: string) {
+    await renderApp({route: {name: 'SafeMode'}});
+    fireEvent.changeText(screen.getByLabelText('Check a link'), text);
+    await pressButton('Check');
+  }
+
+  it('shows the same verdict card', async () => {
+    await checkLink('hxxps://natwest-verify[.]example');
+
+    await findHeading('This looks like a scam');
+    expect(screen.getByText('Fake bank website')).toBeOnTheScreen();
+  });
+
+  it('explains input that is not a link', async () => {
+    await checkLink('my bank');
+
+    expect(await screen.findByText(/doesn’t look like a link/)).toBeOnTheScreen();
+  });
 });

@@ -1,20 +1,21 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {AskSomeone} from '../../../shared/components/AskSomeone';
 import {FadeIn} from '../../../shared/components/FadeIn';
 import {Notice} from '../../../shared/components/Notice';
 import {Skeleton} from '../../../shared/components/Skeleton';
 import {SPACING} from '../../../shared/theme/metrics';
-import type {CheckProgress} from '../checkStore';
+import type {CheckState} from '../checkStore';
 import {LinkList} from './LinkList';
 import {VerdictCard} from './VerdictCard';
 
-interface CheckProgressViewProps {
-  progress: CheckProgress;
+interface CheckProgressViewProps extends CheckState {
   onRetry: () => void;
 }
 
 /** The loading state, the failure or the verdict. A refusal is shown beside the field instead. */
 export function CheckProgressView({
+  text,
   progress,
   onRetry,
 }: CheckProgressViewProps): ReactElement | null {
@@ -35,6 +36,7 @@ export function CheckProgressView({
         <FadeIn style={styles.verdict}>
           <VerdictCard result={progress.result} />
           {progress.result.links.length > 1 && <LinkList links={progress.result.links} />}
+          <AskSomeone question="I was sent this. Do you think it is a scam?" quotedText={text} />
         </FadeIn>
       );
     default:

@@ -46,7 +46,7 @@ export function LinkCheckCard({isAdultFilterOn}: {isAdultFilterOn: boolean}): Re
         </View>
         <Button label="Check" isDisabled={progress.status === 'checking'} onPress={checkLink} />
       </View>
-      <CheckProgressView progress={progress} onRetry={checkLink} />
+      <CheckProgressView text={text} progress={progress} onRetry={checkLink} />
     </View>
   );
 }

@@ -15,7 +15,6 @@ import {useSession} from '../../../shared/hooks/useSession';
 import type {ScreenProps} from '../../../shared/navigation/routes';
 import {useTheme} from '../../../shared/theme/theme';
 import {getCheckTabStore} from '../checkStore';
-import {AskSomeoneButton} from '../components/AskSomeoneButton';
 import {CheckProgressView} from '../components/CheckProgressView';
 import {getFieldError} from '../wording/refusalWording';
 
@@ -88,8 +87,7 @@ export function CheckScreen({navigation}: ScreenProps<'Check'>): ReactElement {
           </Columns>
         </>
       )}
-      <CheckProgressView progress={progress} onRetry={checkText} />
-      {progress.status === 'done' && <AskSomeoneButton text={text} />}
+      <CheckProgressView text={text} progress={progress} onRetry={checkText} />
       {(progress.status === 'done' || progress.status === 'failed') && (
         <Button variant="text" label="Check something else" onPress={() => store.setText('')} />
       )}

@@ -4,9 +4,8 @@ import type {IconLine} from '../../../shared/components/Steps';
 /** Each `advice` continues the words "What to do:". */
 export const SCAM_KIND_WORDING: Record<ScamKind, {name: string; advice: string}> = {
   delivery_fee: {
-    name: 'Fake delivery notice',
-    advice:
-      'don’t tap the link or pay. Delete the message. If you expect a parcel, look it up on the courier’s own website.',
+    name: 'Fake delivery fee',
+    advice: 'don’t tap the link or pay. Delete the message.',
   },
   toll_fee: {
     name: 'Fake toll or fine',
