@@ -75,7 +75,8 @@ function issueCode(state: CodeState, hash: string, now: number): CodeState {
     throw createRetryLaterError('daily_limit', Math.min(...sendTimes) + DAY_MS - now);
   }
   const cooldownEnd = Math.max(...sendTimes) + RESEND_COOLDOWN_MS;
-  if (now < cooldownEnd) {
+  // The app answers a cooldown by asking for the code, so it applies only while that code is unused.
+  if (state.code && now < cooldownEnd) {
     throw createRetryLaterError('resend_cooldown', cooldownEnd - now);
   }
   // failed_attempt_count carries over, so that a new code buys no further guesses.

@@ -18,6 +18,7 @@ import {useSession} from '../../shared/hooks/useSession';
 import type {ScreenProps} from '../../shared/navigation/routes';
 import {getAppearance} from '../../shared/theme/appearance';
 import {getNotificationLevel} from '../alerts/notificationLevel';
+import {ContactRow} from '../help/components/ContactRow';
 import {COLOR_SCHEME_OPTIONS, findOptionTitle, NOTIFICATION_LEVEL_OPTIONS} from './choices';
 import {summarizePhones} from './phoneStatus';
 import {createShareMessage} from './shareMessage';
@@ -55,6 +56,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElem
           icon="cellphone"
           onPress={() => navigation.navigate('Phones')}
         />
+        <ContactRow role="trusted_person" />
         <ListRow
           title="Share with family"
           subtitle="Send them the app"

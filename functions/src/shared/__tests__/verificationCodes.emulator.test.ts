@@ -130,6 +130,12 @@ it('refuses a resend during the cooldown and keeps the first code', async () => 
   expect(await tryCode(code)).toBeNull();
 });
 
+it('sends a code for a second phone as soon as the first was used', async () => {
+  await tryCode(await sendCode());
+
+  expect(await tryCode(await sendCode())).toBeNull();
+});
+
 it('sends at most 10 codes in any 24 hours', async () => {
   for (let index = 0; index < 10; index++) {
     await sendCode();

@@ -5,6 +5,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 import {getLoadedItems} from '../../../services/cachedQuery';
+import {AskSomeone} from '../../../shared/components/AskSomeone';
 import {Card} from '../../../shared/components/Card';
 import {Heading} from '../../../shared/components/Heading';
 import {Icon} from '../../../shared/components/Icon';
@@ -99,6 +100,7 @@ export function FindingScreen({route, navigation}: ScreenProps<'EmailFinding'>):
     );
   }
 
+  const {name, address, subject} = getHeaderTexts(finding);
   // At large text sizes a fixed footer would leave no room to read the warning.
   const actions = <VerdictActions finding={finding} mailbox={mailbox} />;
   return (
@@ -115,6 +117,11 @@ export function FindingScreen({route, navigation}: ScreenProps<'EmailFinding'>):
       <Card>
         <Steps steps={listAdvice(finding)} />
       </Card>
+      <AskSomeone
+        variant="tonal"
+        question="I got this email. Do you think it is a scam?"
+        quotedText={`From: ${address ?? name}\nSubject: ${subject}`}
+      />
       {isStacked && actions}
     </Screen>
   );
