@@ -1,0 +1,207 @@
+import {FAMILY_EVENTS} from '@porchlight/core/family/events';
+import {DEVICE_ALERTS} from '@porchlight/core/schemas/alert';
+import {MAX_CONTACT_AGE_MS} from '@porchlight/core/schemas/familyLink';
+import {createTestDependencies} from '../../../../dev/testing/dependencies';
+import {readMail} from '../../../../dev/testing/mail';
+import {createTestUser} from '../../../../dev/testing/users';
+import {waitUntil} from '../../../../dev/testing/waitUntil';
+import {requestDeletion} from '../../account/deleteMyData';
+import {exportAccount} from '../../account/exportMyData';
+import {endSession} from '../../auth/endSession';
+import {writeAlert} from '../../shared/alerts';
+import {getUserCollection} from '../../shared/documents';
+import {checkContactBatch, enqueueContactChecks} from '../contactCheck';
+import {getLinks} from '../documents';
+import {endLink} from '../links';
+import {MAIL_LIMIT} from '../notifications';
+import {EVENT_WINDOW_MS, handleAlertChange} from '../relativeEvents';
+import {refreshSummary, saveStatusReport} from '../summaries';
+import {createFamily, readCollection, readWarningTitles, requestLink} from './fixtures';
+
+const REPORT = {status: 'protected', protections: {vpn: true}};
+
+let dependencies, relative, helper, request;
+
+beforeEach(async () => {
+  dependencies = createTestDependencies();
+  ({relative, helper, request} = await createFamily(dependencies));
+});
+
+const getRecipients = () => dependencies.sentMail.map(({to}) => to);
+const readHelperLink = () =>
+  getLinks(dependencies.firestore, helper.userId).doc(request.link_id).get();
+
+function updateDevice(fields) {
+  const devices = getUserCollection(dependencies.firestore, relative.userId, 'devices');
+  return devices.doc(relative.deviceId).update(fields);
+}
+
+function deliverAlertEvent(kind, timeMs = 0) {
+  const after = {...DEVICE_ALERTS[kind], user_id: relative.userId, at: timeMs};
+  return handleAlertChange(dependencies, {before: null, after, timeMs});
+}
+
+async function expectHelperNotified(kind) {
+  const {title} = FAMILY_EVENTS[kind];
+  expect(await readWarningTitles(dependencies, helper)).toEqual([title]);
+  expect(dependencies.sentMail.filter(({to}) => to === helper.email)).toMatchObject([
+    {subject: title, text: expect.stringContaining(relative.email)},
+  ]);
+}
+
+describe('through the deployed triggers', () => {
+  const waitForMail = async () => waitUntil(async () => (await readMail(helper.email))[0]);
+
+  it('shares a critical alert without its content while the relative’s app is closed', async () => {
+    await dependencies.firestore.runTransaction(async transaction =>
+      writeAlert(dependencies, transaction, {
+        user_id: relative.userId,
+        source: 'breach',
+        severity: 'critical',
+        title: 'Harbor Cruises leaked your password',
+        ref_id: 'HarborCruises',
+        eventKey: 'leak',
+      }),
+    );
+
+    const mail = await waitForMail();
+    await waitUntil(async () => (await readHelperLink()).get('summary.status') === 'at_risk');
+
+    expect(mail.subject).toBe(FAMILY_EVENTS.criticalAlert.title);
+    const alerts = await readCollection(dependencies, helper, 'alerts');
+    expect(JSON.stringify([mail, alerts])).not.toContain('Harbor');
+  });
+
+  it('tells the helper when Safe Mode stops', async () => {
+    await updateDevice({safe_mode_on: true});
+    await updateDevice({safe_mode_on: false});
+
+    expect((await waitForMail()).subject).toBe(FAMILY_EVENTS.safeModeStopped.title);
+  });
+});
+
+describe('an event', () => {
+  it('makes one alert and one mail when it is delivered twice', async () => {
+    await deliverAlertEvent('blockOverridden');
+    await deliverAlertEvent('blockOverridden');
+
+    await expectHelperNotified('blockOverridden');
+  });
+
+  it('stops being mailed at the daily limit, which does not hold back another kind', async () => {
+    for (let index = 0; index <= MAIL_LIMIT.maxCount; index++) {
+      await deliverAlertEvent('blockOverridden', index * EVENT_WINDOW_MS);
+    }
+    expect(dependencies.sentMail).toHaveLength(MAIL_LIMIT.maxCount);
+
+    await deliverAlertEvent('remoteControlApp');
+
+    expect(dependencies.sentMail.at(-1).subject).toBe(FAMILY_EVENTS.remoteControlApp.title);
+  });
+
+  it('does not reach an unconfirmed helper', async () => {
+    const pendingHelper = await createTestUser();
+    await requestLink(dependencies, relative, pendingHelper);
+
+    await deliverAlertEvent('remoteControlApp');
+
+    expect(await readCollection(dependencies, pendingHelper, 'alerts')).toEqual([]);
+    expect(getRecipients()).toEqual([helper.email]);
+  });
+});
+
+describe('the contact check', () => {
+  async function runContactCheck() {
+    await enqueueContactChecks(dependencies);
+    const devices = dependencies.enqueuedTasks
+      .splice(0)
+      .flatMap(({payload}) => payload.devices)
+      .filter(({user_id}) => user_id === relative.userId);
+    await checkContactBatch(dependencies, {devices});
+  }
+
+  it('alerts once, after three days', async () => {
+    await updateDevice({last_contact_at: dependencies.clock.now() - MAX_CONTACT_AGE_MS + 1});
+    await runContactCheck();
+    expect(dependencies.sentMail).toEqual([]);
+
+    dependencies.clock.advance(1);
+    await runContactCheck();
+    await runContactCheck();
+
+    await expectHelperNotified('noContact');
+  });
+});
+
+describe('the summary', () => {
+  it('is the same for both users', async () => {
+    await saveStatusReport(dependencies, relative, REPORT);
+
+    const [ownLink] = await readCollection(dependencies, relative, 'family_links');
+
+    expect(ownLink.summary.protections).toEqual({safe_mode: false, vpn: true});
+    expect((await readHelperLink()).get('summary')).toEqual(ownLink.summary);
+  });
+
+  it('is not rewritten when the adult filter changes', async () => {
+    const {updateTime} = await readHelperLink();
+
+    await updateDevice({adult_filter_on: true});
+    await refreshSummary(dependencies, relative.userId);
+
+    expect((await readHelperLink()).updateTime).toEqual(updateTime);
+  });
+
+  it('keeps no report of a user who only helps', async () => {
+    await saveStatusReport(dependencies, helper, REPORT);
+
+    expect(await readCollection(dependencies, helper, 'family_reports')).toEqual([]);
+  });
+});
+
+describe('the account lifecycle', () => {
+  it('tells the helper of an unlinking, and of nothing after it', async () => {
+    await endLink(dependencies, relative, request);
+    await deliverAlertEvent('remoteControlApp');
+
+    await expectHelperNotified('relativeUnlinked');
+    expect((await readHelperLink()).exists).toBe(false);
+  });
+
+  it('tells the relative when the helper ends the link', async () => {
+    await endLink(dependencies, helper, request);
+
+    expect(getRecipients()).toEqual([relative.email]);
+    expect(await readCollection(dependencies, relative, 'family_links')).toEqual([]);
+  });
+
+  it('tells the helper of a sign-out, and keeps the link', async () => {
+    await endSession(dependencies, relative);
+
+    await expectHelperNotified('signedOut');
+    expect((await readHelperLink()).get('summary.status')).toBe('signed_out');
+  });
+
+  it('tells the helper of a deletion first, and ends the link', async () => {
+    await requestDeletion(dependencies, relative);
+
+    await expectHelperNotified('relativeDeleted');
+    expect(getRecipients()).toEqual([helper.email, relative.email]);
+    expect((await readHelperLink()).exists).toBe(false);
+  });
+
+  it('ends the link when the helper’s data is deleted', async () => {
+    await requestDeletion(dependencies, helper);
+
+    expect(await readCollection(dependencies, relative, 'family_links')).toEqual([]);
+  });
+
+  it('exports links and reports', async () => {
+    await saveStatusReport(dependencies, relative, REPORT);
+
+    expect(await exportAccount(dependencies, relative)).toMatchObject({
+      family_links: [{other_email: helper.email}],
+      family_reports: [REPORT],
+    });
+  });
+});
