@@ -1,0 +1,67 @@
+import {captureScreen} from '../support/captureScreen';
+import {enterInvitation, makeInvitation, openFamily} from '../support/family';
+import {expect, test} from '../support/fixtures';
+
+test('inviting a helper', async ({phone}) => {
+  await phone.signIn();
+  await openFamily(phone);
+  await captureScreen(phone, 'family-empty');
+  await phone.getButton('Invite a helper').click();
+  await captureScreen(phone, 'family-invite');
+  const code = await makeInvitation(phone);
+  await captureScreen(phone, 'family-invitation');
+  await phone.panel.getByLabel('Code on the phone’s screen').fill(code);
+  await phone.pressControl('A sample helper enters it');
+  await expect(phone.getHeading('Confirm your helper')).toBeVisible();
+  await captureScreen(phone, 'family-confirm');
+  await phone.getButton('Yes, I know this person').click();
+  await expect(phone.getText('App Security is on')).toBeVisible();
+  await captureScreen(phone, 'family-helper', {height: 1500});
+  await phone.getButton('End this link').click();
+  await captureScreen(phone, 'family-end');
+  await phone.getButton('Yes, end the link').click();
+  await expect(phone.getHeading('This link has ended')).toBeVisible();
+  await captureScreen(phone, 'family-ended');
+});
+
+test('helping a relative', async ({phone}) => {
+  await phone.openSampleAccount();
+  await captureScreen(phone, 'family-home', {height: 1500});
+  await openFamily(phone);
+  await phone.getButton(/^You help walter/).click();
+  await phone.getButton(/Add their name and number/).click();
+  await phone.getField('What you call them').fill('Walter');
+  await phone.getField('Phone number').fill('020 7946 0123');
+  await captureScreen(phone, 'family-contact');
+  await phone.getButton('Save').click();
+  await phone.pressControl('Relative installs a remote app');
+  await expect(phone.getHeading('At risk')).toBeVisible();
+  await expect(phone.getText('Tap to see more')).not.toBeInViewport();
+  await captureScreen(phone, 'family-relative-at-risk', {height: 1100});
+  await phone.pressControl('Relative is protected again');
+  await expect(phone.getHeading('Protected')).toBeVisible();
+  await phone.pressControl('Relative is silent for 3 days');
+  await expect(phone.getHeading('No contact')).toBeVisible();
+  await expect(phone.getText(/Porchlight may have been removed/)).toBeVisible();
+  await expect(phone.getText('Tap to see more')).not.toBeInViewport();
+  await captureScreen(phone, 'family-relative-no-contact', {height: 1200});
+  await phone.getButton('Back').click();
+
+  await phone.getButton('Enter an invitation').click();
+  await enterInvitation(phone, '0000 0000');
+  await expect(phone.getText(/^That code is wrong/)).toBeVisible();
+  await captureScreen(phone, 'family-join-refused');
+  await phone.getButton('Scan their code').click();
+  await expect(phone.app.getByRole('img', {name: 'Camera view'})).toBeVisible();
+  await captureScreen(phone, 'family-scan');
+  await phone.pressControl('A sample relative invites you');
+  await phone.getButton('Ask to be their helper').click();
+  await expect(phone.getHeading('Waiting for your relative')).toBeVisible();
+  await captureScreen(phone, 'family-waiting');
+  await phone.getButton('Back').click();
+  await captureScreen(phone, 'family-links');
+  await phone.getButton('Back').click();
+  await phone.getHeading('Porchlight').scrollIntoViewIfNeeded();
+  await expect(phone.getHeading('Protected')).toBeVisible();
+  await captureScreen(phone, 'family-home-concern');
+});

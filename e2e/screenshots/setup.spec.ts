@@ -1,0 +1,34 @@
+import {captureScreen} from '../support/captureScreen';
+import {expect, test} from '../support/fixtures';
+
+test('guided set-up', async ({phone}) => {
+  await phone.signIn('margaret@mail.example');
+  await captureScreen(phone, 'setup-home');
+  await phone.getButton(/^Set up this phone/).click();
+  await captureScreen(phone, 'setup-owner');
+  await phone.app.getByRole('radio', {name: 'It’s a relative’s phone'}).click();
+  await captureScreen(phone, 'setup-two-accounts');
+  await phone.getButton('Keep this account').click();
+  await phone.getButton('Next').click();
+  await captureScreen(phone, 'setup-safe-mode');
+  await phone.selectControl('VPN permission', 'Deny');
+  await phone.getButton('Turn it on').click();
+  await expect(phone.getButton('Retry')).toBeVisible();
+  await captureScreen(phone, 'setup-safe-mode-denied');
+  await phone.selectControl('VPN permission', 'Allow');
+  await phone.getButton('Retry').click();
+  await phone.getButton('Next').click();
+  await phone.selectControl('Notification permission', 'Deny');
+  await phone.getButton('Allow notifications').click();
+  await captureScreen(phone, 'setup-notifications-denied');
+  await phone.getButton('Skip for now').click();
+  await captureScreen(phone, 'setup-mailbox');
+  await phone.getButton('Skip for now').click();
+  await phone.getButton('Check my address').click();
+  await expect(phone.getText('No leaks to fix')).toBeVisible();
+  await captureScreen(phone, 'setup-leaks-done');
+  await phone.getButton('Next').click();
+  await captureScreen(phone, 'setup-trusted');
+  await phone.getButton('Skip for now').click();
+  await captureScreen(phone, 'setup-summary');
+});

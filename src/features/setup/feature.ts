@@ -1,0 +1,14 @@
+import type {Feature} from '../../services/feature';
+import {SetupCard} from './SetupCard';
+import {SetupScreen} from './SetupScreen';
+
+declare global {
+  interface AppRoutes {
+    Setup: undefined;
+  }
+}
+
+export const setupFeature: Feature = {
+  screens: [{name: 'Setup', component: SetupScreen}],
+  slots: {homeCard: SetupCard},
+};
