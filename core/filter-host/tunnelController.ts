@@ -164,6 +164,14 @@ export function createTunnelController(host: TunnelHost): TunnelController {
     }
   }
 
+  /** iOS keeps the process, so a later configuration must enter its mode again. */
+  function stopTunnel(): Promise<void> {
+    if (session?.kind === 'vpn') session.stop();
+    session = null;
+    activeModeKey = null;
+    return host.setMode({kind: 'stopped'});
+  }
+
   function scheduleTick(): void {
     cancelTick();
     const isPaused = config?.vpn && isVpnPaused(config.vpn, clock.now());
@@ -183,7 +191,7 @@ export function createTunnelController(host: TunnelHost): TunnelController {
       if (config === null) throw error;
       host.logError('config_read_failed', error);
     });
-    if (config === null) return host.setMode({kind: 'stopped'});
+    if (config === null) return stopTunnel();
     if (network === null) return;
 
     const isOnline = network.id !== null;

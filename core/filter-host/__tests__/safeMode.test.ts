@@ -54,6 +54,16 @@ describe('starting', () => {
     expect(phone.getMode().excludedApps).toEqual(['com.google.android.projection.gearhead']);
   });
 
+  it('captures DNS again once a lost configuration is rewritten', async () => {
+    await phone.apply();
+    phone.contents.delete(CONFIG_FILE.name);
+    await advanceTime(MINUTE_MS);
+
+    await phone.apply();
+
+    expect(phone.modes.map(({kind}) => kind)).toEqual(['filter', 'stopped', 'filter']);
+  });
+
   it('stops if its configuration is corrupt', async () => {
     phone.contents.set(CONFIG_FILE.name, Buffer.from('{"version":1,"cont'));
 
