@@ -4,6 +4,7 @@ import {blocklistFeature} from './features/blocklist';
 import {breachFeature} from './features/breaches';
 import type {DevFeature} from './features/devFeature';
 import {emailSecurityFeature} from './features/emailSecurity';
+import {familyFeature} from './features/family';
 import {mailFeature} from './features/mail';
 import {vpnFeature} from './features/vpn';
 
@@ -15,4 +16,5 @@ export const DEV_FEATURES: DevFeature[] = [
   appSecurityFeature,
   breachFeature,
   emailSecurityFeature,
+  familyFeature,
 ];

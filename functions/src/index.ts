@@ -7,4 +7,5 @@ export * from './network-security/entryPoints';
 export * from './blocklist/entryPoints';
 export * from './vpn/entryPoints';
 export * from './email-security/entryPoints';
+export * from './family/entryPoints';
 export * from './aliases/entryPoints';

@@ -5,12 +5,14 @@ import {authFeature} from '../features/auth/feature';
 import {authenticatorFeature} from '../features/authenticator/feature';
 import {breachMonitorFeature} from '../features/breach-monitor/feature';
 import {emailSecurityFeature} from '../features/email-security/feature';
+import {familyFeature} from '../features/family/feature';
 import {helpFeature} from '../features/help/feature';
 import {homeFeature} from '../features/home/feature';
 import {safeModeFeature} from '../features/safe-mode/feature';
 import {scamCheckFeature} from '../features/scam-check/feature';
 import {networkSecurityFeature} from '../features/network-security/feature';
 import {settingsFeature} from '../features/settings/feature';
+import {setupFeature} from '../features/setup/feature';
 import {syncFeature} from '../features/sync/feature';
 import {vpnFeature} from '../features/vpn/feature';
 import type {Feature} from '../services/feature';
@@ -29,6 +31,8 @@ export const FEATURES: readonly Feature[] = [
   appSecurityFeature,
   aliasesFeature,
   authenticatorFeature,
+  familyFeature,
+  setupFeature,
   helpFeature,
   alertsFeature,
   settingsFeature,

@@ -6,6 +6,7 @@ import {AuthenticatorSection} from './AuthenticatorSection';
 import {BreachSection} from './BreachSection';
 import {BrowserSection} from './BrowserSection';
 import {CameraSection} from './CameraSection';
+import {FamilySection} from './FamilySection';
 import {FilesSection} from './FilesSection';
 import {MailboxSection} from './MailboxSection';
 import {MailSection} from './MailSection';
@@ -24,6 +25,7 @@ const SECTIONS: ComponentType<PanelProps>[] = [
   NotificationsSection,
   TunnelSection,
   BreachSection,
+  FamilySection,
   WifiSection,
   AppsSection,
   AuthenticatorSection,

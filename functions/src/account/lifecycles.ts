@@ -1,11 +1,14 @@
 import {aliasLifecycle} from '../aliases/lifecycle';
 import {breachLifecycle} from '../breaches/lifecycle';
 import {emailSecurityLifecycle} from '../email-security/mailboxes';
+import {familyLifecycle} from '../family/lifecycle';
 import type {AccountLifecycle} from '../shared/accountLifecycle';
 import {vpnLifecycle} from '../vpn/removePeers';
 
 /** Every feature that keeps state for a phone, or outside `users/{userId}`. */
 export const ACCOUNT_LIFECYCLES: AccountLifecycle[] = [
+  // First, so that helpers are told before a phone's protection is removed.
+  familyLifecycle,
   emailSecurityLifecycle,
   vpnLifecycle,
   breachLifecycle,

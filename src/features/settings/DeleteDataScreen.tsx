@@ -19,6 +19,7 @@ const CONSEQUENCES: LineSectionProps[] = [
         icon: 'shield-off-outline',
         text: 'Every phone on this account is signed out. Safe Mode, the VPN and all checks stop.',
       },
+      {icon: 'link-off', text: 'Your family links end, and we tell the people you are linked to.'},
       {icon: 'database-remove-outline', text: 'Our servers erase your data within 30 days.'},
     ],
   },

@@ -51,6 +51,12 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElem
       <SectionLabel>Family</SectionLabel>
       <ListGroup>
         <ListRow
+          title="Family helpers"
+          subtitle="Who helps you, and who you help"
+          icon="account-heart"
+          onPress={() => navigation.navigate('Family')}
+        />
+        <ListRow
           title="Phones"
           subtitle={devices.status === 'ready' ? summarizePhones(devices.items, nowMs) : undefined}
           icon="cellphone"
@@ -67,6 +73,12 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElem
 
       <SectionLabel>This app</SectionLabel>
       <ListGroup>
+        <ListRow
+          title="Set-up"
+          subtitle="One step at a time"
+          icon="format-list-checks"
+          onPress={() => navigation.navigate('Setup')}
+        />
         <ListRow
           title="Notifications"
           subtitle={
@@ -107,7 +119,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElem
       <SignOutButton
         label="Sign out"
         question="Sign out of this phone?"
-        consequence="Porchlight will stop protecting this phone until you sign in again."
+        consequence="Porchlight will stop protecting this phone until you sign in again. Any family helpers will be told."
         onConfirm={() => signOutDevice(session)}
       />
     </Screen>

@@ -1,9 +1,6 @@
 import type {Device} from '@porchlight/core/schemas/device';
-import {DAY_MS} from '@porchlight/core/time';
+import {MAX_CONTACT_AGE_MS} from '@porchlight/core/schemas/familyLink';
 import {formatCount} from '../../shared/format/count';
-
-/** A phone reports from its background task, which iOS may run only once a day. */
-const MAX_CONTACT_AGE_MS = 3 * DAY_MS;
 
 export type PhoneStatus = 'protected' | 'off' | 'unknown';
 

@@ -31,6 +31,10 @@ export const PRIVACY_SECTIONS: LineSectionProps[] = [
         text: 'Your aliases and where they forward to. Messages pass through us and are not kept.',
       },
       {icon: 'database-alert-outline', text: 'The addresses we watch, and the leaks they were in.'},
+      {
+        icon: 'account-heart-outline',
+        text: 'Your family links. A helper you confirmed sees your status, which protections are on, and your last contact.',
+      },
     ],
   },
   {

@@ -10,6 +10,7 @@ import {sendSignInCode} from '../../auth/signIn';
 import {addAddress} from '../../breaches/monitoredEmails';
 import {saveMailbox} from '../../email-security/mailboxes';
 import {recordScan} from '../../email-security/recordScan';
+import {createInvitation} from '../../family/invitations';
 import {getDependencies} from '../../shared/dependencies';
 import {applyOnce} from '../../shared/idempotency';
 import {verifySession} from '../../shared/sessions';
@@ -76,6 +77,7 @@ async function useEveryFeature() {
     region_id: 'uk',
     public_key: publicKey,
   });
+  await createInvitation(dependencies, caller);
   await applyOnce(dependencies, {userId: caller.userId, key: 'queued'}, async () => ({email}));
   await exportAccount(dependencies, caller);
   const addresses = [email, monitoredAddress, mailboxAddress];
@@ -88,7 +90,14 @@ it('leaves no trace of an account that used every feature', async () => {
     path.split('/').at(-2),
   );
   expect(collectionNames).toEqual(
-    expect.arrayContaining(['account_index', 'breaches', 'email_findings', 'leases']),
+    expect.arrayContaining([
+      'family_invitations',
+      'family_links',
+      'account_index',
+      'breaches',
+      'email_findings',
+      'leases',
+    ]),
   );
 
   await requestDeletion(dependencies, caller);
