@@ -1,6 +1,13 @@
 import {createTestAlias, readTextedCode} from '../../dev/testing/aliases';
 import {createTestUser} from '../../dev/testing/users';
-import {copyNewAlias, requestForwardingCode, writeToAlias} from '../support/aliases';
+import {deleteAlias} from '../../functions/src/aliases/updateAlias';
+import {getDependencies} from '../../functions/src/shared/dependencies';
+import {
+  copyNewAlias,
+  listStoredAliases,
+  requestForwardingCode,
+  writeToAlias,
+} from '../support/aliases';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 
@@ -37,7 +44,8 @@ test('a first phone alias', async ({phone}) => {
     await phone.getButton('Confirm and create alias').click();
   }
 
-  await phone.signIn();
+  const user = await createTestUser();
+  await phone.signIn(user.email);
   await phone.getTile('Aliases').click();
   await captureScreen(phone, 'aliases-empty');
   await phone.openTab('Phone');
@@ -64,4 +72,9 @@ test('a first phone alias', async ({phone}) => {
   await writeToAlias(phone, await copyNewAlias(phone));
   await expect(phone.getText('We had trouble delivering 1 message')).toBeVisible();
   await captureScreen(phone, 'aliases-failure', {height: 1050});
+
+  const [{id}] = await listStoredAliases(user.userId);
+  await deleteAlias(getDependencies(), user.userId, id);
+  await expect(phone.getHeading('This alias was deleted')).toBeVisible();
+  await captureScreen(phone, 'aliases-deleted');
 });

@@ -4,7 +4,6 @@ import {View} from 'react-native';
 import {Button} from '../../shared/components/Button';
 import {Card} from '../../shared/components/Card';
 import {Chip} from '../../shared/components/Chip';
-import {Columns} from '../../shared/components/Columns';
 import {Icon} from '../../shared/components/Icon';
 import {Text} from '../../shared/components/Text';
 import {Touchable} from '../../shared/components/Touchable';
@@ -30,14 +29,16 @@ interface AliasButtonsProps {
 }
 
 export function AliasButtons({alias, controls, hasCopy}: AliasButtonsProps): ReactElement {
+  const styles = useStyles();
   const name = getSpokenName(alias);
   const isActive = alias.state === 'active';
   const toggleLabel = isActive ? 'Pause' : 'Resume';
   return (
-    <Columns>
+    <View style={styles.buttonRow}>
       {hasCopy && (
         <Button
           isCompact
+          style={styles.button}
           variant="tonal"
           icon="content-copy"
           label="Copy"
@@ -47,6 +48,7 @@ export function AliasButtons({alias, controls, hasCopy}: AliasButtonsProps): Rea
       )}
       <Button
         isCompact
+        style={styles.button}
         variant="outlined"
         tone="neutral"
         icon={isActive ? 'pause' : 'play'}
@@ -56,6 +58,7 @@ export function AliasButtons({alias, controls, hasCopy}: AliasButtonsProps): Rea
       />
       <Button
         isCompact
+        style={styles.button}
         variant="outlined"
         tone="neutral"
         icon="trash-can-outline"
@@ -63,7 +66,7 @@ export function AliasButtons({alias, controls, hasCopy}: AliasButtonsProps): Rea
         accessibilityLabel={`Delete ${name}`}
         onPress={() => controls.confirmDeletion(alias)}
       />
-    </Columns>
+    </View>
   );
 }
 
@@ -126,5 +129,10 @@ const useStyles = createStylesHook(({isStacked}) => ({
   title: isStacked ? {maxWidth: '100%'} : {flex: 1},
   countsRow: {flexDirection: 'row', alignItems: 'center'},
   counts: {flex: 1},
+  // Three equal columns are too narrow for "Resume" on a small phone.
+  buttonRow: isStacked
+    ? {gap: SPACING.sm}
+    : {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  button: {flexGrow: 1},
   buttons: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg},
 }));

@@ -95,7 +95,7 @@ function AliasDetails({alias, controls}: {alias: Alias; controls: AliasControls}
         message={
           isPhone
             ? 'This number only receives texts. If you text a sender back, they see your real number.'
-            : 'You can reply from your inbox as usual. The other person sees only this alias.'
+            : 'You can reply from your inbox as usual. The other person sees this alias, not your real address.'
         }
       />
     </>
@@ -110,7 +110,7 @@ export function AliasScreen({route, navigation}: ScreenProps<'Alias'>): ReactEle
   const alias = getLoadedItems(state).find(({id}) => id === aliasId);
   return (
     <Screen title={alias ? getAliasTitle(alias) : 'Alias'} onRefresh={query.refresh}>
-      {alias?.state === 'active' && isNew && (
+      {isNew && alias?.state === 'active' && alias.last_failed_at === null && (
         <Notice tone="success" title="Your alias is ready to use" />
       )}
       {alias && <AliasDetails alias={alias} controls={controls} />}

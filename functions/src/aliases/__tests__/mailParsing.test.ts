@@ -26,6 +26,16 @@ it('refuses a header section over 64 KiB', () => {
   expect(splitMessage(Buffer.from(`${'X-Filler: a\r\n'.repeat(6000)}\r\nBody`))).toBeNull();
 });
 
+it('refuses more than 10 DKIM signatures', () => {
+  expect(splitMessage(Buffer.from(`${'DKIM-Signature: v=1\r\n'.repeat(11)}\r\nBody`))).toBeNull();
+});
+
+it('turns each bare line end into one CRLF', () => {
+  const {bodyBytes} = splitMessage(Buffer.from('Subject: a\n\n1\r2\n3\r\n\r\r\n'));
+
+  expect(bodyBytes.toString()).toBe('1\r\n2\r\n3\r\n\r\n\r\n');
+});
+
 it.each([
   ['capitals', '\r\nRuth@Mail.Example'],
   ['an encoded subject', `Subject: =?utf-8?B?${encodeBase64(ADDRESS)}?=\r\n\r\n`],

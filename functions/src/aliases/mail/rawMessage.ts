@@ -1,7 +1,11 @@
 import {createHash} from 'node:crypto';
 
 const CRLF = '\r\n';
+const CR = 0x0d;
+const LF = 0x0a;
 const MAX_HEADER_BYTES = 64 * 1024;
+/** Each signature can cost another pass over the body. */
+const MAX_SIGNATURE_COUNT = 10;
 
 export interface HeaderField {
   /** In lowercase. */
@@ -28,29 +32,43 @@ export const CONTENT_FIELD_NAMES = [
   'content-language',
 ];
 
+/** A loop, because a regular expression needs a gigabyte to replace 25 million line ends. */
+function normalizeLineEnds(input: Buffer): Buffer {
+  const output = Buffer.alloc(2 * input.length);
+  let length = 0;
+  for (let index = 0; index < input.length; index++) {
+    const byte = input[index] ?? 0;
+    if (byte !== CR && byte !== LF) {
+      output[length++] = byte;
+    } else if (byte === CR || input[index - 1] !== CR) {
+      output[length++] = CR;
+      output[length++] = LF;
+    }
+  }
+  return output.subarray(0, length);
+}
+
 /**
- * Returns null if the header section is too large. A bare CR or LF becomes CRLF first, so that
+ * Returns null if the header section is past a limit. A bare CR or LF becomes CRLF first, so that
  * every later reader finds the same fields.
  */
 export function splitMessage(input: Buffer): RawMessage | null {
-  const text = input.toString('latin1').replace(/\r(?!\n)|(?<!\r)\n/g, CRLF);
-  const separatorIndex = text.indexOf(CRLF + CRLF);
-  const headerLength = separatorIndex === -1 ? text.length : separatorIndex + 2 * CRLF.length;
+  const bytes = normalizeLineEnds(input);
+  const separatorIndex = bytes.indexOf(CRLF + CRLF);
+  const headerLength = separatorIndex === -1 ? bytes.length : separatorIndex + 2 * CRLF.length;
   if (headerLength > MAX_HEADER_BYTES) {
     return null;
   }
-  const fields = text
-    .slice(0, headerLength)
+  const headerBytes = bytes.subarray(0, headerLength);
+  const headerText = headerBytes.toString('latin1');
+  if ((headerText.match(/^dkim-signature\s*:/gim)?.length ?? 0) > MAX_SIGNATURE_COUNT) {
+    return null;
+  }
+  const fields = headerText
     .split(/\r\n(?![ \t])/)
     .map(line => ({name: /^([!-9;-~]+)[ \t]*:/.exec(line)?.[1]?.toLowerCase() ?? '', line}))
     .filter(({name}) => name);
-  const bytes = Buffer.from(text, 'latin1');
-  return {
-    fields,
-    headerBytes: bytes.subarray(0, headerLength),
-    bodyBytes: bytes.subarray(headerLength),
-    bytes,
-  };
+  return {fields, headerBytes, bodyBytes: bytes.subarray(headerLength), bytes};
 }
 
 /** Returns the unfolded value of each field called `name`. */

@@ -6,7 +6,10 @@ export const SMTP_REPLIES = {
   relayDenied: {code: 550, text: '5.7.1 Relaying denied'},
   unknownRecipient: {code: 550, text: '5.1.1 No such address'},
   paused: {code: 550, text: '5.2.1 This address is not accepting mail'},
-  headerTooLarge: {code: 552, text: '5.3.4 The header section exceeds 64 KiB'},
+  headerTooLarge: {
+    code: 552,
+    text: '5.3.4 The header section exceeds 64 KiB or 10 DKIM signatures',
+  },
   tooManyHops: {code: 554, text: '5.4.6 Too many hops'},
   invalidFrom: {code: 550, text: '5.6.0 The From header must hold exactly one address'},
   dmarcRejected: {code: 550, text: '5.7.26 Rejected by the DMARC policy of the From domain'},

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {seedCachedQuery} from '../../../__tests__/support/createTestServices';
 import {renderApp} from '../../../__tests__/support/renderApp';
 import {getActionQueue} from '../../../services/actionQueue';
@@ -24,7 +24,11 @@ async function renderAliases(aliases, route = {name: 'Aliases'}) {
   return renderApp({route});
 }
 
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', {name}));
+async function pressButton(name) {
+  const button = await screen.findByRole('button', {name});
+  await act(async () => fireEvent.press(button));
+}
+
 const listQueuedRequests = session =>
   getActionQueue(session)
     .pendingActions.getState()
