@@ -1,4 +1,5 @@
 import {accountFeature} from './features/account';
+import {aliasFeature} from './features/aliases';
 import {appSecurityFeature} from './features/appSecurity';
 import {blocklistFeature} from './features/blocklist';
 import {breachFeature} from './features/breaches';
@@ -17,4 +18,5 @@ export const DEV_FEATURES: DevFeature[] = [
   breachFeature,
   emailSecurityFeature,
   familyFeature,
+  aliasFeature,
 ];

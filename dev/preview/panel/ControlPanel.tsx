@@ -1,6 +1,7 @@
 import type {ComponentType, ReactElement} from 'react';
 import type {PanelProps} from '../panelProps';
 import {AccountSection} from './AccountSection';
+import {AliasSection} from './AliasSection';
 import {AppsSection} from './AppsSection';
 import {AuthenticatorSection} from './AuthenticatorSection';
 import {BreachSection} from './BreachSection';
@@ -26,6 +27,7 @@ const SECTIONS: ComponentType<PanelProps>[] = [
   TunnelSection,
   BreachSection,
   FamilySection,
+  AliasSection,
   WifiSection,
   AppsSection,
   AuthenticatorSection,

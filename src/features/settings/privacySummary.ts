@@ -28,7 +28,7 @@ export const PRIVACY_SECTIONS: LineSectionProps[] = [
       },
       {
         icon: 'at',
-        text: 'Your aliases and where they forward to. Messages pass through us and are not kept.',
+        text: 'Your aliases and the real address or number they forward to. For a year, the addresses that emailed an alias, so that you can reply.',
       },
       {icon: 'database-alert-outline', text: 'The addresses we watch, and the leaks they were in.'},
       {
@@ -45,6 +45,7 @@ export const PRIVACY_SECTIONS: LineSectionProps[] = [
         icon: 'cloud-search-outline',
         text: 'To check an unfamiliar website, this phone sends us a short code that thousands of websites share, never its name.',
       },
+      {icon: 'at', text: 'Emails and texts to your aliases pass through us on their way to you.'},
       {
         icon: 'vpn',
         text: 'With the VPN on, our VPN server sees your internet address and which websites you connect to. It keeps no record, and holds a blocked name only until this phone collects it.',

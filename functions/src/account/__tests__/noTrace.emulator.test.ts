@@ -1,11 +1,15 @@
 import {randomBytes} from 'node:crypto';
 import {HOUR_MS} from '@porchlight/core/time';
 import {DEV_PORTS, DEV_PROJECT_ID} from '../../../../dev/ports';
+import {createTestAlias, readTextedCode} from '../../../../dev/testing/aliases';
 import {createSignedOutClient} from '../../../../dev/testing/clients';
 import {createTestDependencies} from '../../../../dev/testing/dependencies';
 import {DEV_SERVER_URL} from '../../../../dev/testing/mail';
 import {createDeviceIdentity, createUniqueEmail} from '../../../../dev/testing/users';
 import {waitUntil} from '../../../../dev/testing/waitUntil';
+import {createMessage, deliverMessage} from '../../aliases/__tests__/mailFixtures';
+import {sendForwardingCode, verifyNumber} from '../../aliases/sms/forwardingNumber';
+import {forwardSms} from '../../aliases/sms/forwardSms';
 import {sendSignInCode} from '../../auth/signIn';
 import {addAddress} from '../../breaches/monitoredEmails';
 import {saveMailbox} from '../../email-security/mailboxes';
@@ -64,6 +68,23 @@ async function connectMailboxWithFinding(caller, address) {
   await recordScan(dependencies, caller, report);
 }
 
+/** Returns the real number, the email alias and the address that wrote to it. */
+async function useAliases(caller) {
+  const [number, contactAddress] = ['+12135550142', createUniqueEmail()];
+  await sendForwardingCode(dependencies, caller, {number});
+  await verifyNumber(dependencies, caller, {number, code: await readTextedCode(number)});
+  const emailAlias = await createTestAlias(caller, 'email');
+  const phoneAlias = await createTestAlias(caller, 'phone');
+  await deliverMessage(createMessage({from: contactAddress, to: emailAlias.value}));
+  await forwardSms(dependencies, {
+    id: 'text',
+    from: '+12135550143',
+    to: phoneAlias.value,
+    text: 'Hello',
+  });
+  return [number, emailAlias.value, contactAddress];
+}
+
 /** Returns the caller, and everything that identifies them. */
 async function useEveryFeature() {
   const [email, monitoredAddress, mailboxAddress] = Array.from({length: 3}, createUniqueEmail);
@@ -80,7 +101,7 @@ async function useEveryFeature() {
   await createInvitation(dependencies, caller);
   await applyOnce(dependencies, {userId: caller.userId, key: 'queued'}, async () => ({email}));
   await exportAccount(dependencies, caller);
-  const addresses = [email, monitoredAddress, mailboxAddress];
+  const addresses = [email, monitoredAddress, mailboxAddress, ...(await useAliases(caller))];
   return {caller, identifiers: [caller.userId, caller.deviceId, publicKey, ...addresses]};
 }
 
@@ -94,6 +115,8 @@ it('leaves no trace of an account that used every feature', async () => {
       'family_invitations',
       'family_links',
       'account_index',
+      'alias_contacts',
+      'alias_routes',
       'breaches',
       'email_findings',
       'leases',
