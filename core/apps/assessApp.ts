@@ -4,7 +4,7 @@ import type {AppThreatList} from '../schemas/appThreatList';
 import {getHighestRisk, type Risk} from '../schemas/risk';
 import {findBrandClaim, isInBrandNamespace, mentionsBrand} from './brandClaim';
 import type {InstalledApp} from './installedApp';
-import {isAppStore, isEssentialStoreApp, isRemoteControlApp, isSideloaded} from './knownPackages';
+import {isAppStore, isExemptStoreApp, isRemoteControlApp, isSideloaded} from './knownPackages';
 
 const SMS_PERMISSIONS = ['android.permission.READ_SMS', 'android.permission.RECEIVE_SMS'];
 const INSTALL_PERMISSION = 'android.permission.REQUEST_INSTALL_PACKAGES';
@@ -77,7 +77,7 @@ function listCapabilities(app: InstalledApp): AppReason[] {
 }
 
 function getCapabilityRisk(app: InstalledApp, capabilities: AppReason[]): Risk {
-  if (isEssentialStoreApp(app)) {
+  if (isExemptStoreApp(app, capabilities.includes('reads_sms'))) {
     return 'none';
   }
   const matchedRules = (isSideloaded(app) ? SIDELOADED_RULES : STORE_RULES).filter(

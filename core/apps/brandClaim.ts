@@ -15,10 +15,18 @@ const GENERIC_WORDS = parseWordSet(`
   security service services store support the token tracking update verification verify wallet
 `);
 
+/** Products that malware poses as, and that the brand table omits because no hostname imitates them. */
+const GOOGLE_PRODUCT_TOKENS = parseWordSet(
+  'chrome googlechrome playstore playprotect playservices',
+);
+
 /** Official packages that contain neither the brand's name nor its domain. */
 const OTHER_OFFICIAL_PREFIXES: Record<string, string> = {
+  'America First Credit Union': 'com.afcu',
   Bancolombia: 'com.todo1.mobile',
   'Bank of Scotland': 'com.grppl',
+  BBVA: 'com.bancomer',
+  Chase: 'com.nutmeg.app',
   Facebook: 'com.oculus',
   'Fifth Third Bank': 'com.clairmail.fth',
   Gemini: 'com.google.android.apps.bard',
@@ -45,7 +53,7 @@ export function findBrandClaim(appName: string): BrandClaim | null {
   for (let start = 0; start === 0 || isGeneric(start - 1); start++) {
     for (let end = words.length; end > start && (end === words.length || isGeneric(end)); end--) {
       const token = words.slice(start, end).join('');
-      const brand = findBrandByName(token);
+      const brand = findBrandByName(GOOGLE_PRODUCT_TOKENS.has(token) ? 'google' : token);
       if (brand) {
         return {brand, isAmbiguous: isAmbiguousToken(token)};
       }

@@ -1,8 +1,9 @@
 import {appAlertKindSchema, type AppAlertKind, type AppFinding} from '../schemas/appFinding';
 import type {AppThreatList} from '../schemas/appThreatList';
 import {compareRisks} from '../schemas/risk';
-import {createAppAssessor} from './assessApp';
+import {createAppAssessor, type AppAssessment} from './assessApp';
 import type {InstalledApp} from './installedApp';
+import {attributePreloadedApps} from './knownPackages';
 
 /** An app chooses its own name, of any length. */
 const MAX_APP_NAME_LENGTH = 80;
@@ -55,44 +56,70 @@ function updateTrustAndAlert(
   };
 }
 
+function createFinding(
+  app: InstalledApp,
+  {risk, reasons, brandName}: AppAssessment,
+  storedFinding: AppFinding | undefined,
+  {deviceId, nowMs, createId}: ScanContext,
+): AppFinding | null {
+  if (risk === 'none') {
+    return null;
+  }
+  // Without its permissions and certificate, the app would seem less risky, and another app.
+  if (!app.isComplete && storedFinding && compareRisks(risk, storedFinding.risk) <= 0) {
+    return {...storedFinding, is_device_admin: app.isDeviceAdmin};
+  }
+  const certificate = app.certificates[0] ?? null;
+  // The same package name under another certificate is another app.
+  const previous = storedFinding?.certificate === certificate ? storedFinding : undefined;
+  return {
+    id: previous?.id ?? createId(),
+    device_id: deviceId,
+    package: app.packageName,
+    app_name: getDisplayName(app),
+    certificate,
+    risk,
+    reasons,
+    brand_name: brandName,
+    is_system: app.isSystem,
+    is_device_admin: app.isDeviceAdmin,
+    ...updateTrustAndAlert({risk, reasons}, previous, createId),
+    scanned_at: nowMs,
+  };
+}
+
 /** Returns the findings for `apps`, highest risk first, keeping the ids and trust of `previousFindings`. */
 export function updateFindings(
   previousFindings: readonly AppFinding[],
   apps: readonly InstalledApp[],
-  {deviceId, nowMs, createId, threatList}: ScanContext,
+  context: ScanContext,
 ): AppFinding[] {
-  const assessApp = createAppAssessor(threatList);
-  const findings = apps.flatMap((app): AppFinding[] => {
-    const {risk, reasons, brandName} = assessApp(app);
-    if (risk === 'none') {
-      return [];
-    }
-    const certificate = app.certificates[0] ?? null;
-    // The same package name under another certificate is another app.
-    const previous = previousFindings.find(
-      finding => finding.package === app.packageName && finding.certificate === certificate,
-    );
-    return [
-      {
-        id: previous?.id ?? createId(),
-        device_id: deviceId,
-        package: app.packageName,
-        app_name: getDisplayName(app),
-        certificate,
-        risk,
-        reasons,
-        brand_name: brandName,
-        is_system: app.isSystem,
-        is_device_admin: app.isDeviceAdmin,
-        ...updateTrustAndAlert({risk, reasons}, previous, createId),
-        scanned_at: nowMs,
-      },
-    ];
-  });
+  const assessApp = createAppAssessor(context.threatList);
+  const storedFindings = new Map(previousFindings.map(finding => [finding.package, finding]));
+  const findings = attributePreloadedApps(apps).flatMap(
+    app => createFinding(app, assessApp(app), storedFindings.get(app.packageName), context) ?? [],
+  );
   return findings.sort(
     (first, second) =>
       getUrgency(getAlertKind(second)) - getUrgency(getAlertKind(first)) ||
       first.app_name.localeCompare(second.app_name),
+  );
+}
+
+/**
+ * Returns the trusted `previousFindings` of installed apps that have no finding now. Android turns
+ * accessibility services off and disables unused apps by itself, which must not end the trust.
+ */
+export function listInactiveTrustedFindings(
+  previousFindings: readonly AppFinding[],
+  findings: readonly AppFinding[],
+  apps: readonly InstalledApp[],
+): AppFinding[] {
+  return previousFindings.filter(
+    previous =>
+      previous.trust !== null &&
+      apps.some(app => app.packageName === previous.package) &&
+      !findings.some(finding => finding.package === previous.package),
   );
 }
 

@@ -15,20 +15,32 @@ const MANUAL_INSTALLER_PATTERN =
 const REMOTE_CONTROL_PREFIXES = parseWordSet(`
   com.anydesk com.teamviewer.quicksupport com.teamviewer.host com.teamviewer.teamviewer
   com.carriez.flutter_hbb com.rustdesk com.hoptodesk com.aweray.remote com.sand.airdroid
-  com.sand.airmirror com.sand.airsos com.splashtop.sos com.splashtop.streamer com.zoho.assist
-  com.logmein.rescuemobile com.rsupport.rs com.rsupport.rvagent com.bomgar com.islonline
-  com.alpemix com.screenconnect com.realvnc.androidserver net.christianbeier.droidvnc_ng
+  com.sand.airdroidbiz com.sand.aircast com.sand.airmirror com.sand.airsos com.splashtop.sos
+  com.splashtop.streamer com.zoho.assist com.logmein.rescuemobile com.rsupport.rs
+  com.rsupport.rvagent com.bomgar com.islonline com.alpemix com.teknopars.AlpemixPro
+  com.screenconnect com.aomei.anyviewer it.nanosystems.Supremo com.realvnc.androidserver
+  net.christianbeier.droidvnc_ng
 `);
 const REMOTE_CONTROL_NAME_PATTERN =
   /any ?desk|team ?viewer|quick ?support|rust ?desk|hop ?to ?desk|awesun|alpemix|air ?droid/i;
 
-/** Screen readers, password managers and messengers that the declared services do not identify. */
-const ESSENTIAL_APP_PREFIXES = parseWordSet(`
+/**
+ * Screen readers, messengers, antivirus apps and phone companions that the declared services do not
+ * identify. The names match exactly, because anyone can publish under a longer one.
+ */
+const EXEMPT_PACKAGES = parseWordSet(`
   com.google.android.marvin.talkback com.samsung.android.accessibility.talkback
-  com.google.android.apps.accessibility com.nirenr.talkman es.codefactory.vocalizertts
-  com.google.android.apps.messaging com.samsung.android.messaging com.whatsapp org.telegram
-  org.thoughtcrime.securesms com.facebook.orca com.viber.voip com.truecaller com.textra
+  com.google.android.apps.accessibility.voiceaccess com.google.android.accessibility.switchaccess
+  com.nirenr.talkman com.google.android.apps.messaging com.samsung.android.messaging com.whatsapp
+  com.whatsapp.w4b org.telegram.messenger org.thoughtcrime.securesms com.facebook.orca
+  com.viber.voip com.truecaller com.textra com.symantec.mobilesecurity com.wsandroid.suite
+  org.malwarebytes.antimalware com.avast.android.mobilesecurity com.antivirus com.avira.android
+  com.bitdefender.security com.eset.ems2.gp com.kms.free com.lookout com.sophos.smsec
+  com.trendmicro.tmmspersonal com.fsecure.ms.dc com.microsoft.appmanager org.kde.kdeconnect_tp
 `);
+
+/** The package of the operating system, which stands for the factory image as an installer. */
+const FACTORY_INSTALLER = 'android';
 
 /** True when `packageName` equals one of `prefixes` or continues it after a dot. */
 export function hasPackagePrefix(packageName: string, prefixes: ReadonlySet<string>): boolean {
@@ -62,12 +74,25 @@ export function isRemoteControlApp(app: InstalledApp): boolean {
   );
 }
 
+/**
+ * A vendor's removable apps are not system apps and have no installer, like an app sent from a
+ * computer. Returns `apps` with an installer for those that share a certificate with a system app.
+ */
+export function attributePreloadedApps(apps: readonly InstalledApp[]): InstalledApp[] {
+  const vendorCertificates = new Set(apps.flatMap(app => (app.isSystem ? app.certificates : [])));
+  return apps.map(app =>
+    app.installer === null && app.certificates.some(digest => vendorCertificates.has(digest))
+      ? {...app, installer: FACTORY_INSTALLER, isInstallerPrivileged: true}
+      : app,
+  );
+}
+
 /** True for the kinds of app that need broad permissions. Any sideloaded app could claim to be one. */
-export function isEssentialStoreApp(app: InstalledApp): boolean {
+export function isExemptStoreApp(app: InstalledApp, canReadSms: boolean): boolean {
+  // Any app can declare an autofill service, but a password manager has no use for SMS.
+  const isPasswordManager = app.hasAutofillService && !canReadSms;
   return (
     !isSideloaded(app) &&
-    (app.isAccessibilityTool ||
-      app.hasAutofillService ||
-      hasPackagePrefix(app.packageName, ESSENTIAL_APP_PREFIXES))
+    (app.isAccessibilityTool || isPasswordManager || EXEMPT_PACKAGES.has(app.packageName))
   );
 }

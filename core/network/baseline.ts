@@ -33,7 +33,7 @@ export function compareSecurity(
 }
 
 /** The MAC address decides where both are known: a router keeps it when its subnet changes. */
-function compareGateways(gateway: Gateway, known: Gateway): CheckOutcomes['gateway'] {
+export function compareGateways(gateway: Gateway, known: Gateway): CheckOutcomes['gateway'] {
   if (gateway.mac_address && known.mac_address) {
     return gateway.mac_address === known.mac_address ? 'same' : 'changed';
   }

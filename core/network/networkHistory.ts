@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import type {DeviceAlertKind} from '../schemas/alert';
 import {
   networkBaselineSchema,
   networkCheckSchema,
@@ -9,12 +8,14 @@ import {
   type NetworkCheck,
   type NetworkFinding,
 } from '../schemas/networkCheck';
-import {DAY_MS} from '../time';
-import {compareGateway, compareSecurity, extendBaseline} from './baseline';
+import {DAY_MS, MINUTE_MS} from '../time';
+import {compareGateway, compareGateways, compareSecurity, extendBaseline} from './baseline';
 import type {NetworkFacts, WifiFacts} from './networkFacts';
 
 const RETENTION_MS = 30 * DAY_MS;
 const MAX_ENTRY_COUNT = 200;
+/** Twice the interval of the background task, which refreshes `at` during a visit. */
+const RECONNECT_WINDOW_MS = 30 * MINUTE_MS;
 
 export const networkHistorySchema = z.object({
   /** The visit in progress, or null when the phone is not on Wi-Fi. */
@@ -34,6 +35,13 @@ export interface CheckContext {
   hasLocationAccess: boolean;
 }
 
+function hasSameGateway({gateway}: NetworkCheck, facts: WifiFacts): boolean {
+  return (
+    facts.gateway.ip_address === gateway.ip_address &&
+    compareGateways(facts.gateway, gateway) !== 'changed'
+  );
+}
+
 function isSameVisit(check: NetworkCheck, facts: WifiFacts): boolean {
   if (facts.connectionId !== null) {
     return facts.connectionId === check.connection_id;
@@ -41,7 +49,23 @@ function isSameVisit(check: NetworkCheck, facts: WifiFacts): boolean {
   if (facts.ssid !== null && check.ssid !== null) {
     return facts.ssid === check.ssid;
   }
-  return facts.gateway.ip_address === check.gateway.ip_address;
+  return hasSameGateway(check, facts);
+}
+
+/** A weak signal drops and restores the connection many times; that must not repeat the alert. */
+function findInterruptedVisit(
+  {current, past}: NetworkHistory,
+  facts: WifiFacts,
+  nowMs: number,
+): NetworkCheck | undefined {
+  return [...(current ? [current] : []), ...past].find(
+    check =>
+      check.is_alert_raised &&
+      nowMs - check.at <= RECONNECT_WINDOW_MS &&
+      (facts.ssid === null || check.ssid === null || facts.ssid === check.ssid) &&
+      facts.security === check.security &&
+      hasSameGateway(check, facts),
+  );
 }
 
 /** Phones withhold the name and security type in the background; the visit's values still hold. */
@@ -95,8 +119,9 @@ function acceptCheck(baselines: NetworkBaseline[], check: NetworkCheck): Network
 }
 
 function checkWifi(history: NetworkHistory, wifi: WifiFacts, context: CheckContext): NetworkCheck {
-  const visit = history.current && isSameVisit(history.current, wifi) ? history.current : null;
-  const facts = visit && context.hasLocationAccess ? completeFacts(wifi, visit) : wifi;
+  const ongoing = history.current && isSameVisit(history.current, wifi) ? history.current : null;
+  const facts = ongoing && context.hasLocationAccess ? completeFacts(wifi, ongoing) : wifi;
+  const visit = ongoing ?? findInterruptedVisit(history, wifi, context.nowMs);
   const id = visit?.id ?? context.createId();
   const baseline = history.baselines.find(({ssid}) => ssid === facts.ssid);
   let outcomes = getOutcomes(facts, baseline);
@@ -139,7 +164,9 @@ export function recordNetwork(
   const oldestTime = context.nowMs - RETENTION_MS;
   return {
     current,
-    past: past.filter(check => check.at >= oldestTime).slice(0, MAX_ENTRY_COUNT),
+    past: past
+      .filter(check => check.at >= oldestTime && check.id !== current?.id)
+      .slice(0, MAX_ENTRY_COUNT),
     baselines: baselines
       .filter(baseline => baseline.last_seen_at >= oldestTime || baseline.ssid === current?.ssid)
       .slice(0, MAX_ENTRY_COUNT),
@@ -153,15 +180,10 @@ export function acceptCurrentNetwork(history: NetworkHistory): NetworkHistory {
     : history;
 }
 
-const ALERT_KINDS: Record<NetworkFinding, DeviceAlertKind> = {
-  security_downgrade: 'suspiciousNetwork',
-  gateway_changed: 'suspiciousNetwork',
-  open: 'openNetwork',
-  wep: 'weakNetwork',
-  captive_portal: 'suspiciousNetwork',
-};
-
-/** Returns the alert that `check` needs, or null when it has no finding or its visit has alerted. */
-export function getDueAlertKind({findings, is_alert_raised}: NetworkCheck): DeviceAlertKind | null {
-  return findings[0] && !is_alert_raised ? ALERT_KINDS[findings[0]] : null;
+/** Returns the most serious finding that the VPN does not remove. A sign-in page is outside the VPN. */
+export function getActiveFinding(
+  {findings}: NetworkCheck,
+  isVpnConnected: boolean,
+): NetworkFinding | null {
+  return findings.find(finding => !isVpnConnected || finding === 'captive_portal') ?? null;
 }

@@ -78,3 +78,22 @@ it('does not alert again after trust is undone', () => {
 it('shows the package name of an app with a blank name', () => {
   expect(scanApp({...SMS_READER, name: '\u3164 '}).app_name).toBe('example.invite');
 });
+
+it('keeps a finding when the app’s details cannot be read', () => {
+  const finding = scanApp(SMS_READER);
+  const unreadApp = {...SMS_READER, isComplete: false, certificates: [], requestedPermissions: []};
+
+  expect(scanApp(unreadApp, finding)).toEqual(finding);
+});
+
+it.each([
+  ['no installer and the vendor’s certificate', {installer: null}, []],
+  ['no installer and another certificate', {installer: null, certificates: ['f']}, ['medium']],
+  ['a manual installer and the vendor’s certificate', SIDELOADED, ['medium']],
+])('rates a removable app with %s', (_description, facts, expectedRisks) => {
+  const systemApp = createApp('Settings', 'com.android.settings', {isSystem: true});
+
+  const findings = updateFindings([], [systemApp, {...SMS_READER, ...facts}], CONTEXT);
+
+  expect(findings.map(({risk}) => risk)).toEqual(expectedRisks);
+});

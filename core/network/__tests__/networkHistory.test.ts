@@ -1,13 +1,23 @@
 import {randomUUID} from 'node:crypto';
 import {HOME_WIFI, OPEN_WIFI} from '../../../dev/sample-data/sampleNetworks';
-import {DAY_MS} from '../../time';
-import {acceptCurrentNetwork, EMPTY_NETWORK_HISTORY, recordNetwork} from '../networkHistory';
+import {DAY_MS, HOUR_MS} from '../../time';
+import {
+  acceptCurrentNetwork,
+  EMPTY_NETWORK_HISTORY,
+  getActiveFinding,
+  recordNetwork,
+} from '../networkHistory';
 
 const CONTEXT = {deviceId: 'd1', nowMs: 0, createId: randomUUID, hasLocationAccess: true};
 const OTHER_ROUTER = {gateway: {ip_address: '192.168.1.1', mac_address: '00:00:5e:00:53:99'}};
 
 function record(history, facts, context = {}) {
   return recordNetwork(history, facts, {...CONTEXT, ...context});
+}
+
+function visitWithAlert(facts) {
+  const history = record(EMPTY_NETWORK_HISTORY, facts);
+  return {...history, current: {...history.current, is_alert_raised: true}};
 }
 
 /** Joins the home network once for each of `changes`. */
@@ -91,8 +101,45 @@ it('forgets the current name when location access ends', () => {
 });
 
 it('forgets visits and baselines after 30 days', () => {
-  const history = record(EMPTY_NETWORK_HISTORY, OPEN_WIFI);
-  const alerted = {...history, current: {...history.current, is_alert_raised: true}};
+  const alerted = visitWithAlert(OPEN_WIFI);
 
   expect(record(alerted, {type: 'none'}, {nowMs: 31 * DAY_MS})).toEqual(EMPTY_NETWORK_HISTORY);
+});
+
+it.each([
+  ['at once', {}, 0, true],
+  ['with its name withheld', {ssid: null}, 0, true],
+  ['after an hour', {}, HOUR_MS, false],
+  ['under another name', {ssid: 'Library'}, 0, false],
+  ['with another router', OTHER_ROUTER, 0, false],
+])(
+  'on rejoining a network %s, continues its visit or not',
+  (_description, change, nowMs, isContinued) => {
+    const disconnected = record(visitWithAlert(OPEN_WIFI), {type: 'none'});
+
+    const {current, past} = record(
+      disconnected,
+      {...OPEN_WIFI, connectionId: 'new', ...change},
+      {nowMs},
+    );
+
+    expect(current.is_alert_raised).toBe(isContinued);
+    expect(past).toHaveLength(isContinued ? 0 : 1);
+  },
+);
+
+it('does not take an unnamed network with the same IP address for the last one on iOS', () => {
+  const home = {...HOME_WIFI, connectionId: null};
+  const history = record(EMPTY_NETWORK_HISTORY, home);
+
+  const {current} = record(history, {...home, ...OTHER_ROUTER, ssid: null, security: 'unknown'});
+
+  expect(current).toMatchObject({ssid: null, security: 'unknown', findings: []});
+});
+
+it.each([
+  [{security: 'open'}, null],
+  [{security: 'open', captivePortal: 'present'}, 'captive_portal'],
+])('with the VPN connected to %j, the active finding is %s', (change, expected) => {
+  expect(getActiveFinding(visitHome(change).current, true)).toBe(expected);
 });

@@ -20,7 +20,7 @@ import {TrustButton} from './TrustButton';
 import {getScanResult, markFindingRead} from './findingStore';
 import {REMOTE_CONTROL_QUESTION} from './findingText';
 
-const CALL_BANK_STEP = 'If you used your bank on this phone since, call the number on your card.';
+const CALL_BANK_STEP = 'If you bank on this phone, call your bank. Use the number on your card.';
 /** Removing stalkerware tells the person who installed it, so this step comes first. */
 const STALKERWARE_STEP =
   'If someone close to you may be watching this phone, they could notice its removal. Get help first.';
@@ -66,7 +66,8 @@ export function AppFindingScreen({navigation, route}: ScreenProps<'AppFinding'>)
         <HeroSurface kind="atRisk">
           <Heading color={HERO_COLORS.atRisk.text}>{REMOTE_CONTROL_QUESTION}</Heading>
           <Text color={HERO_COLORS.atRisk.text}>
-            Then it is a scam. Hang up now. A real bank or company never calls to ask for this.
+            If a stranger did, it is a scam. Hang up now. A real bank or company never calls to ask
+            for this.
           </Text>
         </HeroSurface>
       )}

@@ -1,5 +1,6 @@
 import {getDisplayName} from '@porchlight/core/apps/findings';
 import type {InstalledApp} from '@porchlight/core/apps/installedApp';
+import type {AppFinding} from '@porchlight/core/schemas/appFinding';
 import {useMemo, type ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {ListGroupItem} from '../../shared/components/ListGroup';
@@ -15,6 +16,10 @@ import {RISK_STYLES} from './findingText';
 
 function compareApps(first: InstalledApp, second: InstalledApp): number {
   return Number(first.isSystem) - Number(second.isSystem) || first.name.localeCompare(second.name);
+}
+
+function describeFinding({risk, trust}: AppFinding): string {
+  return trust ? 'You trust this app' : RISK_STYLES[risk].label;
 }
 
 function describeUnflaggedApp({isEnabled, isSystem}: InstalledApp): string {
@@ -50,7 +55,7 @@ export function CheckedAppsScreen({navigation}: ScreenProps<'CheckedApps'>): Rea
           <ListGroupItem isFirst={index === 0} isLast={index === sortedApps.length - 1}>
             <ListRow
               title={getDisplayName(app)}
-              subtitle={finding ? RISK_STYLES[finding.risk].label : describeUnflaggedApp(app)}
+              subtitle={finding ? describeFinding(finding) : describeUnflaggedApp(app)}
               leading={<AppIcon packageName={app.packageName} />}
               onPress={
                 finding && (() => navigation.navigate('AppFinding', {findingId: finding.id}))

@@ -41,6 +41,7 @@ export function RemoveButton({finding}: {finding: AppFinding}): ReactElement {
         label={label}
         accessibilityLabel={`${label} ${name}`}
         icon={isSystem ? 'cancel' : 'delete'}
+        variant={finding.trust ? 'tonal' : 'filled'}
         tone={finding.risk === 'high' ? 'danger' : 'primary'}
         onPress={isSystem || isDeviceAdmin ? () => setIsGuideVisible(true) : uninstall.run}
       />

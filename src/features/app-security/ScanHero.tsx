@@ -1,6 +1,5 @@
 import {MINUTE_MS} from '@porchlight/core/time';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import {ProgressBar} from 'react-native-paper';
 import {useStore} from 'zustand';
 import {Button} from '../../shared/components/Button';
@@ -11,10 +10,12 @@ import {formatTimeAgo} from '../../shared/format/time';
 import {useNow} from '../../shared/hooks/useNow';
 import {useSession} from '../../shared/hooks/useSession';
 import {RADIUS, SPACING} from '../../shared/theme/metrics';
+import {createStylesHook} from '../../shared/theme/theme';
 import {getAppScanner} from './appScanner';
 import {getScanResult, needsAttention} from './findingStore';
 
 function ScanProgress(): ReactElement {
+  const styles = useStyles();
   const progress = useStore(getAppScanner(useSession()).progress);
   return (
     <>
@@ -81,4 +82,6 @@ export function ScanHero({isScanRequested, onScan}: ScanHeroProps): ReactElement
   );
 }
 
-const styles = StyleSheet.create({progressBar: {height: SPACING.md, borderRadius: RADIUS.full}});
+const useStyles = createStylesHook(({colors}) => ({
+  progressBar: {height: SPACING.md, borderRadius: RADIUS.full, backgroundColor: colors.border},
+}));

@@ -1,8 +1,7 @@
-import {updateFindings} from '@porchlight/core/apps/findings';
+import {listInactiveTrustedFindings, updateFindings} from '@porchlight/core/apps/findings';
 import type {InstalledApp} from '@porchlight/core/apps/installedApp';
 import {coalesceTask, createSerialQueue} from '@porchlight/core/serialQueue';
 import {createStore} from 'zustand';
-
 import {logFailure} from '../../services/log';
 import {memoizeByObject} from '../../services/memoize';
 import type {Session} from '../../services/session';
@@ -44,13 +43,22 @@ export const getAppScanner = memoizeByObject((session: Session): AppScanner => {
     try {
       const apps = await readApps();
       const nowMs = getNowMs();
-      const findings = updateFindings(listFindings(session), apps, {
+      const previousFindings = [
+        ...listFindings(session),
+        ...(getScanResult(session).getState()?.inactive_findings ?? []),
+      ];
+      const findings = updateFindings(previousFindings, apps, {
         deviceId: session.device.id,
         nowMs,
         createId: () => crypto.randomUUID(),
         threatList: getThreatList(session).getState().list,
       });
-      await getScanResult(session).write({findings, app_count: apps.length, scanned_at: nowMs});
+      await getScanResult(session).write({
+        findings,
+        inactive_findings: listInactiveTrustedFindings(previousFindings, findings, apps),
+        app_count: apps.length,
+        scanned_at: nowMs,
+      });
       lastScan.setState({hasFailed: false, apps});
     } catch (error) {
       lastScan.setState({hasFailed: true});

@@ -8,6 +8,8 @@ import {defineStoredValue} from '../../services/storage';
 
 const scanResultSchema = z.object({
   findings: z.array(appFindingSchema),
+  /** Hidden until the app's risk returns, when their trust applies again. */
+  inactive_findings: z.array(appFindingSchema),
   app_count: z.int(),
   scanned_at: timestampSchema,
 });

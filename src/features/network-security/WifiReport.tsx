@@ -1,4 +1,4 @@
-import {differsFromBaseline} from '@porchlight/core/network/networkHistory';
+import {differsFromBaseline, getActiveFinding} from '@porchlight/core/network/networkHistory';
 import type {NetworkCheck} from '@porchlight/core/schemas/networkCheck';
 import {useEffect, type ReactElement} from 'react';
 import {useStore} from 'zustand';
@@ -24,32 +24,31 @@ const LOCATION_ACTION_LABELS = {
 function WifiHero({check}: {check: NetworkCheck}): ReactElement {
   const isVpnConnected = useStore(getIsVpnConnected(useSession()));
   const title = getNetworkName(check);
-  const [finding] = check.findings;
-  if (finding && isVpnConnected) {
-    const message = 'This Wi-Fi has a warning, but your VPN keeps what you do private.';
-    return <Hero kind="vpn" icon="shield-lock" title={title} message={message} />;
-  }
+  const finding = getActiveFinding(check, isVpnConnected);
   if (finding) {
+    const vpnAction = {label: 'Turn on VPN', onPress: () => openRoute(CONNECT_VPN_ROUTE)};
     return (
       <Hero
         kind="attention"
         icon="wifi-alert"
         title={title}
         message={FINDING_MESSAGES[finding]}
-        action={{label: 'Turn on VPN', onPress: () => openRoute(CONNECT_VPN_ROUTE)}}
+        action={isVpnConnected ? undefined : vpnAction}
       />
     );
   }
-  return check.security === 'unknown' ? (
-    <Hero kind="inactive" icon="wifi" title={title} message="We cannot tell if it is protected." />
-  ) : (
-    <Hero
-      kind="protected"
-      icon="wifi-check"
-      title={title}
-      message="No problems found on this Wi-Fi."
-    />
-  );
+  if (check.findings.length > 0) {
+    const message = 'This Wi-Fi has a warning, but your VPN keeps what you do private.';
+    return <Hero kind="vpn" icon="shield-lock" title={title} message={message} />;
+  }
+  if (check.security === 'unknown' || check.outcomes.captive_portal === 'unknown') {
+    const message =
+      check.security === 'unknown'
+        ? 'We cannot tell if this Wi-Fi is protected.'
+        : 'We could not reach the internet to finish checking.';
+    return <Hero kind="inactive" icon="wifi" title={title} message={message} />;
+  }
+  return <Hero kind="protected" icon="wifi-check" title={title} message="No problems found." />;
 }
 
 interface WifiReportProps {

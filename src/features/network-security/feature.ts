@@ -1,5 +1,6 @@
 import type {NetworkCheck} from '@porchlight/core/schemas/networkCheck';
 import type {Feature} from '../../services/feature';
+import {runDetached} from '../../services/log';
 import {watchCapability} from '../../services/watchCapability';
 import {NetworkSecurityScreen} from './NetworkSecurityScreen';
 import {PastNetworkScreen} from './PastNetworkScreen';
@@ -45,6 +46,11 @@ export const networkSecurityFeature: Feature = {
       refresh: checkNetwork,
       failureEventName: 'network_check_failed',
     });
+    session.addCleanup(
+      getIsVpnConnected(session).subscribe(() =>
+        runDetached('network_check_failed', checkNetwork()),
+      ),
+    );
   },
   runBackgroundTask: session => getNetworkMonitor(session).checkNetwork(),
 };

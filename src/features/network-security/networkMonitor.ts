@@ -2,11 +2,12 @@ import type {NetworkFacts} from '@porchlight/core/network/networkFacts';
 import {
   acceptCurrentNetwork,
   EMPTY_NETWORK_HISTORY,
-  getDueAlertKind,
+  getActiveFinding,
   networkHistorySchema,
   recordNetwork,
 } from '@porchlight/core/network/networkHistory';
-import type {NetworkCheck} from '@porchlight/core/schemas/networkCheck';
+import type {DeviceAlertKind} from '@porchlight/core/schemas/alert';
+import type {NetworkCheck, NetworkFinding} from '@porchlight/core/schemas/networkCheck';
 import {coalesceTask, createSerialQueue} from '@porchlight/core/serialQueue';
 import {createStore} from 'zustand';
 import type {LocationAccess} from '../../native/wifi';
@@ -15,6 +16,15 @@ import {memoizeByObject} from '../../services/memoize';
 import type {Session} from '../../services/session';
 import {defineStoredValue} from '../../services/storage';
 import type {ReadonlyStore} from '../../services/store';
+import {getIsVpnConnected} from './vpn';
+
+const ALERT_KINDS: Record<NetworkFinding, DeviceAlertKind> = {
+  security_downgrade: 'suspiciousNetwork',
+  gateway_changed: 'suspiciousNetwork',
+  open: 'openNetwork',
+  wep: 'weakNetwork',
+  captive_portal: 'suspiciousNetwork',
+};
 
 export type NetworkState =
   | {type: 'loading' | 'failed' | Exclude<NetworkFacts['type'], 'wifi'>}
@@ -38,12 +48,12 @@ export const getNetworkHistory = defineStoredValue({
 async function syncAlerts(session: Session): Promise<void> {
   const history = getNetworkHistory(session);
   const {current} = history.getState();
-  const kind = current && getDueAlertKind(current);
-  if (kind) {
-    await raiseDeviceAlert(session, kind, {id: current.id, refId: current.id});
+  const finding = current && getActiveFinding(current, getIsVpnConnected(session).getState());
+  if (finding && !current.is_alert_raised) {
+    await raiseDeviceAlert(session, ALERT_KINDS[finding], {id: current.id, refId: current.id});
     await history.update(value => ({...value, current: {...current, is_alert_raised: true}}));
   }
-  const activeId = current?.findings.length ? current.id : null;
+  const activeId = finding ? current.id : null;
   await markAlertsRead(
     session,
     ({id, source, device_id: deviceId}) =>

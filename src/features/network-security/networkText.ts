@@ -28,10 +28,10 @@ const SECURITY_DETAILS: Record<WifiSecurity, string> = {
   open: 'This network has none',
   wep: 'WEP, which is easy to break',
   enhanced_open: 'Enhanced Open, without a password',
-  wpa: 'WPA, an older kind',
-  wpa_unknown: 'WPA or newer',
-  wpa2: 'WPA2',
-  wpa3: 'WPA3, the strongest kind',
+  wpa: 'Protected (older WPA)',
+  wpa_unknown: 'Protected (WPA)',
+  wpa2: 'Protected (WPA2)',
+  wpa3: 'Protected (WPA3)',
   unknown: 'Your phone did not say',
 };
 
@@ -52,15 +52,15 @@ const GATEWAY_RESULTS: Record<CheckOutcomes['gateway'], CheckResult> = {
   same: ['pass', 'The same as last time'],
   changed: ['warn', 'Not the one we saw before'],
   same_address: ['unknown', 'Your phone hides which one it is'],
-  first_visit: ['unknown', 'First time here'],
-  unknown: ['unknown', 'Nothing to compare'],
+  first_visit: ['unknown', 'No earlier visit'],
+  unknown: ['unknown', 'Your phone did not say'],
 };
 
 const DOWNGRADE_RESULTS: Record<CheckOutcomes['downgrade'], CheckResult> = {
   same: ['pass', 'As strong as last time'],
   weaker: ['warn', 'Weaker than last time'],
-  first_visit: ['unknown', 'First time here'],
-  unknown: ['unknown', 'Nothing to compare'],
+  first_visit: ['unknown', 'No earlier visit'],
+  unknown: ['unknown', 'Your phone did not say'],
 };
 
 export function getNetworkName({ssid}: NetworkCheck): string {

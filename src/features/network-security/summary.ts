@@ -1,3 +1,4 @@
+import {getActiveFinding} from '@porchlight/core/network/networkHistory';
 import type {ProtectionSummary} from '../../services/feature';
 import type {Session} from '../../services/session';
 import {getNetworkMonitor} from './networkMonitor';
@@ -10,8 +11,9 @@ export function getNetworkSummary(session: Session): ProtectionSummary | null {
     return null;
   }
   const check = state.type === 'wifi' ? state.check : null;
-  const finding = check?.findings[0];
-  if (finding && !getIsVpnConnected(session).getState()) {
+  const isVpnConnected = getIsVpnConnected(session).getState();
+  const finding = check && getActiveFinding(check, isVpnConnected);
+  if (finding) {
     return {
       isOn: true,
       label: finding === 'open' ? 'Open Wi-Fi' : 'Risky Wi-Fi',
@@ -20,8 +22,8 @@ export function getNetworkSummary(session: Session): ProtectionSummary | null {
         {
           level: 'attention',
           reason: FINDING_MESSAGES[finding],
-          actionLabel: 'Turn on VPN',
-          route: CONNECT_VPN_ROUTE,
+          actionLabel: isVpnConnected ? 'See what to do' : 'Turn on VPN',
+          route: isVpnConnected ? {name: 'NetworkSecurity'} : CONNECT_VPN_ROUTE,
         },
       ],
     };

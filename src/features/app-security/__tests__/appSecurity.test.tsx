@@ -96,6 +96,28 @@ describe('scanning', () => {
     expect(listFindings(session)).toMatchObject([{reasons: ['known_threat']}]);
   });
 
+  it('keeps trust while Android has the app disabled', async () => {
+    const services = createServicesWith(ANYDESK);
+    const session = await runBackgroundScan(services);
+    await setTrust(session, listFindings(session)[0].id, true);
+    services.appInventory.installApp({...ANYDESK, isEnabled: false});
+    await runBackgroundScan(services);
+    services.appInventory.installApp(ANYDESK);
+
+    expect(listUnreadAlerts(await runBackgroundScan(services))).toEqual([]);
+  });
+
+  it('alerts when a trusted app is uninstalled and installed again', async () => {
+    const services = createServicesWith(ANYDESK);
+    const session = await runBackgroundScan(services);
+    await setTrust(session, listFindings(session)[0].id, true);
+    await services.appInventory.requestUninstall(ANYDESK.packageName);
+    await runBackgroundScan(services);
+    services.appInventory.installApp(ANYDESK);
+
+    expect(listUnreadAlerts(await runBackgroundScan(services))).toHaveLength(1);
+  });
+
   it('keeps a concern on Home until the high-risk app is trusted', async () => {
     const session = await runBackgroundScan(createServicesWith(ANYDESK));
     expect(getAppSecuritySummary(session).concerns).toMatchObject([{level: 'attention'}]);
@@ -115,6 +137,16 @@ describe('the screens', () => {
     await pressButton('Uninstall Sync Service');
 
     expect(await screen.findByText('No risky apps')).toBeOnTheScreen();
+  });
+
+  it('lists a trusted app as trusted', async () => {
+    const services = createServicesWith(ANYDESK);
+    const session = await runBackgroundScan(services);
+    await setTrust(session, listFindings(session)[0].id, true);
+
+    await renderApp({services, route: {name: 'CheckedApps'}});
+
+    expect(await screen.findByText('You trust this app')).toBeOnTheScreen();
   });
 
   it('undoes trust', async () => {

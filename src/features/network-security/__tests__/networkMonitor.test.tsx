@@ -1,4 +1,6 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createStore} from 'zustand';
+import {HOME_WIFI} from '../../../../dev/sample-data/sampleNetworks';
 import {createMemoryStorage} from '../../../../dev/stand-ins/keyValueStorage';
 import {createWifiStandIn} from '../../../../dev/stand-ins/wifi';
 import {
@@ -6,16 +8,23 @@ import {
   openTestSession,
   seedCachedQuery,
 } from '../../../__tests__/support/createTestServices';
+import {renderApp} from '../../../__tests__/support/renderApp';
 import {getActionQueue} from '../../../services/actionQueue';
 import {listUnreadAlerts} from '../../../services/alerts';
 import {networkSecurityFeature} from '../feature';
 import {getNetworkMonitor} from '../networkMonitor';
 import {getNetworkSummary} from '../summary';
+import {getIsVpnConnected} from '../vpn';
+
+/** The Wi-Fi is connected although the test services are offline. */
+function createConnectedWifi() {
+  const connectivity = createStore(() => ({isOnline: true}));
+  return createWifiStandIn(createMemoryStorage(), connectivity, () => 'android');
+}
 
 async function visitNetworks(...networkNames) {
   await seedCachedQuery('unread_warnings', []);
-  const connectivity = createStore(() => ({isOnline: true}));
-  const wifi = createWifiStandIn(createMemoryStorage(), connectivity, () => 'android');
+  const wifi = createConnectedWifi();
   const session = await openTestSession({...createTestServices(), wifi});
   for (const networkName of networkNames) {
     wifi.controls.setState({networkName});
@@ -36,7 +45,8 @@ it.each([
   [['Open cafe', 'Open cafe'], ['You joined an open Wi-Fi']],
   [['WEP'], ['You joined a weakly protected Wi-Fi']],
   [['Home', 'Open copy of Home'], ['This Wi-Fi looks suspicious']],
-  [['Open cafe', 'Mobile data', 'Open cafe'], Array(2).fill('You joined an open Wi-Fi')],
+  [['Open cafe', 'Mobile data', 'Open cafe'], ['You joined an open Wi-Fi']],
+  [['Open cafe', 'Hotel sign-in page'], Array(2).fill('You joined an open Wi-Fi')],
 ])('after %j has raised %j', async (networkNames, titles) => {
   const session = await visitNetworks(...networkNames);
 
@@ -80,4 +90,34 @@ it('does not show a failed check as On', async () => {
   await expect(getNetworkMonitor(session).checkNetwork()).rejects.toThrow();
 
   expect(getNetworkSummary(session).label).toBe('Could not check');
+});
+
+it('ends the alert when the VPN connects', async () => {
+  const session = await visitNetworks('Open cafe');
+  networkSecurityFeature.start(session);
+  await getNetworkMonitor(session).checkNetwork();
+
+  getIsVpnConnected(session).setState(true);
+
+  await waitFor(() => expect(listUnreadAlerts(session)).toEqual([]));
+});
+
+it('does not report an unfinished check as free of problems', async () => {
+  const services = createTestServices();
+  services.wifi.readNetwork = async () => ({...HOME_WIFI, captivePortal: 'unknown'});
+
+  await renderApp({services, route: {name: 'NetworkSecurity'}});
+
+  expect(await screen.findByText(/could not reach the internet/)).toBeOnTheScreen();
+});
+
+it('replaces "Unknown network" with the name once location is allowed', async () => {
+  const services = {...createTestServices(), wifi: createConnectedWifi()};
+  services.wifi.controls.setState({locationAccess: 'requestable'});
+  await renderApp({services, route: {name: 'NetworkSecurity'}});
+  await screen.findByText('Unknown network');
+
+  fireEvent.press(screen.getByRole('button', {name: 'Allow location'}));
+
+  expect(await screen.findByText('Maple House')).toBeOnTheScreen();
 });
