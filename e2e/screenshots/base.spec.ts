@@ -1,6 +1,10 @@
-import {createUniqueEmail} from '../../dev/testing/users';
+import {createTestUser, createUniqueEmail} from '../../dev/testing/users';
+import {getDependencies} from '../../functions/src/shared/dependencies';
+import {getUserCollection} from '../../functions/src/shared/documents';
+import {createAlert} from '../../src/__tests__/support/createAlert';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
+import {turnOnSafeMode} from '../support/safeMode';
 
 test('sign-in', async ({phone}) => {
   await expect(phone.getButton('Email me a code')).toBeVisible();
@@ -13,6 +17,7 @@ test('sign-in', async ({phone}) => {
 
 test('alerts', async ({phone}) => {
   await phone.openSampleAccount();
+  await expect(phone.getButton(/^Safe Mode, On/)).toBeVisible();
   await captureScreen(phone, 'home-sample');
   await phone.openTab('Alerts');
   await expect(phone.getText('On iPhone SE').first()).toBeVisible();
@@ -25,4 +30,19 @@ test('alerts', async ({phone}) => {
     .click();
   await phone.pressControl('Push a test alert');
   await captureScreen(phone, 'alerts-other-phone');
+});
+
+test('Home', async ({phone}) => {
+  const {email, userId} = await createTestUser();
+  await phone.signIn(email);
+  await turnOnSafeMode(phone);
+  await phone.getButton('Back').click();
+  await expect(phone.getHeading('Protected')).toBeVisible();
+  await captureScreen(phone, 'home-protected');
+  const alert = createAlert({user_id: userId});
+  await getUserCollection(getDependencies().firestore, userId, 'alerts').doc(alert.id).set(alert);
+  await expect(phone.getHeading('At risk')).toBeVisible();
+  await phone.restartApp();
+  await expect(phone.getHeading('At risk')).toBeVisible();
+  await captureScreen(phone, 'home-at-risk');
 });

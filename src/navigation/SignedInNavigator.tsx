@@ -1,6 +1,7 @@
 import {useNavigationContainerRef, type ParamListBase} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useStore} from 'zustand';
+import {runIsolated} from '../services/log';
 import type {Session} from '../services/session';
 import {SessionContext} from '../shared/hooks/useSession';
 import {requestedRouteStore} from '../shared/navigation/openRoute';
@@ -20,7 +21,9 @@ export function SignedInNavigator({session}: {session: Session}): ReactElement {
   useEffect(() => {
     if (!startedSessions.has(session)) {
       startedSessions.add(session);
-      session.features.forEach(feature => feature.start?.(session));
+      session.features.forEach(feature =>
+        runIsolated('feature_start_failed', () => feature.start?.(session)),
+      );
     }
   }, [session]);
 

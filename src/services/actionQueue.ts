@@ -15,6 +15,8 @@ const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 const documentPatchSchema = z.object({
   collection: z.string(),
   id: z.string(),
+  /** Further documents that get the same fields. */
+  other_ids: z.array(z.string()).optional(),
   fields: z.record(z.string(), z.unknown()),
 });
 export type DocumentPatch = z.infer<typeof documentPatchSchema>;

@@ -23,6 +23,8 @@ export function isBackendUnreachable(error: unknown): boolean {
   return UNREACHABLE_CODES.has(getErrorCode(error) ?? '');
 }
 
+const FIRESTORE_REFUSAL_CODES = new Set(['permission-denied', 'invalid-argument']);
+
 const REFUSAL_CODES = new Set([
   'functions/invalid-argument',
   'functions/failed-precondition',
@@ -41,5 +43,5 @@ export function isBackendRefusal(error: unknown): boolean {
   const code = getErrorCode(error) ?? '';
   const details = getErrorDetails(error);
   const isFinal = details !== undefined && details.retry_after_seconds === undefined;
-  return code === 'permission-denied' || (REFUSAL_CODES.has(code) && isFinal);
+  return FIRESTORE_REFUSAL_CODES.has(code) || (REFUSAL_CODES.has(code) && isFinal);
 }

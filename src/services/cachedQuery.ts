@@ -1,3 +1,4 @@
+import {SECOND_MS} from '@porchlight/core/time';
 import {getDocsFromServer, onSnapshot, type Query, type QuerySnapshot} from 'firebase/firestore';
 import {z} from 'zod';
 import {createStore} from 'zustand';
@@ -14,6 +15,10 @@ import {listenWhileOnline, type Session} from './session';
 import {defineStoredValue} from './storage';
 import type {ReadonlyStore} from './store';
 
+const LOAD_TIMEOUT_MS = 20 * SECOND_MS;
+const LISTENER_RETRY_DELAY_MS = 30 * SECOND_MS;
+const PATCH_CONFIRMATION_TIMEOUT_MS = 5 * SECOND_MS;
+
 /** `error` means that there is no result at all; a failure after a result keeps that result. */
 export type QueryState<Item> =
   {status: 'loading'} | {status: 'error'} | {status: 'ready'; items: Item[]; hasMore: boolean};
@@ -22,6 +27,10 @@ export interface CachedQuery<Item> extends ReadonlyStore<QueryState<Item>> {
   /** Reads the result from the server, and rejects when that fails. */
   refresh: () => Promise<void>;
   loadMore: () => void;
+}
+
+export function isCachedQuery(store: ReadonlyStore<unknown>): store is CachedQuery<unknown> {
+  return 'loadMore' in store;
 }
 
 /** Returns the items of a ready query. Use it only where "not loaded" may read as "none". */
@@ -59,7 +68,18 @@ export function defineCachedQuery<Item extends Identified>(
     const cache = getCache(session);
     let serverItems = cache.getState();
     let maxItemCount = definition.pageSize;
+    // It counts the documents that failed validation too, or one of them would end the paging.
+    let documentCount = serverItems?.length ?? 0;
     let hasFailed = false;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    const hasMore = (): boolean => documentCount >= (maxItemCount ?? Infinity);
+
+    /** Runs `callback` unless a result from the server, or a later call, comes first. */
+    function runUnlessAnswered(callback: () => void, delayMs: number): void {
+      clearTimeout(timer);
+      timer = setTimeout(callback, delayMs);
+    }
 
     function computeState(): QueryState<Item> {
       if (!serverItems) {
@@ -69,7 +89,7 @@ export function defineCachedQuery<Item extends Identified>(
       return {
         status: 'ready',
         items: applyPatches(definition, serverItems, patches),
-        hasMore: serverItems.length >= (maxItemCount ?? Infinity),
+        hasMore: hasMore(),
       };
     }
 
@@ -82,6 +102,11 @@ export function defineCachedQuery<Item extends Identified>(
       runDetached('cache_save_failed', cache.write(items.slice(0, definition.pageSize)));
     }
 
+    function saveSnapshot(snapshot: QuerySnapshot): void {
+      documentCount = snapshot.size;
+      saveItems(parseSnapshot(definition.schema, snapshot));
+    }
+
     function reportFailure(): void {
       hasFailed = true;
       publishState();
@@ -90,7 +115,8 @@ export function defineCachedQuery<Item extends Identified>(
     function handleSnapshot(snapshot: QuerySnapshot): void {
       // Without a connection the SDK answers from its memory cache, which is empty or partial.
       if (!snapshot.metadata.fromCache) {
-        saveItems(parseSnapshot(definition.schema, snapshot));
+        clearTimeout(timer);
+        saveSnapshot(snapshot);
       } else if (snapshot.empty) {
         reportFailure();
       }
@@ -99,13 +125,17 @@ export function defineCachedQuery<Item extends Identified>(
     function handleError(error: unknown): void {
       logFailure('query_listener_failed', error);
       reportFailure();
+      // The SDK never resumes a listener after an error.
+      runUnlessAnswered(restartListener, LISTENER_RETRY_DELAY_MS);
     }
 
     const createQuery = (): Query => createFirestoreQuery(session, definition, maxItemCount);
     const restartListener = listenWhileOnline(session, () => {
       hasFailed = false;
+      runUnlessAnswered(reportFailure, LOAD_TIMEOUT_MS);
       return onSnapshot(createQuery(), {includeMetadataChanges: true}, handleSnapshot, handleError);
     });
+    session.addCleanup(() => clearTimeout(timer));
     session.addCleanup(pendingActions.subscribe(publishState));
     session.addCleanup(connectivity.subscribe(publishState));
     // The listener reports a write later than the write's reply, and the old value must not reappear.
@@ -113,7 +143,12 @@ export function defineCachedQuery<Item extends Identified>(
       lastOutcome.subscribe(outcome => {
         const patch = outcome?.type === 'applied' ? outcome.action.patch : null;
         if (serverItems && patch?.collection === definition.collection) {
-          saveItems(applyPatches(definition, serverItems, [patch]));
+          const items = applyPatches(definition, serverItems, [patch]);
+          if (JSON.stringify(items) !== JSON.stringify(serverItems)) {
+            saveItems(items);
+            // A write that changed nothing, such as a repeated creation, causes no snapshot.
+            runUnlessAnswered(restartListener, PATCH_CONFIRMATION_TIMEOUT_MS);
+          }
         }
       }),
     );
@@ -124,11 +159,15 @@ export function defineCachedQuery<Item extends Identified>(
         if (hasFailed) {
           restartListener();
         }
-        saveItems(parseSnapshot(definition.schema, await getDocsFromServer(createQuery())));
+        const requestedCount = maxItemCount;
+        const snapshot = await getDocsFromServer(createQuery());
+        if (requestedCount === maxItemCount) {
+          saveSnapshot(snapshot);
+        }
       },
       loadMore() {
         // One live query leaves no gap between pages; doubling keeps its total reads linear.
-        if (maxItemCount && serverItems && serverItems.length >= maxItemCount) {
+        if (maxItemCount && hasMore()) {
           maxItemCount *= 2;
           restartListener();
         }

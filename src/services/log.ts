@@ -15,3 +15,12 @@ export function logFailure(eventName: string, error: unknown): void {
 export function runDetached(eventName: string, task: Promise<unknown>): void {
   task.catch((error: unknown) => logFailure(eventName, error));
 }
+
+/** Runs one of several independent steps, and logs its failure as `eventName`. */
+export function runIsolated(eventName: string, step: () => void): void {
+  try {
+    step();
+  } catch (error) {
+    logFailure(eventName, error);
+  }
+}

@@ -53,10 +53,12 @@ export function applyPatches<Item extends Identified>(
     return items;
   }
   const itemsById = new Map(items.map(item => [item.id, item]));
-  for (const {id, fields} of ownPatches) {
-    const patchedItem = definition.schema.safeParse({...itemsById.get(id), ...fields});
-    if (patchedItem.success) {
-      itemsById.set(id, patchedItem.data);
+  for (const {id: firstId, other_ids: otherIds = [], fields} of ownPatches) {
+    for (const id of [firstId, ...otherIds.filter(otherId => itemsById.has(otherId))]) {
+      const patchedItem = definition.schema.safeParse({...itemsById.get(id), ...fields});
+      if (patchedItem.success) {
+        itemsById.set(id, patchedItem.data);
+      }
     }
   }
   const filters = listFilters(definition);

@@ -1,8 +1,10 @@
 import {signOutDeviceCallable} from '@porchlight/core/api/auth';
+import {FirebaseError} from 'firebase/app';
 import {onAuthStateChanged, signOut} from 'firebase/auth';
 import {z} from 'zod';
 import {createStore} from 'zustand';
 import {getActionQueue} from './actionQueue';
+import {BACKEND_ACTION_HANDLERS} from './backendActions';
 import type {Feature} from './feature';
 import {logFailure, runDetached} from './log';
 import type {Services} from './services';
@@ -86,9 +88,17 @@ export async function createRuntime(
   return {services, features, storage, currentSession};
 }
 
-/** Rejects when the server is unreachable, so that no queued action or server cleanup is lost. */
+/** Rejects when the server is unreachable, so that no queued change or server cleanup is lost. */
 export async function signOutDevice(session: Session): Promise<void> {
-  await getActionQueue(session).flush();
+  const queue = getActionQueue(session);
+  await queue.flush();
+  // An action for a third party, such as a mail server, must not prevent sign-out.
+  const unsentCount = queue.pendingActions
+    .getState()
+    .filter(action => BACKEND_ACTION_HANDLERS.some(({kind}) => kind === action.kind)).length;
+  if (unsentCount > 0) {
+    throw new FirebaseError('unavailable', `${unsentCount} queued actions could not be sent`);
+  }
   await session.call(signOutDeviceCallable, {device_id: session.device.id});
   await signOut(session.services.backend.auth);
 }

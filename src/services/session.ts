@@ -5,6 +5,7 @@ import {collection, type CollectionReference} from 'firebase/firestore';
 import type {CallFunction} from './backend';
 import {getErrorDetails} from './backendErrors';
 import type {Feature} from './feature';
+import {runIsolated} from './log';
 import type {Services} from './services';
 import type {Storage} from './storage';
 import type {Unsubscribe} from './store';
@@ -49,7 +50,7 @@ export function createSession(parts: Omit<Session, 'call' | 'addCleanup' | 'clos
     },
     close() {
       isClosed = true;
-      cleanups.splice(0).forEach(cleanup => cleanup());
+      cleanups.splice(0).forEach(cleanup => runIsolated('session_cleanup_failed', cleanup));
     },
   };
 }

@@ -17,9 +17,31 @@ async function listKeys(prefix: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(prefix));
 }
 
+/**
+ * Android fails a whole `multiGet` for one entry that is damaged or over 2 MB, which must not keep
+ * the app from starting. When no entry is readable the fault is the store's, and this rejects.
+ */
+async function readEntries(keys: string[]): Promise<Map<string, string | null>> {
+  try {
+    return new Map(await AsyncStorage.multiGet(keys));
+  } catch (error) {
+    logFailure('storage_read_failed', error);
+    const results = await Promise.allSettled(
+      keys.map(async key => [key, await AsyncStorage.getItem(key)] as const),
+    );
+    const entries = results.flatMap(result =>
+      result.status === 'fulfilled' ? [result.value] : [],
+    );
+    if (entries.length === 0) {
+      throw error;
+    }
+    return new Map(entries);
+  }
+}
+
 export async function openStorage(scope: string): Promise<Storage> {
   const prefix = `porchlight/${scope}/`;
-  const initialTexts = new Map(await AsyncStorage.multiGet(await listKeys(prefix)));
+  const initialTexts = await readEntries(await listKeys(prefix));
   let isDestroyed = false;
   return {
     getInitialText: key => initialTexts.get(prefix + key) ?? undefined,

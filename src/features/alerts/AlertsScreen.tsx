@@ -1,7 +1,7 @@
 import {MINUTE_MS} from '@porchlight/core/time';
 import {useEffect, useMemo, type ReactElement} from 'react';
 import {useStore} from 'zustand';
-import {getInboxQuery, listUnreadAlerts, markAlertsRead} from '../../services/alerts';
+import {getInboxQuery, listUnreadAlerts} from '../../services/alerts';
 import {getLoadedItems} from '../../services/cachedQuery';
 import {showErrorBanner} from '../../shared/components/Banner';
 import {Button} from '../../shared/components/Button';
@@ -17,6 +17,8 @@ import type {ScreenProps} from '../../shared/navigation/routes';
 import {openAlert} from './alertPresentation';
 import {AlertRow} from './AlertRow';
 import {createInboxEntries} from './inboxEntries';
+import {markAllAlertsRead} from './markAllRead';
+import {getUnreadCount} from './unreadCount';
 
 export function AlertsScreen({navigation, route}: ScreenProps<'Alerts'>): ReactElement {
   const session = useSession();
@@ -24,7 +26,8 @@ export function AlertsScreen({navigation, route}: ScreenProps<'Alerts'>): ReactE
   const inboxQuery = getInboxQuery(session);
   const inbox = useStore(inboxQuery);
   const entries = useMemo(() => createInboxEntries(getLoadedItems(inbox)), [inbox]);
-  const markAllRead = useAsyncAction(() => markAlertsRead(session, () => true));
+  const markAllRead = useAsyncAction(() => markAllAlertsRead(session));
+  const unreadCount = useStore(getUnreadCount(session));
 
   const requestedAlertId = route.params?.alertId;
   useEffect(() => {
@@ -50,7 +53,7 @@ export function AlertsScreen({navigation, route}: ScreenProps<'Alerts'>): ReactE
         <TabHeader
           title="Alerts"
           action={
-            entries.some(({alert}) => !alert.read) && (
+            unreadCount > 0 && (
               <Button isCompact variant="text" label="Mark all as read" onPress={markAllRead.run} />
             )
           }

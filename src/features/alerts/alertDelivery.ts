@@ -41,16 +41,28 @@ async function announceAlerts(session: Session, message: PushMessage): Promise<v
   }
 }
 
-const getPushGateway = memoizeByObject((session: Session) => {
+const getDelivery = memoizeByObject((session: Session) => {
   const gateway = session.services.createPushGateway(session);
+  const announcements = new Set<Promise<void>>();
   session.addCleanup(
-    gateway.onMessage(message =>
-      runDetached('alert_announcement_failed', announceAlerts(session, message)),
-    ),
+    gateway.onMessage(message => {
+      const announcement = announceAlerts(session, message);
+      announcements.add(announcement);
+      runDetached(
+        'alert_announcement_failed',
+        announcement.finally(() => announcements.delete(announcement)),
+      );
+    }),
   );
-  return gateway;
+  return {gateway, announcements};
 });
 
-export function deliverAlerts(session: Session): Promise<void> {
-  return getPushGateway(session).register();
+/** Waits for the notifications too, because the system suspends the app when its task resolves. */
+export async function deliverAlerts(session: Session): Promise<void> {
+  const {gateway, announcements} = getDelivery(session);
+  try {
+    await gateway.register();
+  } finally {
+    await Promise.allSettled([...announcements]);
+  }
 }

@@ -1,19 +1,13 @@
 import type {Alert} from '@porchlight/core/schemas/alert';
-import {
-  getInboxQuery,
-  getUnreadAlertsQuery,
-  getUnreadWarningsQuery,
-  listUnreadAlerts,
-} from '../../services/alerts';
+import {getInboxQuery} from '../../services/alerts';
 import {getDevicesQuery} from '../../services/devices';
 import type {Feature} from '../../services/feature';
 import {runDetached} from '../../services/log';
-import {memoizeByObject} from '../../services/memoize';
-import type {Session} from '../../services/session';
-import {deriveStore} from '../../services/store';
 import {AlertExplanationScreen} from './AlertExplanationScreen';
 import {AlertsScreen} from './AlertsScreen';
 import {deliverAlerts} from './alertDelivery';
+import {markAllReadHandler} from './markAllRead';
+import {getUnreadCount} from './unreadCount';
 
 declare global {
   interface AppRoutes {
@@ -22,14 +16,6 @@ declare global {
     AlertExplanation: {alert: Alert};
   }
 }
-
-const getUnreadCount = memoizeByObject((session: Session) =>
-  deriveStore(
-    session,
-    [getUnreadAlertsQuery(session), getUnreadWarningsQuery(session)],
-    () => listUnreadAlerts(session).length,
-  ),
-);
 
 export const alertsFeature: Feature = {
   screens: [
@@ -43,6 +29,7 @@ export const alertsFeature: Feature = {
     activeIcon: 'bell',
     getBadgeCount: getUnreadCount,
   },
+  actions: [markAllReadHandler],
   start(session) {
     // Starting these queries now caches the inbox, so that it opens offline.
     getInboxQuery(session);

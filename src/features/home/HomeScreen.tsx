@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
-import {getUnreadAlertsQuery, getUnreadWarningsQuery} from '../../services/alerts';
 import {Heading} from '../../shared/components/Heading';
 import {Logo} from '../../shared/components/Logo';
 import {Screen} from '../../shared/components/Screen';
@@ -10,20 +9,14 @@ import {Slot} from '../../shared/components/Slot';
 import {useSession} from '../../shared/hooks/useSession';
 import {MAIN_BUTTON_HEIGHT, SPACING} from '../../shared/theme/metrics';
 import {ModuleGrid} from './ModuleGrid';
-import {getProtectionStore} from './protectionStore';
+import {getProtectionStore, refreshProtection} from './protectionStore';
 import {StatusHero} from './StatusHero';
 
 export function HomeScreen(): ReactElement {
   const session = useSession();
   const {status, modules} = useStore(getProtectionStore(session));
-  const refreshAlerts = (): Promise<unknown> =>
-    Promise.all([
-      getUnreadWarningsQuery(session).refresh(),
-      getUnreadAlertsQuery(session).refresh(),
-    ]);
-
   return (
-    <Screen onRefresh={refreshAlerts}>
+    <Screen onRefresh={() => refreshProtection(session)}>
       <View style={styles.header}>
         <View style={styles.brand}>
           <Logo size={38} />

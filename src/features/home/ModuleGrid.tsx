@@ -11,9 +11,9 @@ import {SPACING} from '../../shared/theme/metrics';
 import {createStylesHook} from '../../shared/theme/theme';
 import type {ModuleState} from './protectionStore';
 
-function ModuleTile({module, summary, unreadCount}: ModuleState): ReactElement {
+function ModuleTile({module, summary, hasFailed, unreadCount}: ModuleState): ReactElement {
   const styles = useStyles();
-  const stateLabel = summary?.label ?? 'Checking';
+  const stateLabel = summary?.label ?? (hasFailed ? 'Couldn’t check' : 'Checking');
   const unreadLabel = unreadCount > 0 ? `, ${unreadCount} unread` : '';
   return (
     <Touchable

@@ -2,7 +2,9 @@ import type {Alert} from '@porchlight/core/schemas/alert';
 import type {Concern, ProtectionSummary} from '../../services/feature';
 
 export type ProtectionStatus =
-  {level: 'unknown'} | {level: 'protected'; highlight: string | undefined} | Concern;
+  | {level: 'unknown'; hasFailed: boolean}
+  | {level: 'protected'; highlight: string | undefined}
+  | Concern;
 
 function toConcern(alert: Alert): Concern {
   return {
@@ -15,11 +17,12 @@ function toConcern(alert: Alert): Concern {
 
 /**
  * Returns the worst concern, or Protected when there is none. A null summary or null alerts are
- * still loading, and keep the status from being Protected.
+ * still loading, and keep the status from being Protected, as does a query that `hasFailed`.
  */
 export function getProtectionStatus(
   summaries: readonly (ProtectionSummary | null)[],
   unreadAlerts: readonly Alert[] | null,
+  hasFailed = false,
 ): ProtectionStatus {
   // A family alert is about a relative's phone.
   const warnings = (unreadAlerts ?? []).filter(
@@ -33,8 +36,8 @@ export function getProtectionStatus(
   if (worstConcern) {
     return worstConcern;
   }
-  if (!unreadAlerts || summaries.includes(null)) {
-    return {level: 'unknown'};
+  if (hasFailed || !unreadAlerts || summaries.includes(null)) {
+    return {level: 'unknown', hasFailed};
   }
   return {level: 'protected', highlight: summaries.find(summary => summary?.highlight)?.highlight};
 }

@@ -59,6 +59,7 @@ it('does not let a failing action delay another document', async () => {
 it.each([
   ['a handler refusal', new ActionRefusedError(), 0],
   ['a rules refusal', {code: 'permission-denied'}, 0],
+  ['a write that Firestore rejects', {code: 'invalid-argument'}, 0],
   ['a limit', {code: 'functions/resource-exhausted', details: {reason: 'alias_limit'}}, 0],
   ['a 429 of the platform', {code: 'functions/resource-exhausted'}, 1],
   ['a network failure', {code: 'functions/internal'}, 1],

@@ -50,3 +50,13 @@ it('leaves nothing behind when a write follows sign-out', async () => {
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
+
+it('reads the other values when one entry is too large for Android', async () => {
+  await AsyncStorage.setItem('porchlight/user/a/oversized', 'text');
+  await (await openCount()).write(7);
+  const error = new Error('Row too big to fit into CursorWindow');
+  jest.mocked(AsyncStorage.multiGet).mockRejectedValueOnce(error);
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(error);
+
+  expect((await openCount()).getState()).toBe(7);
+});

@@ -68,12 +68,14 @@ export type TunnelEvent =
 
 /**
  * Losing the slot turns both switches off, so that turning one back on does not revive the other.
- * A `system_error` changes nothing, because the system or the next start of the app retries.
+ * A `system_error` changes nothing: `synchronize` restarts a process that the system ended, and a
+ * VPN session that failed shows as off, with Retry, until the user connects again.
  */
 function applyStatus(intent: TunnelIntent, status: TunnelStatus): TunnelIntent {
   const vpnCause = status.vpn.state === 'off' ? status.vpn.cause : null;
   const safeModeCause = status.safe_mode.state === 'off' ? status.safe_mode.cause : null;
-  const slotLoss = slotLossSchema.safeParse(safeModeCause).data ?? slotLossSchema.safeParse(vpnCause).data;
+  const slotLoss =
+    slotLossSchema.safeParse(safeModeCause).data ?? slotLossSchema.safeParse(vpnCause).data;
   const vpnProblem = vpnCause === 'handshake_timeout' ? vpnCause : slotLoss;
   let nextIntent = intent;
   if (slotLoss && intent.safe_mode.state === 'on') {

@@ -54,6 +54,7 @@ export const getTunnelManager = memoizeByObject((session: Session): TunnelManage
   const {tunnel, backend, getNowMs} = session.services;
   const intent = getStoredIntent(session);
   const status = createStore<TunnelStatus | null>(() => null);
+  const hasTunnelFailed = createStore(() => false);
   // A request holds its own token, so that a later switch cancels it by replacing the token.
   const requests = createStore<Record<'safeMode' | 'vpn', symbol | null>>(() => ({
     safeMode: null,
@@ -63,11 +64,24 @@ export const getTunnelManager = memoizeByObject((session: Session): TunnelManage
   const enqueuePeerCall = createSerialQueue();
   let isClosed = false;
 
-  async function applyIntent(): Promise<void> {
-    const refreshToken = await backend.getRefreshToken();
-    if (!isClosed) {
-      await tunnel.applyConfig(createTunnelConfig(session, intent.getState(), refreshToken));
+  /** A failure is kept for the view, which would otherwise wait for a status that never comes. */
+  async function callTunnel<Result>(call: () => Promise<Result>): Promise<Result> {
+    hasTunnelFailed.setState(false, true);
+    try {
+      return await call();
+    } catch (error) {
+      hasTunnelFailed.setState(true, true);
+      throw error;
     }
+  }
+
+  function applyIntent(): Promise<void> {
+    return callTunnel(async () => {
+      const refreshToken = await backend.getRefreshToken();
+      if (!isClosed) {
+        await tunnel.applyConfig(createTunnelConfig(session, intent.getState(), refreshToken));
+      }
+    });
   }
 
   async function dispatch(event: TunnelEvent): Promise<void> {
@@ -121,10 +135,11 @@ export const getTunnelManager = memoizeByObject((session: Session): TunnelManage
     isClosed = true;
   });
 
-  const view = deriveStore(session, [intent, status, requests], () =>
+  const view = deriveStore(session, [intent, status, requests, hasTunnelFailed], () =>
     getTunnelView(intent.getState(), status.getState(), {
       isSafeModePending: requests.getState().safeMode !== null,
       isVpnPending: requests.getState().vpn !== null,
+      hasTunnelFailed: hasTunnelFailed.getState(),
     }),
   );
 
@@ -133,7 +148,7 @@ export const getTunnelManager = memoizeByObject((session: Session): TunnelManage
     dispatch,
     async synchronize() {
       await applyIntent();
-      await receiveStatus(await tunnel.getStatus());
+      await receiveStatus(await callTunnel(() => tunnel.getStatus()));
     },
     enableSafeMode: () =>
       runRequest('safeMode', async () => {

@@ -1,8 +1,4 @@
-import type {
-  SafeModeStatus,
-  TunnelStatus,
-  VpnStatus,
-} from '@porchlight/core/schemas/tunnelStatus';
+import type {SafeModeStatus, TunnelStatus, VpnStatus} from '@porchlight/core/schemas/tunnelStatus';
 import type {SafeModeProblem, TunnelIntent, VpnProblem} from './tunnelIntent';
 
 export type SafeModeView =
@@ -15,11 +11,16 @@ export type VpnView =
   | {state: 'off'; problem: VpnProblem | 'system_error' | null}
   | Exclude<VpnStatus, {state: 'off'}>;
 
-/** Requests that wait for the system's prompt or for the server. They do not outlive the process. */
-export interface PendingRequests {
+/** The state of the manager's own calls, which does not outlive the process. */
+export interface RequestStates {
+  /** A request waits for the system's prompt or for the server. */
   isSafeModePending: boolean;
   isVpnPending: boolean;
+  /** The last attempt to configure the tunnel or to read its status failed. */
+  hasTunnelFailed: boolean;
 }
+
+const SYSTEM_FAILURE = {state: 'off', problem: 'system_error'} as const;
 
 /** What screens show: the tunnel's real state, and why a switch is off. */
 export interface TunnelView {
@@ -29,7 +30,11 @@ export interface TunnelView {
   status: TunnelStatus | null;
 }
 
-function getSafeModeView(intent: TunnelIntent, status: TunnelStatus): SafeModeView {
+function getSafeModeView(
+  intent: TunnelIntent,
+  status: TunnelStatus,
+  hasTunnelFailed: boolean,
+): SafeModeView {
   if (status.safe_mode.state !== 'off') {
     return status.safe_mode;
   }
@@ -37,10 +42,13 @@ function getSafeModeView(intent: TunnelIntent, status: TunnelStatus): SafeModeVi
     return intent.safe_mode;
   }
   const {cause} = status.safe_mode;
-  return cause ? {state: 'off', problem: cause} : {state: 'starting'};
+  if (cause) {
+    return {state: 'off', problem: cause};
+  }
+  return hasTunnelFailed ? SYSTEM_FAILURE : {state: 'starting'};
 }
 
-function getVpnView(intent: TunnelIntent, status: TunnelStatus): VpnView {
+function getVpnView(intent: TunnelIntent, status: TunnelStatus, hasTunnelFailed: boolean): VpnView {
   if (status.vpn.state !== 'off') {
     return status.vpn;
   }
@@ -48,22 +56,28 @@ function getVpnView(intent: TunnelIntent, status: TunnelStatus): VpnView {
     return intent.vpn;
   }
   const {cause} = status.vpn;
-  return cause ? {state: 'off', problem: cause} : {state: 'connecting'};
+  if (cause) {
+    return {state: 'off', problem: cause};
+  }
+  return hasTunnelFailed ? SYSTEM_FAILURE : {state: 'connecting'};
 }
 
 export function getTunnelView(
   intent: TunnelIntent,
   status: TunnelStatus | null,
-  {isSafeModePending, isVpnPending}: PendingRequests,
+  {isSafeModePending, isVpnPending, hasTunnelFailed}: RequestStates,
 ): TunnelView {
   if (!status) {
-    return {intent, status, safeMode: {state: 'unknown'}, vpn: {state: 'unknown'}};
+    const view = hasTunnelFailed ? SYSTEM_FAILURE : ({state: 'unknown'} as const);
+    return {intent, status, safeMode: view, vpn: view};
   }
   return {
     intent,
     status,
-    safeMode: isSafeModePending ? {state: 'starting'} : getSafeModeView(intent, status),
-    vpn: isVpnPending ? {state: 'connecting'} : getVpnView(intent, status),
+    safeMode: isSafeModePending
+      ? {state: 'starting'}
+      : getSafeModeView(intent, status, hasTunnelFailed),
+    vpn: isVpnPending ? {state: 'connecting'} : getVpnView(intent, status, hasTunnelFailed),
   };
 }
 

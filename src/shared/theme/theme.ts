@@ -41,10 +41,14 @@ export function createTheme({
   };
 }
 
-/** The default serves the error boundary, which renders outside the provider. */
-export const ThemeContext = createContext(
-  createTheme({isDark: false, minTextScale: 1, systemFontScale: 1, windowWidth: Infinity}),
-);
+export const DEFAULT_THEME_INPUTS: ThemeInputs = {
+  isDark: false,
+  minTextScale: 1,
+  systemFontScale: 1,
+  windowWidth: Infinity,
+};
+
+export const ThemeContext = createContext(createTheme(DEFAULT_THEME_INPUTS));
 
 export function useTheme(): Theme {
   return useContext(ThemeContext);

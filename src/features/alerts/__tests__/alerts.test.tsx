@@ -2,8 +2,10 @@ import {act, screen, userEvent} from '@testing-library/react-native';
 import {createAlert} from '../../../__tests__/support/createAlert';
 import {createTestServices, seedCachedQuery} from '../../../__tests__/support/createTestServices';
 import {renderApp} from '../../../__tests__/support/renderApp';
+import {getActionQueue} from '../../../services/actionQueue';
 import {raiseDeviceAlert} from '../../../services/alerts';
 import {createFirestorePushGateway} from '../../../services/pushGateway';
+import {deliverAlerts} from '../alertDelivery';
 
 async function seedAlerts(alerts: object[]) {
   await Promise.all(
@@ -74,4 +76,30 @@ it('notifies of a new alert but not of those that preceded the sign-in', async (
   await act(() => raiseDeviceAlert(session, 'openNetwork', {id: 'new', refId: 'network'}));
 
   expect(listNotifications()).toMatchObject([{title: 'You joined an open Wi-Fi'}]);
+});
+
+it('marks 5,000 alerts as read with one queued action', async () => {
+  const alerts = Array.from({length: 5000}, (_, index) => createAlert({id: `alert-${index}`}));
+  await seedCachedQuery('unread_warnings', alerts);
+  const {session} = await renderApp({route: {name: 'Alerts'}});
+
+  await userEvent.press(screen.getByRole('button', {name: 'Mark all as read'}));
+
+  expect(await screen.findByRole('tab', {name: 'Alerts'})).toBeVisible();
+  const actions = getActionQueue(session).pendingActions.getState();
+  expect(actions.filter(({patch}) => patch?.collection === 'alerts')).toHaveLength(1);
+});
+
+it('ends the background delivery only when the notification is posted', async () => {
+  const {services, session} = await renderInBackground();
+  let isPosted = false;
+  jest.spyOn(services.notifications, 'show').mockImplementation(async () => {
+    await new Promise(resolve => setTimeout(resolve));
+    isPosted = true;
+  });
+  services.pushGateway.deliver({alerts: [createAlert()]});
+
+  await deliverAlerts(session);
+
+  expect(isPosted).toBe(true);
 });

@@ -138,3 +138,12 @@ it('keeps both switches equal to the real tunnel through any order of events', a
     );
   }
 });
+
+it('reports a tunnel that refuses its configuration, instead of starting forever', async () => {
+  const {services, manager} = await openManager();
+  jest.spyOn(services.tunnel, 'applyConfig').mockRejectedValue(new Error('Disk full'));
+
+  await expect(manager.enableSafeMode()).rejects.toThrow('Disk full');
+
+  expect(manager.getState().safeMode).toEqual({state: 'off', problem: 'system_error'});
+});
