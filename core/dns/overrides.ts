@@ -19,7 +19,7 @@ export function addOverride(
 }
 
 /** An override covers subdomains, and both spellings of a site that redirects to or from `www`. */
-function coversHost({domain}: DomainOverride, host: string): boolean {
+export function coversHost({domain}: DomainOverride, host: string): boolean {
   return isSameOrSubdomain(host, removeWwwPrefix(domain));
 }
 

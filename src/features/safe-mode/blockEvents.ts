@@ -37,7 +37,9 @@ export async function recordBlockEvents(session: Session, events: BlockEvent[]):
   }
 }
 
-const getImportQueue = memoizeByObject<Session, ReturnType<typeof createSerialQueue>>(createSerialQueue);
+const getImportQueue = memoizeByObject<Session, ReturnType<typeof createSerialQueue>>(
+  createSerialQueue,
+);
 
 /** Takes over the tunnel's events. They are acknowledged last, so an interruption loses none. */
 export function importBlockEvents(session: Session): Promise<BlockEvent[]> {
@@ -55,9 +57,18 @@ export function watchBlockEvents(session: Session): void {
   const {tunnel, appState, getNowMs} = session.services;
 
   async function showNewBlock(): Promise<void> {
-    const event = (await importBlockEvents(session)).pop();
-    if (event && appState.getState().isForeground && getNowMs() - event.at < MAX_LIVE_EVENT_AGE_MS) {
-      openRoute({name: 'Block', params: {eventId: event.id}});
+    const event = (await tunnel.readBlockEvents()).at(-1);
+    try {
+      await importBlockEvents(session);
+    } finally {
+      // The tunnel posts no notification in the foreground, so the page opens even if storage is full.
+      if (
+        event &&
+        appState.getState().isForeground &&
+        getNowMs() - event.at < MAX_LIVE_EVENT_AGE_MS
+      ) {
+        openRoute({name: 'Block', params: {eventId: event.id}});
+      }
     }
   }
 

@@ -14,7 +14,11 @@ const getReportedFields = defineStoredValue({
   key: 'reported_tunnel_fields',
   version: 1,
   schema: z
-    .object({safe_mode_on: z.boolean(), adult_filter_on: z.boolean(), vpn_region: z.string().nullable()})
+    .object({
+      safe_mode_on: z.boolean(),
+      adult_filter_on: z.boolean(),
+      vpn_region: z.string().nullable(),
+    })
     .nullable(),
   initialValue: null,
 });
@@ -40,17 +44,20 @@ export async function reportTunnelState(session: Session): Promise<void> {
   if (shallow(fields, previousFields)) {
     return;
   }
-  await Promise.all([updateOwnDevice(session, fields), reportedFields.write(fields)]);
-
+  // Every step starts before the first await, so that a stop and a restart apply in their order.
+  const steps = [reportedFields.write(fields), updateOwnDevice(session, fields)];
   if (fields.safe_mode_on) {
-    await markAlertsRead(
-      session,
-      alert => alert.ref_id === STOP_ALERT_REF_ID && alert.device_id === session.device.id,
+    steps.push(
+      markAlertsRead(
+        session,
+        alert => alert.ref_id === STOP_ALERT_REF_ID && alert.device_id === session.device.id,
+      ),
     );
   } else if (previousFields?.safe_mode_on && isInterrupted(safeMode)) {
     const id = session.services.crypto.randomUUID();
-    await raiseDeviceAlert(session, 'safeModeStopped', {id, refId: STOP_ALERT_REF_ID});
+    steps.push(raiseDeviceAlert(session, 'safeModeStopped', {id, refId: STOP_ALERT_REF_ID}));
   }
+  await Promise.all(steps);
 }
 
 /** The link check needs the list too, and a tunnel that is off does not download it. */

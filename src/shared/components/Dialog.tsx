@@ -1,5 +1,5 @@
 import type {PropsWithChildren, ReactElement} from 'react';
-import {ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -45,7 +45,7 @@ export function Dialog({
     <Modal
       isVisible={isVisible}
       aria-label={title}
-      avoidKeyboard
+
       statusBarTranslucent
       backdropColor={colors.scrim}
       backdropOpacity={0.6}
@@ -55,29 +55,42 @@ export function Dialog({
       animationOutTiming={150}
       onBackdropPress={onDismiss}
       onBackButtonPress={onDismiss}
-      style={[styles.modal, {paddingTop: insets.top, paddingBottom: insets.bottom}]}>
-      <View style={styles.sheet}>
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-          <IconWell icon={icon} tone={tone} />
-          <Heading>{title}</Heading>
-          {message && <Text>{message}</Text>}
-          {children}
-          <View style={styles.actions}>
-            {actions.map(action => (
-              <Button key={action.label} {...action} />
-            ))}
-            {dismissLabel && (
-              <Button variant="text" tone="neutral" label={dismissLabel} onPress={onDismiss} />
-            )}
-          </View>
-        </ScrollView>
-      </View>
+      style={styles.modal}>
+      {/* The library's `avoidKeyboard` works only on iOS, and edge-to-edge Android does not resize. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+        <View
+          style={[
+            styles.sheet,
+            {marginTop: insets.top + SPACING.md, marginBottom: insets.bottom + SPACING.md},
+          ]}>
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            <IconWell icon={icon} tone={tone} />
+            <Heading>{title}</Heading>
+            {message && <Text>{message}</Text>}
+            {children}
+            <View style={styles.actions}>
+              {actions.map(action => (
+                <Button key={action.label} {...action} />
+              ))}
+              {dismissLabel && (
+                <Button variant="text" tone="neutral" label={dismissLabel} onPress={onDismiss} />
+              )}
+            </View>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const useStyles = createStylesHook(({colors}) => ({
-  modal: {margin: SPACING.md, justifyContent: 'flex-end'},
+  modal: {margin: 0},
+  frame: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: SPACING.md,
+    pointerEvents: 'box-none',
+  },
   sheet: {flexShrink: 1, borderRadius: RADIUS.hero, backgroundColor: colors.surface},
   content: {padding: SPACING.xl, gap: SPACING.md},
   actions: {gap: SPACING.sm, marginTop: SPACING.sm},

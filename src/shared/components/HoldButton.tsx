@@ -1,6 +1,6 @@
 import {SECOND_MS} from '@porchlight/core/time';
 import {useEffect, useState, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
   Easing,
@@ -19,7 +19,11 @@ export const HOLD_DURATION_MS = 3 * SECOND_MS;
 /** Generous, because an unsteady finger drifts. */
 const MAX_DRIFT_DISTANCE = 80;
 /** The fill tells how long is left, so it runs under reduced motion too. */
-const FILL_TIMING = {duration: HOLD_DURATION_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never};
+const FILL_TIMING = {
+  duration: HOLD_DURATION_MS,
+  easing: Easing.linear,
+  reduceMotion: ReduceMotion.Never,
+};
 
 interface HoldButtonProps {
   label: string;
@@ -56,7 +60,13 @@ function DelayedConfirmation({
       message={`${warning} You can confirm in 3 seconds.`}
       actions={[
         {label: 'Keep it blocked', onPress: onDismiss},
-        {label: `Yes, ${label.toLowerCase()}`, variant: 'outlined', tone: 'danger', isDisabled: isWaiting, onPress: confirm},
+        {
+          label: `Yes, ${label.toLowerCase()}`,
+          variant: 'outlined',
+          tone: 'danger',
+          isDisabled: isWaiting,
+          onPress: confirm,
+        },
       ]}
       dismissLabel={null}
       onDismiss={onDismiss}
@@ -95,6 +105,8 @@ export function HoldButton({hero, ...props}: HoldButtonProps): ReactElement {
           aria-label={props.label}
           accessibilityActions={[{name: 'activate'}]}
           onAccessibilityAction={() => setIsConfirming(true)}
+          // iOS reports a VoiceOver double tap only through this event.
+          onAccessibilityTap={Platform.select({ios: () => setIsConfirming(true)})}
           style={[styles.button, {borderColor: color}]}>
           <Animated.View style={[styles.fill, {backgroundColor: color}, fillStyle]} />
           <Text variant="strong" color={color} isCentered>

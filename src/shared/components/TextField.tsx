@@ -1,5 +1,11 @@
-import type {ReactElement, Ref} from 'react';
-import {View, type TextInput as NativeTextInput, type TextInputProps} from 'react-native';
+import {useEffect, type ReactElement, type Ref} from 'react';
+import {
+  AccessibilityInfo,
+  Platform,
+  View,
+  type TextInput as NativeTextInput,
+  type TextInputProps,
+} from 'react-native';
 import {TextInput} from 'react-native-paper';
 import {MAIN_BUTTON_HEIGHT, RADIUS, SPACING, TEXT_VARIANTS} from '../theme/metrics';
 import {createStylesHook, useTheme} from '../theme/theme';
@@ -29,6 +35,12 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const {colors} = useTheme();
+  useEffect(() => {
+    // iOS has no live regions.
+    if (error && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(error);
+    }
+  }, [error]);
   return (
     <View style={styles.field}>
       {!isLabelInside && (

@@ -7,7 +7,21 @@ export interface AsyncAction<Arguments extends unknown[]> {
   isPending: boolean;
 }
 
-/** Runs `action` from an event handler, one run at a time, and always reports its failure. */
+/**
+ * Starts `action` from an event handler and always reports its failure. Use it where every tap
+ * counts, as on a switch or in a handler that several rows share.
+ */
+export function runUserAction(
+  action: () => Promise<unknown>,
+  onError: (error: unknown) => void = showErrorBanner,
+): void {
+  new Promise(resolve => resolve(action())).catch((error: unknown) => {
+    logFailure('user_action_failed', error);
+    onError(error);
+  });
+}
+
+/** Like `runUserAction`, but it has a pending state and ignores a tap while `action` runs. */
 export function useAsyncAction<Arguments extends unknown[]>(
   action: (...args: Arguments) => Promise<unknown>,
   onError: (error: unknown) => void = showErrorBanner,
@@ -22,15 +36,14 @@ export function useAsyncAction<Arguments extends unknown[]>(
     }
     isRunning.current = true;
     setIsPending(true);
-    action(...args)
-      .catch((error: unknown) => {
-        logFailure('user_action_failed', error);
-        onError(error);
-      })
-      .finally(() => {
+    runUserAction(async () => {
+      try {
+        await action(...args);
+      } finally {
         isRunning.current = false;
         setIsPending(false);
-      });
+      }
+    }, onError);
   }
 
   return {run, isPending};

@@ -1,5 +1,6 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {z} from 'zod';
+import {runDetached} from '../../services/log';
 import {defineStoredValue} from '../../services/storage';
 import {useAsyncAction} from './useAsyncAction';
 import {useSession} from './useSession';
@@ -13,7 +14,7 @@ const getAcceptedDisclosures = defineStoredValue<string[]>({
 
 interface DisclosureOptions {
   name: string;
-  action: () => Promise<void>;
+  action: () => Promise<void> | void;
   /** Makes the request without a tap, for a screen that was opened in order to make it. */
   shouldRequest?: boolean;
   onRequested?: () => void;
@@ -28,13 +29,29 @@ export interface Disclosure {
 }
 
 /** Puts the app's own explanation before the system's permission prompt, the first time. */
-export function useDisclosure({name, action, shouldRequest, onRequested}: DisclosureOptions): Disclosure {
+export function useDisclosure({
+  name,
+  action,
+  shouldRequest,
+  onRequested,
+}: DisclosureOptions): Disclosure {
   const acceptedNames = getAcceptedDisclosures(useSession());
   const isAccepted = (): boolean => acceptedNames.getState().includes(name);
-  const [isVisible, setIsVisible] = useState(() => Boolean(shouldRequest) && !isAccepted());
+  const [isVisible, setIsVisible] = useState(false);
+  // The request can also reach a screen that is already in the stack.
+  const [wasRequested, setWasRequested] = useState(false);
+  if (Boolean(shouldRequest) !== wasRequested) {
+    setWasRequested(!wasRequested);
+    if (shouldRequest && !isAccepted()) {
+      setIsVisible(true);
+    }
+  }
   const {run} = useAsyncAction(async () => {
     if (!isAccepted()) {
-      await acceptedNames.update(names => [...names, name]);
+      runDetached(
+        'disclosure_save_failed',
+        acceptedNames.update(names => [...names, name]),
+      );
     }
     await action();
   });

@@ -7,7 +7,7 @@ import {ListGroup} from '../../../shared/components/ListGroup';
 import {Notice} from '../../../shared/components/Notice';
 import {Screen} from '../../../shared/components/Screen';
 import {Text} from '../../../shared/components/Text';
-import {useAsyncAction} from '../../../shared/hooks/useAsyncAction';
+import {runUserAction, useAsyncAction} from '../../../shared/hooks/useAsyncAction';
 import {useSession} from '../../../shared/hooks/useSession';
 import type {ScreenProps} from '../../../shared/navigation/routes';
 import {SPACING} from '../../../shared/theme/metrics';
@@ -22,12 +22,13 @@ export function RecoveryChecklistScreen({
   const {exposures = [], completed_step_ids: completedIds = []} = useStore(progressStore) ?? {};
   const steps = listRecoverySteps(exposures);
   const completedCount = steps.filter(({id}) => completedIds.includes(id)).length;
-  const setCompleted = useAsyncAction((id: string, isCompleted: boolean) =>
-    progressStore.write({
-      exposures,
-      completed_step_ids: setMembership(completedIds, id, isCompleted),
-    }),
-  );
+  const setCompleted = (id: string, isCompleted: boolean): void =>
+    runUserAction(() =>
+      progressStore.write({
+        exposures,
+        completed_step_ids: setMembership(completedIds, id, isCompleted),
+      }),
+    );
   const finish = useAsyncAction(() => {
     navigation.popTo('GetHelp');
     return progressStore.write(null);
@@ -58,7 +59,7 @@ export function RecoveryChecklistScreen({
               title={`${index + 1}. ${title}`}
               subtitle={detail}
               isChecked={completedIds.includes(id)}
-              onChange={isChecked => setCompleted.run(id, isChecked)}
+              onChange={isChecked => setCompleted(id, isChecked)}
             />
             {stepActions[id] && <View style={styles.action}>{stepActions[id]}</View>}
           </View>

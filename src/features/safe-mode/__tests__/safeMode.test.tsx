@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {createTestServices, seedCachedQuery} from '../../../__tests__/support/createTestServices';
 import {renderApp} from '../../../__tests__/support/renderApp';
@@ -53,6 +54,12 @@ it.each([
   await act(async () => services.tunnel.controls.setState(setting));
 
   expect(await screen.findByText(expectedTitle)).toBeVisible();
+});
+
+it('says that a browser’s own secure DNS goes around Safe Mode', async () => {
+  await renderApp({route: {name: 'SafeMode'}});
+
+  expect(await screen.findByText(/“secure DNS” provider goes around Safe Mode/)).toBeVisible();
 });
 
 it('raises one alert when the system revokes the tunnel', async () => {
@@ -114,4 +121,93 @@ it('lets a screen reader user proceed by confirming after 3 seconds', async () =
   await userEvent.press(confirmButton());
 
   await waitFor(() => expect(getBlockEvents(session).getState()[0].action).toBe('overridden'));
+});
+
+async function showBlock(session, event) {
+  await act(async () => {
+    await recordBlockEvents(session, [event]);
+    openRoute({name: 'Block', params: {eventId: event.id}});
+  });
+}
+
+it('asks for confirmation on a VoiceOver double tap', async () => {
+  const {session} = await renderWithSafeModeOn();
+  await showBlock(session, createEvent());
+
+  fireEvent(screen.getByRole('button', {name: 'Proceed anyway'}), 'accessibilityTap');
+
+  expect(screen.getByRole('button', {name: 'Yes, proceed anyway'})).toBeOnTheScreen();
+});
+
+it('does not carry a confirmation over to a site that is blocked meanwhile', async () => {
+  const {session} = await renderWithSafeModeOn();
+  await showBlock(session, createEvent());
+  fireEvent(screen.getByRole('button', {name: 'Proceed anyway'}), 'accessibilityAction');
+
+  await showBlock(session, createEvent({id: 'event-2', domain: 'worse.test'}));
+
+  expect(screen.queryByRole('button', {name: 'Yes, proceed anyway'})).toBeNull();
+});
+
+it('blocks a site again that was allowed under its www name', async () => {
+  const {session} = await renderWithSafeModeOn();
+  await act(() =>
+    overrideBlock(session, createEvent({domain: 'www.bad.test'}), {isPermanent: false}),
+  );
+  await showBlock(session, createEvent());
+
+  await userEvent.press(screen.getByRole('button', {name: 'Block it again'}));
+
+  expect(getTunnelManager(session).getState().intent.overrides).toEqual([]);
+});
+
+it('counts a second tap on the adult filter while the first is being applied', async () => {
+  const {services} = await renderWithSafeModeOn();
+  jest.spyOn(services.tunnel, 'applyConfig').mockReturnValue(new Promise(() => {}));
+  const getSwitch = () => screen.getByRole('switch', {name: 'Adult & illegal content'});
+
+  await userEvent.press(getSwitch());
+  await userEvent.press(getSwitch());
+
+  expect(getSwitch()).not.toBeChecked();
+});
+
+it('explains the permission when Turn on reaches a screen that is already open', async () => {
+  await renderApp({route: {name: 'SafeMode'}});
+
+  await act(async () => openRoute({name: 'SafeMode', params: {shouldTurnOn: true}}));
+
+  expect(await screen.findByRole('button', {name: 'Continue'})).toBeOnTheScreen();
+});
+
+describe('with full storage', () => {
+  const setItem = jest.mocked(AsyncStorage.setItem);
+  const writeItem = setItem.getMockImplementation();
+  beforeEach(() => {
+    setItem.mockImplementation((key, text) =>
+      /block_events|accepted_disclosures/.test(key)
+        ? Promise.reject(new Error('Disk full'))
+        : writeItem(key, text),
+    );
+  });
+  afterEach(() => {
+    setItem.mockImplementation(writeItem);
+  });
+
+  it('turns on', async () => {
+    await renderApp({route: {name: 'SafeMode', params: {shouldTurnOn: true}}});
+
+    await userEvent.press(await screen.findByRole('button', {name: 'Continue'}));
+
+    expect(await screen.findByText('Safe Mode is on')).toBeVisible();
+  });
+
+  it('opens the Block page', async () => {
+    const services = createTestServices();
+    jest.spyOn(services.tunnel, 'readBlockEvents').mockResolvedValue([createEvent()]);
+
+    await renderApp({services});
+
+    expect(await screen.findByRole('button', {name: 'Proceed anyway'})).toBeOnTheScreen();
+  });
 });

@@ -8,6 +8,7 @@ import {Icon, type IconName} from '../../../shared/components/Icon';
 import {Text} from '../../../shared/components/Text';
 import {RADIUS, SPACING} from '../../../shared/theme/metrics';
 import {HERO_COLORS, type HeroKind} from '../../../shared/theme/palette';
+import {useTheme} from '../../../shared/theme/theme';
 
 interface BlockLayoutProps {
   hero: HeroKind;
@@ -29,14 +30,17 @@ export function BlockLayout({
   children,
 }: PropsWithChildren<BlockLayoutProps>): ReactElement {
   const insets = useSafeAreaInsets();
+  const haloSize = useTheme().isStacked ? 72 : 140;
   const {text, buttonText, highlight, shade} = HERO_COLORS[hero];
   return (
-    <HeroSurface kind={hero} style={[styles.surface, {paddingTop: insets.top, paddingBottom: insets.bottom}]}>
+    <HeroSurface
+      kind={hero}
+      style={[styles.surface, {paddingTop: insets.top, paddingBottom: insets.bottom}]}>
       <StatusBar barStyle={hero === 'attention' ? 'dark-content' : 'light-content'} />
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.verdict}>
-          <Halo size={140} color={highlight}>
-            <Icon name={icon} size={64} color={text} />
+          <Halo size={haloSize} color={highlight}>
+            <Icon name={icon} size={0.46 * haloSize} color={text} />
           </Halo>
           <View style={[styles.category, {backgroundColor: text}]}>
             <Text variant="strong" color={buttonText} isCentered>
@@ -49,7 +53,8 @@ export function BlockLayout({
           <Text color={text} isCentered>
             {message}
           </Text>
-          <View style={[styles.domain, {backgroundColor: hero === 'attention' ? highlight : shade}]}>
+          <View
+            style={[styles.domain, {backgroundColor: hero === 'attention' ? highlight : shade}]}>
             <Text variant="strong" color={text} isCentered>
               {domain}
             </Text>
@@ -64,7 +69,23 @@ export function BlockLayout({
 const styles = StyleSheet.create({
   surface: {flex: 1, borderRadius: 0, padding: 0},
   content: {flexGrow: 1, padding: SPACING.lg, gap: SPACING.md},
-  verdict: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md, padding: SPACING.sm},
-  category: {maxWidth: '100%', borderRadius: RADIUS.hero, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs},
-  domain: {maxWidth: '100%', borderRadius: RADIUS.input, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
+  verdict: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: SPACING.sm,
+  },
+  category: {
+    maxWidth: '100%',
+    borderRadius: RADIUS.hero,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+  },
+  domain: {
+    maxWidth: '100%',
+    borderRadius: RADIUS.input,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
 });

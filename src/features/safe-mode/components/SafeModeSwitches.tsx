@@ -7,7 +7,7 @@ import {Dialog} from '../../../shared/components/Dialog';
 import {ListGroup} from '../../../shared/components/ListGroup';
 import {IconLines} from '../../../shared/components/Steps';
 import {SwitchRow} from '../../../shared/components/SwitchRow';
-import {useAsyncAction} from '../../../shared/hooks/useAsyncAction';
+import {runUserAction} from '../../../shared/hooks/useAsyncAction';
 import {useDisclosure} from '../../../shared/hooks/useDisclosure';
 import {useSession} from '../../../shared/hooks/useSession';
 import {SafeModeNotices} from './SafeModeNotices';
@@ -63,9 +63,6 @@ export function SafeModeSwitches({
   const manager = getTunnelManager(session);
   const {safeMode, intent} = useStore(manager);
   const [isConfirmingOff, setIsConfirmingOff] = useState(false);
-  const setAdultFilter = useAsyncAction((isOn: boolean) =>
-    manager.dispatch({type: 'adult_filter_changed', isOn}),
-  );
 
   async function turnOn(): Promise<void> {
     await manager.enableSafeMode();
@@ -98,7 +95,9 @@ export function SafeModeSwitches({
           icon="eye-off"
           tone={intent.adult_filter_on ? 'success' : 'neutral'}
           isOn={intent.adult_filter_on}
-          onChange={setAdultFilter.run}
+          onChange={isOn =>
+            runUserAction(() => manager.dispatch({type: 'adult_filter_changed', isOn}))
+          }
         />
       </ListGroup>
       <SafeModeNotices onRetry={disclosure.request} />

@@ -9,7 +9,7 @@ import {Screen} from '../../../shared/components/Screen';
 import {StateView} from '../../../shared/components/StateView';
 import {Text} from '../../../shared/components/Text';
 import {formatClockTime} from '../../../shared/format/time';
-import {useAsyncAction} from '../../../shared/hooks/useAsyncAction';
+import {runUserAction} from '../../../shared/hooks/useAsyncAction';
 import {useNow} from '../../../shared/hooks/useNow';
 import {useSession} from '../../../shared/hooks/useSession';
 import type {ScreenProps} from '../../../shared/navigation/routes';
@@ -19,7 +19,7 @@ export function AllowedSitesScreen({navigation}: ScreenProps<'AllowedSites'>): R
   const session = useSession();
   const {intent} = useStore(getTunnelManager(session));
   const overrides = listActiveOverrides(intent.overrides, useNow(MINUTE_MS));
-  const blockAgain = useAsyncAction((domain: string) => removeOverrides(session, domain));
+
   return (
     <Screen title="Websites you allowed">
       {overrides.length === 0 ? (
@@ -37,7 +37,11 @@ export function AllowedSitesScreen({navigation}: ScreenProps<'AllowedSites'>): R
               <ListRow
                 key={`${domain} ${expiresAt}`}
                 title={domain}
-                subtitle={expiresAt === null ? 'Always allowed' : `Allowed until ${formatClockTime(expiresAt)}`}
+                subtitle={
+                  expiresAt === null
+                    ? 'Always allowed'
+                    : `Allowed until ${formatClockTime(expiresAt)}`
+                }
                 icon="lock-open-variant"
                 tone="warning"
                 trailing={
@@ -46,7 +50,7 @@ export function AllowedSitesScreen({navigation}: ScreenProps<'AllowedSites'>): R
                     variant="tonal"
                     label="Block"
                     accessibilityLabel={`Block ${domain}`}
-                    onPress={() => blockAgain.run(domain)}
+                    onPress={() => runUserAction(() => removeOverrides(session, domain))}
                   />
                 }
               />

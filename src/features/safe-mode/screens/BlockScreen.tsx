@@ -53,9 +53,11 @@ export function BlockScreen({navigation, route}: ScreenProps<'Block'>): ReactEle
 
   const override = findOverride(intent.overrides, event, nowMs);
   if (!override) {
-    return <BlockedSite event={event} onClose={close} />;
+    // The key ends a hold or confirmation when a newer block replaces the site on this screen.
+    return <BlockedSite key={event.id} event={event} onClose={close} />;
   }
-  const duration = override.expires_at === null ? 'from now on' : `until ${formatClockTime(override.expires_at)}`;
+  const duration =
+    override.expires_at === null ? 'from now on' : `until ${formatClockTime(override.expires_at)}`;
   return (
     <BlockLayout
       hero="attention"
@@ -64,7 +66,11 @@ export function BlockScreen({navigation, route}: ScreenProps<'Block'>): ReactEle
       title={`You allowed this website ${duration}`}
       message="Go back to the page and reload it. Never type a password, card number or code there."
       domain={event.domain}>
-      <Button hero="attention" label="Block it again" onPress={() => blockAgain.run(event.domain)} />
+      <Button
+        hero="attention"
+        label="Block it again"
+        onPress={() => blockAgain.run(event.domain)}
+      />
       <Button hero="attention" variant="outlined" label="Done" onPress={close} />
     </BlockLayout>
   );

@@ -1,6 +1,7 @@
 import {MINUTE_MS} from '@porchlight/core/time';
 import type {ReactElement} from 'react';
 import {useStore} from 'zustand';
+import type {TunnelEvent} from '../../../services/tunnel/tunnelIntent';
 import {getTunnelManager} from '../../../services/tunnel/tunnelManager';
 import {Button} from '../../../shared/components/Button';
 import {Dialog} from '../../../shared/components/Dialog';
@@ -11,7 +12,7 @@ import {Screen} from '../../../shared/components/Screen';
 import {IconLines} from '../../../shared/components/Steps';
 import {SwitchRow} from '../../../shared/components/SwitchRow';
 import {Text} from '../../../shared/components/Text';
-import {useAsyncAction} from '../../../shared/hooks/useAsyncAction';
+import {runUserAction} from '../../../shared/hooks/useAsyncAction';
 import {useDisclosure} from '../../../shared/hooks/useDisclosure';
 import {useSession} from '../../../shared/hooks/useSession';
 import type {ScreenProps} from '../../../shared/navigation/routes';
@@ -23,8 +24,14 @@ import {connectVpn} from '../regions';
 const PAUSE_MINUTES = 5;
 
 const DISCLOSURE_LINES = [
-  {icon: 'lock', text: 'Everything your phone sends goes through our server, so people on the same Wi-Fi can’t read it.'},
-  {icon: 'eye-outline', text: 'Our server can see your IP address and which websites you visit, but not what you do on secure ones. It keeps no history.'},
+  {
+    icon: 'lock',
+    text: 'Everything your phone sends goes through our server, so people on the same Wi-Fi can’t read it.',
+  },
+  {
+    icon: 'eye-outline',
+    text: 'Our server can see your IP address and which websites you visit, but not what you do on secure ones. It keeps no history.',
+  },
   {icon: 'gesture-tap', text: 'If your phone asks for permission, choose OK or Allow.'},
 ] as const;
 
@@ -32,33 +39,47 @@ export function VpnScreen({navigation, route}: ScreenProps<'Vpn'>): ReactElement
   const session = useSession();
   const manager = getTunnelManager(session);
   const {vpn, safeMode, intent} = useStore(manager);
-  const dispatch = useAsyncAction(manager.dispatch);
-  const disconnect = useAsyncAction(manager.disconnectVpn);
+  const dispatch = (event: TunnelEvent): void => runUserAction(() => manager.dispatch(event));
   const disclosure = useDisclosure({
     name: 'vpn',
-    action: () => connectVpn(session),
+    // Not awaited, because Connect must work while a cancelled attempt still waits for the server.
+    action: () => runUserAction(() => connectVpn(session)),
     shouldRequest: route.params?.shouldConnect,
     onRequested: () => navigation.setParams({shouldConnect: false}),
   });
 
   function pause(): void {
     const until = session.services.getNowMs() + PAUSE_MINUTES * MINUTE_MS;
-    dispatch.run({type: 'vpn_pause_changed', until});
+    dispatch({type: 'vpn_pause_changed', until});
   }
 
   return (
     <Screen title="VPN">
-      <ConnectHero vpn={vpn} onConnect={disclosure.request} onDisconnect={disconnect.run} />
-      {vpn.state === 'off' && vpn.problem && <VpnProblemNotice problem={vpn.problem} onRetry={disclosure.request} />}
+      <ConnectHero
+        vpn={vpn}
+        onConnect={disclosure.request}
+        onDisconnect={() => runUserAction(manager.disconnectVpn)}
+      />
+      {vpn.state === 'off' && vpn.problem && (
+        <VpnProblemNotice problem={vpn.problem} onRetry={disclosure.request} />
+      )}
       {vpn.state === 'paused' && (
-        <Button icon="play" label="Resume now" onPress={() => dispatch.run({type: 'vpn_pause_changed', until: null})} />
+        <Button
+          icon="play"
+          label="Resume now"
+          onPress={() => dispatch({type: 'vpn_pause_changed', until: null})}
+        />
       )}
       <ListGroup>
         <ListRow
           title={intent.region?.name ?? 'Automatic'}
           subtitle="Location"
           icon="map-marker"
-          trailing={<Text variant="strong" tone="primary">Change</Text>}
+          trailing={
+            <Text variant="strong" tone="primary">
+              Change
+            </Text>
+          }
           aria-label={`Change location, ${intent.region?.name ?? 'Automatic'}`}
           onPress={() => navigation.navigate('VpnRegion')}
         />
@@ -70,7 +91,7 @@ export function VpnScreen({navigation, route}: ScreenProps<'Vpn'>): ReactElement
         <Notice tone="success" icon="shield-check" title="Safe Mode is working inside the VPN" />
       )}
       <ListGroup>
-        {intent.vpn.state === 'on' && vpn.state !== 'paused' && (
+        {intent.vpn.state === 'on' && vpn.state !== 'paused' && vpn.state !== 'off' && (
           <ListRow
             title={`Pause for ${PAUSE_MINUTES} minutes`}
             subtitle="To open a Wi-Fi sign-in page"
@@ -84,7 +105,7 @@ export function VpnScreen({navigation, route}: ScreenProps<'Vpn'>): ReactElement
             subtitle="Lets your phone connect to your car"
             icon="car"
             isOn={intent.is_android_auto_excluded}
-            onChange={isExcluded => dispatch.run({type: 'android_auto_changed', isExcluded})}
+            onChange={isExcluded => dispatch({type: 'android_auto_changed', isExcluded})}
           />
         )}
       </ListGroup>
