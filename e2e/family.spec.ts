@@ -1,4 +1,5 @@
 import {readMail} from '../dev/testing/mail';
+import {waitUntil} from '../dev/testing/waitUntil';
 import {enterInvitation, makeInvitation, openFamily} from './support/family';
 import {expect, test} from './support/fixtures';
 import {holdButton, visitWebsite} from './support/safeMode';
@@ -45,16 +46,19 @@ test('a helper linked in set-up hears of an override, and loses access when unli
     await expect(helper.getHeading('Needs attention')).toBeVisible();
     await helper.openTab('Alerts');
     await expect(helper.getButton(new RegExp(`^${OVERRIDE_TITLE}, Family`))).toBeVisible();
-    const mail = (await readMail(helperEmail)).find(({subject}) => subject === OVERRIDE_TITLE);
-    expect(mail?.text).toContain(relativeEmail);
-    expect(mail?.text).not.toContain(BLOCKED_DOMAIN);
+    const mail = await waitUntil(async () =>
+      (await readMail(helperEmail)).find(({subject}) => subject === OVERRIDE_TITLE),
+    );
+    expect(mail.text).toContain(relativeEmail);
+    expect(mail.text).not.toContain(BLOCKED_DOMAIN);
   });
 
   await test.step('unlink', async () => {
     await relative.getButton('End this link').click();
     await relative.getButton('Yes, end the link').click();
     await expect(relative.getHeading('This link has ended')).toBeVisible();
-    await helper.getButton(/^A relative ended your family link, Family/).click();
+    await expect(helper.getButton(/^A relative ended your family link, Family/)).toBeVisible();
+    await helper.openTab('Home');
     await expect(helper.getHeading('This link has ended')).toBeVisible();
     const storedText = await helper.page.evaluate(() => JSON.stringify(localStorage));
     expect(storedText).not.toContain(relativeEmail);

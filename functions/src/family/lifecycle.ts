@@ -17,7 +17,8 @@ export const familyLifecycle: AccountLifecycle = {
     ]);
     // A deletion signs out every phone, and has an event of its own.
     if (user && device.exists) {
-      await publishChange(dependencies, userId, createWindowedEvent('signedOut', clock.now()));
+      const event = createWindowedEvent('signedOut', clock.now());
+      await publishChange(dependencies, userId, event, {canRetry: false});
     }
   },
   async onDeletionRequested(dependencies, userId) {

@@ -8,7 +8,6 @@ import {RequestError} from '../shared/errors';
 import type {MailContent} from '../shared/mailTemplate';
 import {consumeRateLimit} from '../shared/rateLimit';
 import {getActiveUser, sendNotice} from '../shared/users';
-import {waitForAll} from '../shared/waitForAll';
 import {getLinks} from './documents';
 
 /** Counted for each link and kind, so that a repeating warning cannot use up an urgent one's mail. */
@@ -42,12 +41,15 @@ async function isWithinMailLimit(dependencies: Dependencies, subject: string): P
   }
 }
 
-/** Alerts and mails `userId` once for `event`, and only while their copy of the link exists. */
+/**
+ * Alerts and mails `userId` once for `event`, and only while their copy of the link exists. Returns
+ * false if the SMTP server refused the mail, which the next call for `event` then sends.
+ */
 export async function notifyUser(
   dependencies: Dependencies,
   {userId, linkId}: {userId: string; linkId: string},
   {kind, key = ''}: FamilyEvent,
-): Promise<void> {
+): Promise<boolean> {
   const {firestore} = dependencies;
   const {severity, title} = FAMILY_EVENTS[kind];
   const alert: NewAlert = {
@@ -58,36 +60,49 @@ export async function notifyUser(
     severity,
     title,
   };
+  const alertReference = getAlertReference(firestore, alert);
   const recipient = await firestore.runTransaction(async transaction => {
     const [user, linkSnapshot, alertSnapshot] = await Promise.all([
       getActiveUser(dependencies, userId, transaction),
       transaction.get(getLinks(firestore, userId).doc(linkId)),
-      transaction.get(getAlertReference(firestore, alert)),
+      transaction.get(alertReference),
     ]);
     const link = parseDocument(linkSnapshot, familyLinkSchema);
-    if (!user || !link || alertSnapshot.exists) {
+    const isRetry = alertSnapshot.get('has_mail_failed') === true;
+    if (!user || !link || (alertSnapshot.exists && !isRetry)) {
       return null;
     }
-    writeAlert(dependencies, transaction, alert);
-    return {user, link};
+    if (isRetry) {
+      transaction.update(alertReference, {has_mail_failed: false});
+    } else {
+      writeAlert(dependencies, transaction, alert);
+    }
+    return {user, link, isRetry};
   });
-  if (
+  const shouldMail =
     recipient?.link.state === 'active' &&
-    (await isWithinMailLimit(dependencies, `${linkId}/${kind}`))
-  ) {
-    await sendNotice(dependencies, recipient.user, createEventMail(kind, recipient.link));
+    (recipient.isRetry || (await isWithinMailLimit(dependencies, `${linkId}/${kind}`)));
+  if (!shouldMail) {
+    return true;
   }
+  const mail = createEventMail(kind, recipient.link);
+  const isSent = await sendNotice(dependencies, recipient.user, mail);
+  if (!isSent) {
+    await alertReference.update({has_mail_failed: true});
+  }
+  return isSent;
 }
 
-/** Notifies the other user of each of `links`. */
-export function notifyLinkedUsers(
+/** Notifies the other user of each of `links`. Returns false if any mail was refused. */
+export async function notifyLinkedUsers(
   dependencies: Dependencies,
   links: FamilyLink[],
   event: FamilyEvent,
-): Promise<void> {
-  return waitForAll(
+): Promise<boolean> {
+  const results = await Promise.all(
     links.map(link =>
       notifyUser(dependencies, {userId: link.other_user_id, linkId: link.id}, event),
     ),
   );
+  return results.every(Boolean);
 }

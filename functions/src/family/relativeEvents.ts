@@ -21,20 +21,25 @@ export function createWindowedEvent(kind: FamilyEventKind, timeMs: number): Fami
   return {kind, key: String(Math.floor(timeMs / EVENT_WINDOW_MS))};
 }
 
-/** Tells the helpers of `userId` and updates their summary. Without helpers it costs one query. */
+/**
+ * Tells the helpers of `userId` and updates their summary. Without helpers it costs one query.
+ * `canRetry` makes a refused mail an error, so that the platform delivers the event again.
+ */
 export async function publishChange(
   dependencies: Dependencies,
   userId: string,
   event: FamilyEvent | null,
+  {canRetry = true} = {},
 ): Promise<void> {
   const links = await readHelperLinks(dependencies.firestore, userId);
   if (links.length === 0) {
     return;
   }
-  if (event) {
-    await notifyLinkedUsers(dependencies, links, event);
-  }
+  const isMailed = !event || (await notifyLinkedUsers(dependencies, links, event));
   await refreshSummary(dependencies, userId);
+  if (!isMailed && canRetry) {
+    throw new Error(`The SMTP server refused a mail to a helper of userId ${userId}`);
+  }
 }
 
 export async function handleAlertChange(

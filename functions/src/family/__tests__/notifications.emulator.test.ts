@@ -88,6 +88,16 @@ describe('an event', () => {
     await expectHelperNotified('blockOverridden');
   });
 
+  it('fails while its mail is refused, and sends the mail when it is delivered again', async () => {
+    jest.spyOn(dependencies.mailer, 'send').mockRejectedValueOnce({code: 'ECONNECTION'});
+    await expect(deliverAlertEvent('remoteControlApp')).rejects.toThrow('refused a mail');
+
+    await deliverAlertEvent('remoteControlApp');
+    await deliverAlertEvent('remoteControlApp');
+
+    await expectHelperNotified('remoteControlApp');
+  });
+
   it('stops being mailed at the daily limit, which does not hold back another kind', async () => {
     for (let index = 0; index <= MAIL_LIMIT.maxCount; index++) {
       await deliverAlertEvent('blockOverridden', index * EVENT_WINDOW_MS);
