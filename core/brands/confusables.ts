@@ -53,14 +53,18 @@ export function foldToAscii(text: string): string {
     .replace(/[\u0080-\uffff]/g, letter => ASCII_BY_LOOKALIKE.get(letter) ?? letter);
 }
 
+export function collapseRepeatedLetters(text: string): string {
+  return text.replace(/([a-z])\1+/g, '$1');
+}
+
 /**
  * Maps lowercase ASCII texts that look alike to one form: `paypa1` and `paypall` equal `paypal`.
  * Repeated letters count once.
  */
 export function getSkeleton(text: string): string {
-  return text
-    .replace(/[01345i]|rn|vv/g, sequence => SKELETON_BY_SEQUENCE[sequence] ?? sequence)
-    .replace(/([a-z])\1+/g, '$1');
+  return collapseRepeatedLetters(
+    text.replace(/[01345i]|rn|vv/g, sequence => SKELETON_BY_SEQUENCE[sequence] ?? sequence),
+  );
 }
 
 /** True when one label mixes Latin letters with Greek, Cyrillic or Armenian ones. */

@@ -1,12 +1,12 @@
 import {isLurePrefix, isLureSuffix} from '../links/lureWords';
 import {createTermIndex, findTerms, type TermIndex} from '../links/termIndex';
 import {BRANDS, isAmbiguousToken} from './brands';
-import {getSkeleton} from './confusables';
+import {collapseRepeatedLetters, getSkeleton} from './confusables';
 
 /**
  * - `word`: the token is a whole word, or is joined only to lure words (`mypaypallogin`).
- * - `lookalike`: a word with substituted or repeated characters (`paypa1`).
- * - `typo`: a word one edit away (`paypla`).
+ * - `lookalike`: a word with substituted characters (`paypa1`).
+ * - `typo`: a word one edit away, or with repeated letters (`paypla`, `paayppal`).
  * - `fragment`: the token, or a lookalike, is inside a longer word (`purchase`).
  */
 export type MatchType = 'word' | 'lookalike' | 'typo' | 'fragment';
@@ -90,6 +90,7 @@ function findTermsInWords(termIndex: TermIndex, words: readonly string[]) {
 function findTypos(tables: TokenTables, words: readonly string[]): TokenMatch[] {
   return words
     .filter(word => word.length >= MIN_TYPO_TOKEN_LENGTH - 1 && word.length <= MAX_TYPO_WORD_LENGTH)
+    .filter(word => !/\d.*\d/.test(word))
     .flatMap(word => {
       for (const deletion of listDeletions(word)) {
         const token = tables.tokensByDeletion.get(deletion);
@@ -122,8 +123,13 @@ export function findBrandToken(text: string): TokenMatch | null {
     const skeletons = getSkeleton(words.join(' ')).split(' ');
     for (const {term, isDelimited} of findTermsInWords(tables.skeletonIndex, skeletons)) {
       const token = tables.tokensBySkeleton.get(term) ?? term;
-      if (isDelimited || term.length >= MIN_TYPO_TOKEN_LENGTH) {
-        matches.push({token, type: isDelimited ? 'lookalike' : 'fragment'});
+      if (isDelimited) {
+        const hasSubstitution = !collapseRepeatedLetters(words.join('')).includes(
+          collapseRepeatedLetters(token),
+        );
+        matches.push({token, type: hasSubstitution ? 'lookalike' : 'typo'});
+      } else if (term.length >= MIN_TYPO_TOKEN_LENGTH) {
+        matches.push({token, type: 'fragment'});
       }
     }
     matches.push(...findTypos(tables, words));

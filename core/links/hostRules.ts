@@ -1,9 +1,16 @@
 import {isAmbiguousToken} from '../brands/brands';
-import {isBankImitation} from '../brands/imitation';
+import {isBankName} from '../brands/imitation';
 import type {BloomFilter} from '../models/bloomFilter';
 import {scoreTreeEnsemble} from '../models/treeEnsemble';
 import type {BlockCategory} from '../schemas/blockEvent';
-import {isInternetName, isSharedHost, removeWwwPrefix, splitHost} from './host';
+import {
+  isInternetName,
+  isShortenerHost,
+  isUserContentHost,
+  removeWwwPrefix,
+  splitHost,
+} from './host';
+import {countLureWords} from './lureWords';
 import {collectHostEvidence, getHostFeatures, type HostEvidence} from './model/hostFeatures';
 import type {HostModel} from './model/scoring';
 import {hasRestrictedSuffix, isWellKnownIn} from './wellKnownDomains';
@@ -16,15 +23,17 @@ const NATIONAL_SUFFIX_PATTERN =
   /^(?:(?:com?|org|net)\.)?(?!cc|cf|co$|ga|gq|me|ml|pw|tk|ws)[a-z]{2}$/;
 /** Shorter words in other alphabets equal a token by chance. */
 const MIN_HOMOGLYPH_WORD_LENGTH = 5;
+/** Shorter words equal a token's skeleton by chance: api3 and apple. */
+const MIN_LOOKALIKE_WORD_LENGTH = 6;
 
 /** True for what is probably the brand's own site in another country: `hsbc.be`. */
 export function isNationalBrandSite({parts, imitation}: HostEvidence): boolean {
   return parts.label === imitation?.token && NATIONAL_SUFFIX_PATTERN.test(parts.suffix);
 }
 
-/** True for a brand's name spelled in homoglyphs, or beside words such as "verify" or "refund". */
+/** True for a brand's name spelled in lookalike characters, or beside words such as "verify". */
 export function isBrandLure(evidence: HostEvidence): boolean {
-  const {imitation, actionWordCount, serviceWordCount} = evidence;
+  const {parts, imitation} = evidence;
   if (
     imitation === null ||
     ['fragment', 'typo'].includes(imitation.type) ||
@@ -32,14 +41,23 @@ export function isBrandLure(evidence: HostEvidence): boolean {
   ) {
     return false;
   }
-  const isAmbiguous = isAmbiguousToken(imitation.token);
-  if (
-    imitation.usesHomoglyphs &&
-    (!isAmbiguous || imitation.token.length >= MIN_HOMOGLYPH_WORD_LENGTH)
-  ) {
-    return true;
-  }
-  return 2 * actionWordCount + serviceWordCount >= (isAmbiguous ? 3 : 2);
+  const {brand, token, type, usesHomoglyphs, isInSubdomain} = imitation;
+  const isAmbiguous = isAmbiguousToken(token);
+  const isDisguised =
+    (usesHomoglyphs && (!isAmbiguous || token.length >= MIN_HOMOGLYPH_WORD_LENGTH)) ||
+    (type === 'lookalike' && token.length >= MIN_LOOKALIKE_WORD_LENGTH);
+  // The token's own letters do not count: "bank" in usbank, "security" in socialsecurity.
+  const countOtherLures = (name: string) =>
+    countLureWords(name.replace(/-/g, '').replace(token, '.'));
+  const lures = countOtherLures(`${parts.subdomain}.${parts.label}`);
+  // Suppliers put their customers' names in subdomains, so a registered name needs less evidence.
+  const labelLures = countOtherLures(isInSubdomain ? '' : parts.label);
+  return (
+    isDisguised ||
+    labelLures.actionWordCount > 0 ||
+    (brand.kind === 'bank' && labelLures.serviceWordCount > 0) ||
+    2 * lures.actionWordCount + lures.serviceWordCount >= (isAmbiguous ? 3 : 2)
+  );
 }
 
 /** True when a one-edit distance from a brand's name is all that is unusual about the host. */
@@ -63,7 +81,9 @@ export function assessHost(wellKnownDomains: BloomFilter, queriedHost: string): 
     host.endsWith('.arpa') ||
     hasRestrictedSuffix(parts) ||
     isWellKnownIn(wellKnownDomains, host, parts) ||
-    isSharedHost(host)
+    parts.label === '' ||
+    isShortenerHost(host) ||
+    isUserContentHost(host)
   ) {
     return {decision: 'pass'};
   }
@@ -88,5 +108,5 @@ export function classifyHostWithModel(model: HostModel, host: string): BlockCate
       return null;
     }
   }
-  return isBankImitation(host) ? 'fake_bank' : 'phishing';
+  return isBankName(evidence.imitation) ? 'fake_bank' : 'phishing';
 }

@@ -37,6 +37,18 @@ function getModelRisk({host, link}: LinkModels, {evidence, maxModelRisk}: LinkAs
   return compareRisks(risk, maxModelRisk) > 0 ? maxModelRisk : risk;
 }
 
+function addModelFinding({findings, evidence}: LinkAssessment, modelRisk: Risk): LinkFinding[] {
+  if (modelRisk === 'low' && evidence.servesUserContent) {
+    // Harmless shared documents score as high, so the pattern itself is no reason to show.
+    return findings.map(finding =>
+      finding.reason.code === 'user_content' ? {...finding, risk: 'low'} : finding,
+    );
+  }
+  return modelRisk === 'none'
+    ? findings
+    : [...findings, {reason: {code: 'suspicious_pattern'}, risk: modelRisk}];
+}
+
 function getCategory(host: string, reasons: readonly LinkReason[]): BlockCategory {
   const listing = reasons.find(reason => reason.code === 'listed');
   if (listing !== undefined) {
@@ -62,21 +74,12 @@ function judgeHop(models: LinkModels, {url, role}: RedirectHop, options: LinkOpt
     // A wrapper's own address is meaningless, except where it is dressed up as another site.
     findings.push(...assessment.findings.filter(({reason}) => reason.code === 'user_info'));
   } else {
-    findings.push(...assessment.findings);
-    const modelRisk = getModelRisk(models, assessment);
-    if (modelRisk !== 'none') {
-      findings.push({reason: {code: 'suspicious_pattern'}, risk: modelRisk});
-    }
+    findings.push(...addModelFinding(assessment, getModelRisk(models, assessment)));
   }
   const risk = getHighestRisk(findings.map(finding => finding.risk));
   const isWarning = compareRisks(risk, 'medium') >= 0;
   const reasons = findings
-    .filter(
-      finding =>
-        isWarning ||
-        finding.risk !== 'none' ||
-        (risk === 'low' && finding.reason.code === 'user_content'),
-    )
+    .filter(finding => isWarning || finding.risk !== 'none')
     .map(finding => finding.reason);
   return {
     url: formatCanonicalUrl(url),

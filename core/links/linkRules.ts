@@ -16,10 +16,11 @@ import {
 import {isBareTypo, isBrandLure, isNationalBrandSite} from './hostRules';
 import {isIpAddress, isPrivateIpv4} from './ipAddress';
 import type {LinkFinding, LinkReason} from './linkVerdict';
+import {countLureWords} from './lureWords';
 import {collectHostEvidence, type HostEvidence} from './model/hostFeatures';
 import {collectPathEvidence} from './model/pathFeatures';
 import type {LinkEvidence} from './model/scoring';
-import type {ParsedUrl} from './url';
+import {formatPathAndQuery, type ParsedUrl} from './url';
 import {hasRestrictedSuffix, isWellKnownIn} from './wellKnownDomains';
 
 export interface LinkAssessment {
@@ -32,7 +33,7 @@ export interface LinkAssessment {
 }
 
 /** The paths of mailing services' click counters, which senders run under their own domains. */
-const CLICK_PATH_PATTERN = /^\/(?:(?:ls|wf|uni\/ls|track)\/click|e3t\/|ss\/c\/|f\/a\/|CL0\/)/;
+const CLICK_PATH_PATTERN = /^\/(?:(?:ls|wf|uni\/ls|track)\/click|e3t\/|ss\/c\/|f\/a\/|CL0\/|\?qs=)/;
 
 function describeImitation(imitation: BrandImitation, domain: string): LinkReason {
   const {brand, type} = imitation;
@@ -79,7 +80,10 @@ function findNameFindings(host: string, evidence: HostEvidence): LinkFinding[] {
     findings.push({reason: {code: 'homoglyphs'}, risk: 'medium'});
   }
   if (evidence.actionWordCount > 0) {
-    findings.push({reason: {code: 'lure_words'}, risk: 'none'});
+    // The brand table cannot hold every regional bank.
+    const readsAsBankAlert =
+      /bank.*-|-.*bank/.test(parts.label) && countLureWords(parts.label).actionWordCount > 0;
+    findings.push({reason: {code: 'lure_words'}, risk: readsAsBankAlert ? 'medium' : 'none'});
   }
   if (parts.hasPrivateSuffix) {
     findings.push({reason: {code: 'free_hosting', service: parts.suffix}, risk: 'none'});
@@ -137,7 +141,7 @@ export function assessLink(wellKnownDomains: BloomFilter, url: ParsedUrl): LinkA
   const parts = splitHost(host);
   const isShortener = isShortenerHost(host) && url.path !== '/';
   const isTrackerHost = isClickTrackerHost(host);
-  const isClickTracker = isTrackerHost || CLICK_PATH_PATTERN.test(url.path);
+  const isClickTracker = isTrackerHost || CLICK_PATH_PATTERN.test(formatPathAndQuery(url));
   // The opaque path of a redirect says nothing about its destination.
   const scoredUrl = isClickTracker ? {...url, path: '/', query: null, fragment: null} : url;
   const evidence: LinkEvidence = {

@@ -30,15 +30,21 @@ export function hashCharacterNgrams(text: string, range: NgramRange, namespace: 
   const {imul} = Math;
   const initialState = getInitialState(namespace);
   const textLength = text.length;
+  const codes = new Uint16Array(textLength);
+  for (let index = 0; index < textLength; index++) {
+    codes[index] = text.charCodeAt(index);
+  }
   const hashes: number[] = [];
+  let hashCount = 0;
   for (let start = 0; start + minLength <= textLength; start++) {
     const firstEnd = start + minLength - 1;
     const lastEnd = start + maxLength < textLength ? start + maxLength : textLength;
     let state = initialState;
     for (let end = start; end < lastEnd; end++) {
-      state = imul(state ^ text.charCodeAt(end), FNV_PRIME);
+      state = imul(state ^ codes[end]!, FNV_PRIME);
       if (end >= firstEnd) {
-        hashes.push(finalizeHash(state));
+        // finalizeHash, inlined: calls dominate this loop in an interpreter.
+        hashes[hashCount++] = (state ^ (state >>> 15)) >>> 1;
       }
     }
   }

@@ -5,6 +5,7 @@ import {getFeatureValue, sumWeights, type LinearModel} from '../../models/linear
 import type {HostParts} from '../host';
 import {countLureWords, type LureWordCounts} from '../lureWords';
 import {measureSurprisal} from './characterModel';
+import {NAMESPACES} from './namespaces';
 
 export interface HostEvidence extends LureWordCounts {
   parts: HostParts;
@@ -26,6 +27,9 @@ export interface HostScorers {
 }
 
 const NAME_NGRAMS = {minLength: 3, maxLength: 5};
+const SUBDOMAIN_NGRAMS = {minLength: 3, maxLength: 4};
+/** Bounds the time of a DNS decision. A lure stands at the start, where people read. */
+const MAX_HASHED_SUBDOMAIN_LENGTH = 40;
 
 export function collectHostEvidence(parts: HostParts): HostEvidence {
   return {
@@ -44,26 +48,29 @@ function countMatches(text: string, pattern: RegExp): number {
 }
 
 export function hashHost({parts, imitation}: HostEvidence): HostHashes {
-  const {subdomain, label, suffix} = parts;
+  const {label, suffix} = parts;
+  const subdomain = parts.subdomain.slice(0, MAX_HASHED_SUBDOMAIN_LENGTH);
   const labelShape = getShape(label);
   const subdomainLabels = subdomain === '' ? [] : subdomain.split('.');
-  const words = `${subdomain}.${label}`.split(/[^a-z]+/).filter(Boolean);
-  const structure = [
+  const words = `${subdomain}.${label}`.match(/[a-z]+/g) ?? [];
+  const descriptions = [
     suffix,
-    `${suffix} length ${Math.min(label.length, 24)}`,
-    `${suffix} shape ${labelShape}`,
-    `${suffix} depth ${subdomainLabels.length}`,
-    `shape ${labelShape} ${label.length}`,
-    `subdomain shape ${getShape(subdomain)} ${subdomain.length}`,
-    `brand ${imitation?.token} ${imitation?.type}`,
-    ...words.map(word => `word ${word}`),
-    ...subdomainLabels.map(subdomainLabel => `subdomain ${subdomainLabel}`),
+    `${suffix} ${Math.min(label.length, 24)}`,
+    `${suffix} ${labelShape}`,
+    `${suffix} ${subdomainLabels.length}`,
+    `${labelShape} ${label.length}`,
+    `${getShape(subdomain)} ${subdomain.length}`,
+    `${imitation?.token ?? ''} ${imitation?.type ?? ''}`,
   ];
   return {
-    label: hashCharacterNgrams(`.${label}.`, NAME_NGRAMS, 1),
-    subdomain: subdomain === '' ? [] : hashCharacterNgrams(`.${subdomain}.`, NAME_NGRAMS, 1),
-    structure: structure.map(feature => hashFeature(feature, 2)),
-    suffix: [hashFeature(suffix, 3)],
+    label: hashCharacterNgrams(`.${label}.`, NAME_NGRAMS, NAMESPACES.name),
+    subdomain: hashCharacterNgrams(`.${subdomain}.`, NAME_NGRAMS, NAMESPACES.name),
+    structure: [
+      ...descriptions.map((text, index) => hashFeature(text, NAMESPACES.firstDescription + index)),
+      ...words.map(word => hashFeature(word, NAMESPACES.word)),
+      ...subdomainLabels.map(text => hashFeature(text, NAMESPACES.subdomainLabel)),
+    ],
+    suffix: [hashFeature(suffix, NAMESPACES.word)],
   };
 }
 
@@ -73,7 +80,7 @@ export function listHostHashes(hashes: HostHashes): number[] {
 
 /** Lets a word weigh differently in a subdomain than in the registrable label. */
 export function hashSubdomainApart({parts}: HostEvidence): number[] {
-  return hashCharacterNgrams(`.${parts.subdomain}.`, {minLength: 3, maxLength: 4}, 4);
+  return hashCharacterNgrams(`.${parts.subdomain}.`, SUBDOMAIN_NGRAMS, NAMESPACES.subdomain);
 }
 
 export function getHostFeatures(

@@ -3,6 +3,7 @@ import {hashCharacterNgrams, hashFeature} from '../../models/featureHashing';
 import {countLureWords, type LureWordCounts} from '../lureWords';
 import type {ParsedUrl} from '../url';
 import {measureSurprisal} from './characterModel';
+import {NAMESPACES} from './namespaces';
 
 export interface PathEvidence extends LureWordCounts {
   /** The start of the path, query and fragment, without the leading slash. */
@@ -58,8 +59,8 @@ export function hashPath({text, path}: PathEvidence): number[] {
   ];
   return [
     ...new Set([
-      ...hashCharacterNgrams(`/${lowerText.replace(/\d/g, '0')}/`, PATH_NGRAMS, 5),
-      ...structure.map(feature => hashFeature(feature, 6)),
+      ...hashCharacterNgrams(`/${lowerText.replace(/\d/g, '0')}/`, PATH_NGRAMS, NAMESPACES.path),
+      ...structure.map(feature => hashFeature(feature, NAMESPACES.pathStructure)),
     ]),
   ];
 }

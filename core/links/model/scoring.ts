@@ -7,6 +7,7 @@ import {
   hashSubdomainApart,
   listHostHashes,
   type HostEvidence,
+  type HostHashes,
   type HostScorers,
 } from './hostFeatures';
 import {getPathFeatures, hashPath, type PathEvidence} from './pathFeatures';
@@ -42,7 +43,13 @@ export interface LinkEvidence {
   servesUserContent: boolean;
 }
 
-export function hashLink(evidence: Pick<LinkEvidence, 'host' | 'path'>) {
+interface LinkHashes {
+  host: HostHashes;
+  path: number[];
+  link: number[];
+}
+
+export function hashLink(evidence: Pick<LinkEvidence, 'host' | 'path'>): LinkHashes {
   const host = hashHost(evidence.host);
   const path = hashPath(evidence.path);
   return {host, path, link: listHostHashes(host).concat(hashSubdomainApart(evidence.host), path)};

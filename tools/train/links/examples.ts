@@ -12,6 +12,26 @@ const WEIGHTS_BY_SOURCE: Record<string, number> = {
   'phishing-database-backlog': 0.4,
 };
 
+/**
+ * Each of these benign sources has its own style of path, which a scorer learns by heart. Scoring
+ * them with scorers that never saw them shows the trees and the thresholds what new links look like.
+ */
+const CURATED_SOURCES = [
+  'oxcgrt',
+  'kagi-bangs',
+  'free-programming-books',
+  'datenanfragen',
+  'apple-change-password',
+  'hannousse',
+  'alltheplaces',
+  'kagi-smallweb',
+  'tracking-number-data',
+  'justdeleteme',
+  '2fa-directory',
+  'wikidata-official',
+  'simple-icons',
+];
+
 export interface LinkExample {
   url: ParsedUrl;
   isPositive: boolean;
@@ -20,6 +40,8 @@ export interface LinkExample {
   /** Equal for the domains of one campaign, as far as their names show it. */
   campaignKey: string;
   foldIndex: number;
+  /** The fold for the scorers that read paths. It holds a curated source whole. */
+  pathFoldIndex: number;
   /** The example's weight when the link models are trained. */
   weight: number;
 }
@@ -41,13 +63,16 @@ function createExample(text: string, label: string, source: string): LinkExample
   // Campaigns register series such as tap3847.cc and tap3458.cc, which must share a fold.
   const campaignKey =
     parts.label.replace(/[^a-z]/g, '').slice(0, CAMPAIGN_PREFIX_LENGTH) || parts.registrableDomain;
+  const foldIndex = getFoldIndex(campaignKey, FOLD_COUNT);
+  const sourceIndex = CURATED_SOURCES.indexOf(source);
   return {
     url,
     isPositive: label === 'phishing',
     source,
     registrableDomain: parts.registrableDomain,
     campaignKey,
-    foldIndex: getFoldIndex(campaignKey, FOLD_COUNT),
+    foldIndex,
+    pathFoldIndex: sourceIndex < 0 ? foldIndex : sourceIndex % FOLD_COUNT,
     weight: WEIGHTS_BY_SOURCE[source] ?? 1,
   };
 }

@@ -1,7 +1,7 @@
 import type {LinkModels} from '@porchlight/core/links/judgeLink';
 import type {Risk} from '@porchlight/core/schemas/risk';
 import {findThreshold} from '../metrics';
-import {AUGMENTED_SOURCE, createAccountPageExamples} from './augmentation';
+import {AUGMENTED_SOURCE, createSmallSiteExamples} from './augmentation';
 import {FOLD_COUNT, type LinkData} from './examples';
 import {createScorerTrainer} from './scorers';
 import {
@@ -16,7 +16,7 @@ import {
 import {createRankingFilter} from './wellKnownFilter';
 
 /** The cross-validated false-positive rates at which the thresholds are set. */
-const CALIBRATION_RATES = {block: 0.00033, high: 0.0008, medium: 0.0085, low: 0.02};
+const CALIBRATION_RATES = {block: 0.00038, high: 0.0011, medium: 0.0105, low: 0.02};
 /** The host trees run on every unknown DNS name, so they are few. */
 const HOST_TREES: TreeShape = {treeCount: 45, depth: 6, learningRate: 0.18};
 const LINK_TREES: TreeShape = {treeCount: 120, depth: 6, learningRate: 0.08};
@@ -50,7 +50,7 @@ function createCalibrator(data: StackedData, shape: TreeShape) {
 export function trainModels(labelledData: LinkData): LinkModels {
   const data = {
     ...labelledData,
-    urls: [...labelledData.urls, ...createAccountPageExamples(labelledData)],
+    urls: [...labelledData.urls, ...createSmallSiteExamples(labelledData)],
   };
   const wellKnownDomains = createRankingFilter(data);
   const trainScorers = createScorerTrainer(data, wellKnownDomains);
@@ -60,7 +60,11 @@ export function trainModels(labelledData: LinkData): LinkModels {
     row => assessHostExample(wellKnownDomains, foldScorers[row.foldIndex]!, row),
   );
   const urls = stackExamples(data.urls, row =>
-    assessLinkExample(wellKnownDomains, foldScorers[row.foldIndex]!, row),
+    assessLinkExample(
+      wellKnownDomains,
+      {host: foldScorers[row.foldIndex]!.host, link: foldScorers[row.pathFoldIndex]!.link},
+      row,
+    ),
   );
   const calibrateHosts = createCalibrator(hosts, HOST_TREES);
   const calibrateLinks = createCalibrator(urls, LINK_TREES);

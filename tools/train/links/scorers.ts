@@ -41,11 +41,18 @@ function hashExamples(data: LinkData, wellKnownDomains: BloomFilter) {
   };
   function addExample(
     name: ScorerName,
-    {isPositive, foldIndex}: LinkExample,
+    example: LinkExample,
     hashes: number[],
     weight: number,
   ): void {
-    examples[name].push({hashes: new Int32Array(hashes), isPositive, foldIndex, weight});
+    const foldIndex =
+      name === 'path' || name === 'link' ? example.pathFoldIndex : example.foldIndex;
+    examples[name].push({
+      hashes: new Int32Array(hashes),
+      isPositive: example.isPositive,
+      foldIndex,
+      weight,
+    });
   }
 
   const seenHosts = new Set<string>();
