@@ -15,7 +15,8 @@ export async function seedMailCredential(session: Session): Promise<void> {
   for (const {id, provider, address} of listMailboxes(session)) {
     const path = getAccountPath({provider, address});
     const {refreshTokens} = await requestDevServer<AccountSnapshot>(path, {type: 'inspect'});
-    const credential = {provider, address, refreshToken: refreshTokens[0] ?? null};
+    const grantedAt = session.services.getNowMs();
+    const credential = {provider, address, refreshToken: refreshTokens[0] ?? null, grantedAt};
     await getCredentialStore(session).update(credentials => ({...credentials, [id]: credential}));
     await queueDocumentUpdate(session, {
       collection: MAILBOXES_COLLECTION,

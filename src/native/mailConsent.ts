@@ -18,6 +18,9 @@ export interface GoogleAuthorizationRequest {
   isInteractive: boolean;
 }
 
+/** The `code` of a `GoogleAuthorization` rejection when Google was not reached. */
+export const GOOGLE_NETWORK_ERROR_CODE = 'ERR_GOOGLE_NETWORK';
+
 /** Google Play services' AuthorizationClient, which keeps the grant and issues access tokens. */
 export interface GoogleAuthorization {
   /** Resolves to null if the user cancels, or if consent is needed and `isInteractive` is false. */

@@ -7,7 +7,7 @@ import type {ScanActivity} from './store/scanner';
 const STALE_SCAN_AGE_MS = DAY_MS;
 
 export type MailboxStatus =
-  | {type: 'needs_consent' | 'other_phone' | 'stale' | 'scanning' | 'current'}
+  | {type: 'needs_consent' | 'other_phone' | 'other_phone_stale' | 'stale' | 'scanning' | 'current'}
   | {type: 'initial_scan'; processedCount: number; totalCount: number}
   | {type: 'failed'; error: unknown};
 
@@ -28,7 +28,7 @@ export function getMailboxStatus(mailbox: Mailbox, context: MailboxContext): Mai
     return {type: 'needs_consent'};
   }
   if (mailbox.device_id !== deviceId) {
-    return {type: 'other_phone'};
+    return {type: isScanStale(mailbox, nowMs) ? 'other_phone_stale' : 'other_phone'};
   }
   if (activity?.type === 'failed') {
     return activity;

@@ -2,7 +2,12 @@ import {createSecureStoreStandIn} from '../../../../dev/stand-ins/secureStore';
 import {getCredentialStore} from '../store/credentials';
 
 const CREDENTIALS = {
-  'mailbox-1': {provider: 'gmail', address: 'ruth@gmail.example', refreshToken: 'token'},
+  'mailbox-1': {
+    provider: 'gmail',
+    address: 'ruth@gmail.example',
+    refreshToken: 'token',
+    grantedAt: 1,
+  },
 };
 
 let secureStore;

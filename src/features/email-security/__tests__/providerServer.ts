@@ -44,9 +44,9 @@ export function setUpProviderServer() {
   beforeEach(() => {
     requests.length = 0;
   });
-  afterAll(() => {
-    server.closeAllConnections();
-    server.close();
+  afterAll(async () => {
+    server.close().closeAllConnections();
+    await once(server, 'close');
   });
 
   function createAdapter(provider, openConsentPage) {

@@ -70,6 +70,13 @@ function StatusDetail({mailbox, status, unreadableCount}: StatusDetailProps): Re
             message="Newer mail has not been checked. We’ll catch up as soon as this phone is online."
           />
         );
+      case 'other_phone_stale':
+        return (
+          <Notice
+            tone="warning"
+            message="Newer mail has not been checked. Open Porchlight on that phone to catch up."
+          />
+        );
       default:
         return unreadableCount > 0 ? (
           <Notice

@@ -1,9 +1,12 @@
-import type {GoogleAuthorization} from '../../../native/mailConsent';
+import {GOOGLE_NETWORK_ERROR_CODE, type GoogleAuthorization} from '../../../native/mailConsent';
+import {getErrorCode} from '../../../services/log';
 import type {MailAuthorizer} from './mailAuthorizer';
 import {MailError} from './mailError';
 
-function throwProviderError(error: unknown): never {
-  throw new MailError('provider', `AuthorizationClient failed: ${String(error)}`);
+function throwMailError(error: unknown): never {
+  const code = getErrorCode(error);
+  const kind = code === GOOGLE_NETWORK_ERROR_CODE ? 'network' : 'provider';
+  throw new MailError(kind, `AuthorizationClient failed with code ${code ?? 'none'}`);
 }
 
 /** Google consent on Android. Play services keeps the grant, so the app has no refresh token. */
@@ -16,7 +19,7 @@ export function createPlayServicesAuthorizer(
     async requestConsent() {
       const result = await googleAuthorization
         .authorize({scope, address: null, isInteractive: true})
-        .catch(throwProviderError);
+        .catch(throwMailError);
       if (result === null) {
         return null;
       }
@@ -29,11 +32,11 @@ export function createPlayServicesAuthorizer(
     async refreshGrant({address}, rejectedAccessToken) {
       if (rejectedAccessToken !== null) {
         // Otherwise Play services returns the rejected token from its cache.
-        await googleAuthorization.clearToken(rejectedAccessToken).catch(throwProviderError);
+        await googleAuthorization.clearToken(rejectedAccessToken).catch(throwMailError);
       }
       const result = await googleAuthorization
         .authorize({scope, address, isInteractive: false})
-        .catch(throwProviderError);
+        .catch(throwMailError);
       if (!result?.grantedScopes.includes(scope)) {
         throw new MailError('access_expired', `Silent authorization did not grant ${scope}`);
       }
@@ -41,6 +44,6 @@ export function createPlayServicesAuthorizer(
     },
 
     revokeGrant: ({address}) =>
-      googleAuthorization.revokeAccess(address, scope).catch(throwProviderError),
+      googleAuthorization.revokeAccess(address, scope).catch(throwMailError),
   };
 }

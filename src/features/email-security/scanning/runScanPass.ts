@@ -4,7 +4,13 @@ import {DAY_MS, MINUTE_MS} from '@porchlight/core/time';
 import type {MailClient, MessageEntry, MessageListing} from '../providers/mailClient';
 import {isMailError, MailError} from '../providers/mailError';
 import {createFinding} from './createFinding';
-import {addListing, recordOutcomes, SCAN_WINDOW_MS, type ScanState} from './scanState';
+import {
+  addListing,
+  listRetryEntries,
+  recordOutcomes,
+  SCAN_WINDOW_MS,
+  type ScanState,
+} from './scanState';
 
 /** Microsoft Graph allows 4 concurrent requests for a mailbox, and one is left for labelling. */
 const BATCH_SIZE = 3;
@@ -116,7 +122,7 @@ export async function runScanPass(options: ScanPassOptions): Promise<void> {
 
   try {
     await updateListing();
-    const retryEntries = [...state.failedEntries];
+    const retryEntries = listRetryEntries(state, getNowMs());
 
     while (state.pendingEntries.length > 0) {
       if ((await scanBatch(state.pendingEntries.slice(0, BATCH_SIZE))) === BATCH_SIZE) {

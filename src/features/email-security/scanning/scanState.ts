@@ -24,8 +24,10 @@ export const scanStateSchema = z.object({
   listedAt: timestampSchema.nullable(),
   /** Newest first. */
   pendingEntries: z.array(entrySchema),
-  /** Messages that could not be read. Each pass retries them for SCAN_WINDOW_MS. */
-  failedEntries: z.array(entrySchema.extend({failedAt: timestampSchema})),
+  /** Messages that could not be read. They are retried for SCAN_WINDOW_MS after `failedAt`. */
+  failedEntries: z.array(
+    entrySchema.extend({failedAt: timestampSchema, attemptedAt: timestampSchema}),
+  ),
   scannedDigests: z.array(z.string()),
   /** The number of messages processed since `pendingEntries` was last empty. */
   processedCount: z.int().nonnegative(),
@@ -63,6 +65,16 @@ export function addListing(state: ScanState, listing: MessageListing, listedAt: 
   };
 }
 
+/**
+ * Returns the failed entries that are due. Each retry downloads the whole message, possibly over
+ * mobile data, so the interval doubles up to a day.
+ */
+export function listRetryEntries({failedEntries}: ScanState, nowMs: number): MessageEntry[] {
+  return failedEntries.filter(
+    ({failedAt, attemptedAt}) => nowMs - attemptedAt >= Math.min(attemptedAt - failedAt, DAY_MS),
+  );
+}
+
 /** Moves the given entries out of the pending queue. A scanned entry also stops being failed. */
 export function recordOutcomes(
   state: ScanState,
@@ -76,14 +88,16 @@ export function recordOutcomes(
   );
   const newFailures = state.pendingEntries
     .filter(({ref}) => failedRefs.has(ref))
-    .map(entry => ({...entry, failedAt: nowMs}));
+    .map(entry => ({...entry, failedAt: nowMs, attemptedAt: nowMs}));
   return {
     ...state,
     pendingEntries,
     // Entries that just failed go last, so that retries reach every entry in turn.
     failedEntries: [
       ...state.failedEntries.filter(({ref}) => !scannedRefs.has(ref) && !failedRefs.has(ref)),
-      ...state.failedEntries.filter(({ref}) => failedRefs.has(ref)),
+      ...state.failedEntries
+        .filter(({ref}) => failedRefs.has(ref))
+        .map(entry => ({...entry, attemptedAt: nowMs})),
       ...newFailures,
     ],
     scannedDigests: [...state.scannedDigests, ...[...scannedRefs].map(getRefDigest)].slice(

@@ -11,7 +11,7 @@ import {createAccessTokenSource} from '../providers/accessTokenSource';
 import {MailError} from '../providers/mailError';
 import {discardAccessToken, getProviderAdapter} from './clients';
 import {getCredentialStore} from './credentials';
-import {forgetMailbox, revokeCredential} from './localState';
+import {deleteLocalMailboxData, revokeCredential} from './localState';
 import {
   FINDINGS_COLLECTION,
   getMailboxesQuery,
@@ -30,7 +30,7 @@ export const disconnectionHandler: ActionHandler<{mailboxId: string}> = {
     if (credential) {
       await revokeCredential(session, credential);
     }
-    await forgetMailbox(session, mailboxId);
+    await deleteLocalMailboxData(session, mailboxId);
     await getMailboxesQuery(session).refresh();
   },
 };
@@ -81,7 +81,8 @@ export async function connectMailbox(
   await getCredentialStore(session).update(async credentials => {
     const {mailbox} = await session.call(addMailboxCallable, {provider, address});
     discardAccessToken(session, mailbox.id);
-    return {...credentials, [mailbox.id]: {provider, address, refreshToken}};
+    const grantedAt = session.services.getNowMs();
+    return {...credentials, [mailbox.id]: {provider, address, refreshToken, grantedAt}};
   });
   runDetached('mailboxes_refresh_failed', getMailboxesQuery(session).refresh());
   return true;

@@ -1,4 +1,6 @@
+import {timestampSchema} from '@porchlight/core/schemas/fields';
 import {mailProviderSchema} from '@porchlight/core/schemas/mailbox';
+import {createSerialQueue} from '@porchlight/core/serialQueue';
 import {z} from 'zod';
 import {logFailure} from '../../../services/log';
 import {memoizeByObject} from '../../../services/memoize';
@@ -11,6 +13,8 @@ const credentialSchema = z.object({
   provider: mailProviderSchema,
   address: z.string(),
   refreshToken: z.string().nullable(),
+  /** The time of consent, by this phone's clock. */
+  grantedAt: timestampSchema,
 });
 export type MailCredential = z.infer<typeof credentialSchema>;
 
@@ -47,15 +51,9 @@ function parseSecret(text: string | null, userId: string): MailCredentials {
 export const getCredentialStore = memoizeByObject(
   ({services, userId}: Session): CredentialStore => {
     const {secureStore} = services;
+    const enqueue = createSerialQueue();
     let credentials: MailCredentials | undefined;
-    let lastOperation: Promise<unknown> = Promise.resolve();
     let isDestroyed = false;
-
-    function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
-      const result = lastOperation.then(operation, operation);
-      lastOperation = result;
-      return result;
-    }
 
     async function loadCredentials(): Promise<MailCredentials> {
       credentials ??= parseSecret(await secureStore.getSecret(SECRET_NAME), userId);

@@ -59,7 +59,7 @@ export async function revokeCredential(
 }
 
 /** Removes everything that this phone keeps about `mailboxId`, its credential last. */
-export async function forgetMailbox(session: Session, mailboxId: string): Promise<void> {
+export async function deleteLocalMailboxData(session: Session, mailboxId: string): Promise<void> {
   const isOtherKey = (_value: unknown, key: string): boolean => key !== mailboxId;
   await getScanStates(session).update(states => filterRecord(states, isOtherKey));
   await getMarkRecords(session).update(records =>

@@ -1,4 +1,5 @@
 import {FINDING_RETENTION_DAYS, type EmailFinding} from '@porchlight/core/schemas/emailFinding';
+import {coalesceTask, createSerialQueue} from '@porchlight/core/serialQueue';
 import {DAY_MS} from '@porchlight/core/time';
 import {logFailure} from '../../../services/log';
 import {memoizeByObject} from '../../../services/memoize';
@@ -6,7 +7,6 @@ import type {Session} from '../../../services/session';
 import {isMailError} from '../providers/mailError';
 import {applyMessageMarks, hasMarkChanges, type MessageMarks} from '../scanning/messageMarks';
 import {createMailboxClient} from './clients';
-import {createCoalescedTask} from './coalescedTask';
 import {filterRecord, getMarkRecords, type MarkRecord} from './localState';
 import {listFindings, listScannableMailboxes} from './queries';
 
@@ -64,7 +64,7 @@ async function applyMailboxMarks(session: Session, mailboxId: string): Promise<v
 }
 
 const getMarkTask = memoizeByObject((session: Session) =>
-  createCoalescedTask(async () => {
+  coalesceTask(createSerialQueue(), async () => {
     if (session.services.connectivity.getState().isOnline) {
       await Promise.all(
         listScannableMailboxes(session).map(({id}) => applyMailboxMarks(session, id)),

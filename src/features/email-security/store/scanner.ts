@@ -1,12 +1,13 @@
+import {coalesceTask, createSerialQueue, type SerialQueue} from '@porchlight/core/serialQueue';
+import {MINUTE_MS} from '@porchlight/core/time';
 import {createStore} from 'zustand';
 import {logFailure} from '../../../services/log';
 import {memoizeByObject} from '../../../services/memoize';
 import type {Session} from '../../../services/session';
 import type {ReadonlyStore} from '../../../services/store';
 import {isMailError} from '../providers/mailError';
-import {createCoalescedTask} from './coalescedTask';
 import {getCredentialStore} from './credentials';
-import {forgetMailbox, revokeCredential} from './localState';
+import {deleteLocalMailboxData, revokeCredential} from './localState';
 import {syncMessageMarks} from './markSync';
 import {getMailboxesQuery, listMailboxes, listScannableMailboxes} from './queries';
 import {scanMailbox} from './scanMailbox';
@@ -25,13 +26,20 @@ export interface Scanner {
 interface MailboxTask {
   run: () => Promise<void>;
   controller: AbortController;
-  lastRun: Promise<void>;
+  /** Outlives `controller`, so that a new pass starts only after an interrupted one has ended. */
+  enqueue: SerialQueue;
 }
 
-/** Forgets mailboxes that another phone has taken over, and revokes those that one has removed. */
+/** Firestore answers a refresh from the query's listener, which can lag behind `addMailbox`. */
+const LISTENER_LAG_ALLOWANCE_MS = 10 * MINUTE_MS;
+
+/** Deletes the credential of a mailbox that another phone scans, and revokes that of a removed one. */
 async function removeStaleCredentials(session: Session): Promise<void> {
   const credentialStore = getCredentialStore(session);
-  const credentials = Object.entries(await credentialStore.read());
+  const nowMs = session.services.getNowMs();
+  const credentials = Object.entries(await credentialStore.read()).filter(
+    ([, {grantedAt}]) => Math.abs(nowMs - grantedAt) >= LISTENER_LAG_ALLOWANCE_MS,
+  );
   if (credentials.length === 0) {
     return;
   }
@@ -45,7 +53,7 @@ async function removeStaleCredentials(session: Session): Promise<void> {
         await revokeCredential(session, credential);
       }
       await getScanner(session).stop(mailboxId);
-      await forgetMailbox(session, mailboxId);
+      await deleteLocalMailboxData(session, mailboxId);
     }
   }
 }
@@ -76,16 +84,12 @@ export const getScanner = memoizeByObject((session: Session): Scanner => {
     let task = tasks.get(mailboxId);
     if (!task || task.controller.signal.aborted) {
       const controller = new AbortController();
-      const interruptedRun = task?.lastRun ?? Promise.resolve();
-      const run = createCoalescedTask(async () => {
-        await interruptedRun;
-        await runPass(mailboxId, controller.signal);
-      });
-      task = {run, controller, lastRun: interruptedRun};
+      const enqueue = task?.enqueue ?? createSerialQueue();
+      const run = coalesceTask(enqueue, () => runPass(mailboxId, controller.signal));
+      task = {run, controller, enqueue};
       tasks.set(mailboxId, task);
     }
-    task.lastRun = task.run();
-    return task.lastRun;
+    return task.run();
   }
 
   session.addCleanup(() => {
@@ -109,7 +113,7 @@ export const getScanner = memoizeByObject((session: Session): Scanner => {
     async stop(mailboxId) {
       const matches = [...tasks].filter(([id]) => mailboxId === undefined || id === mailboxId);
       matches.forEach(([, {controller}]) => controller.abort());
-      await Promise.all(matches.map(([, {lastRun}]) => lastRun));
+      await Promise.all(matches.map(([, {enqueue}]) => enqueue(() => Promise.resolve())));
     },
   };
 });

@@ -27,12 +27,13 @@ export const STATUS_CHIPS: Record<MailboxStatus['type'], {label: string; tone: T
   scanning: {label: 'On', tone: 'success'},
   initial_scan: {label: 'On', tone: 'success'},
   other_phone: {label: 'On', tone: 'success'},
+  other_phone_stale: {label: 'Late', tone: 'warning'},
   stale: {label: 'Late', tone: 'warning'},
   failed: {label: 'Paused', tone: 'warning'},
   needs_consent: {label: 'Off', tone: 'warning'},
 };
 
-export function describeLastScan({last_scanned_at: scannedAt}: Mailbox, nowMs: number): string {
+function describeLastScan({last_scanned_at: scannedAt}: Mailbox, nowMs: number): string {
   return scannedAt === null ? 'Not checked yet' : `Checked ${formatTimeAgo(scannedAt, nowMs)}`;
 }
 
@@ -48,6 +49,7 @@ export function listStatusLines(mailbox: Mailbox, status: MailboxStatus, nowMs: 
     case 'scanning':
       return ['Checking now…'];
     case 'other_phone':
+    case 'other_phone_stale':
       return ['Connected on another phone', describeLastScan(mailbox, nowMs)];
     default:
       return [describeLastScan(mailbox, nowMs)];

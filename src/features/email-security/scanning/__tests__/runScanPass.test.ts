@@ -164,6 +164,18 @@ describe.each(PROVIDERS)('a %s scan', provider => {
     expect(scanner.reportedSubjects).toEqual(['scam 0', 'scam delayed']);
   });
 
+  it('downloads an unreadable message at doubling intervals, not in every pass', async () => {
+    scanner.deliver('unparsable');
+    const downloadMessage = jest.spyOn(scanner.client, 'downloadMessage');
+
+    for (const offsetMinutes of [0, 60, 75, 90, 105, 135]) {
+      scanner.clockOffsetMs = offsetMinutes * MINUTE_MS;
+      await scanner.scan();
+    }
+
+    expect(downloadMessage).toHaveBeenCalledTimes(3);
+  });
+
   it('stops retrying an unreadable message after 14 days', async () => {
     scanner.deliver('unparsable');
     await scanner.scan();
