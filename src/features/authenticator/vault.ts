@@ -1,5 +1,6 @@
 import type {VaultKey} from '@porchlight/core/otp/vaultFile';
 import type {AuthAccount} from '@porchlight/core/schemas/authAccount';
+import {createSerialQueue} from '@porchlight/core/serialQueue';
 import {SECOND_MS} from '@porchlight/core/time';
 import {createStore} from 'zustand';
 import {AuthenticationError} from '../../native/secureStore';
@@ -52,15 +53,10 @@ function createVault(services: VaultServices & Pick<Services, 'appState' | 'getN
   const store = createStore<VaultState>(() => LOCKED);
   /** Null while locked, and until the first account is saved. */
   let key: VaultKey | null = null;
-  let lastTask: Promise<unknown> = Promise.resolve();
   let unlockedAtMs = 0;
 
-  /** Runs tasks one at a time, so that no write is based on stale accounts. */
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = lastTask.then(task);
-    lastTask = Promise.allSettled([result]);
-    return result;
-  }
+  /** One task at a time, so that no write is based on stale accounts. */
+  const enqueueTask = createSerialQueue();
 
   function lock(): void {
     key = null;

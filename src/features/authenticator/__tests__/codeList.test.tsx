@@ -138,6 +138,18 @@ it('renames an account', async () => {
   expect(await readSavedIssuers(services)).toEqual(['Garden Shop']);
 });
 
+it('keeps an unsaved name across a relock', async () => {
+  const {services} = await openCodes([SHOP]);
+  await pressButton('Manage');
+  await pressButton('Shop, ann');
+  await fillField('Website or company', 'Garden Shop');
+
+  await setForeground(services, false);
+  await setForeground(services, true);
+
+  expect(await screen.findByLabelText('Website or company')).toHaveDisplayValue('Garden Shop');
+});
+
 it('deletes an account only after a confirmation', async () => {
   const {services} = await openCodes([SHOP, BANK]);
   await pressButton('Manage');

@@ -62,7 +62,7 @@ function PlanList({
   const add = useVaultAction(() => addAccounts(plan.additions.map(({draft}) => draft)));
   const additionCount = formatCount(plan.additions.length, 'account');
   const hasAdditions = plan.additions.length > 0;
-  const isAnyLeftBehind = plan.skipped.some(
+  const hasUnsupportedEntries = plan.skipped.some(
     ({reason}) => !['duplicate', 'trashed'].includes(reason.kind),
   );
 
@@ -81,8 +81,8 @@ function PlanList({
           />
           {plan.skipped.length > 0 && (
             <Notice
-              tone={isAnyLeftBehind ? 'warning' : 'neutral'}
-              title={`${plan.skipped.length} skipped${isAnyLeftBehind ? ', so keep your other app' : ''}`}
+              tone={hasUnsupportedEntries ? 'warning' : 'neutral'}
+              title={`${plan.skipped.length} skipped${hasUnsupportedEntries ? ', so keep your other app' : ''}`}
               message={summarizeSkipReasons(plan)}
             />
           )}

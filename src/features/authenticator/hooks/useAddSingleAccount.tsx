@@ -50,14 +50,14 @@ export function useAddSingleAccount(): SingleAccountAddition {
       await addAccounts([draft]);
     }
   });
-  const keepBoth = useVaultAction(async (draft: AccountDraft) => {
+  const addDuplicate = useVaultAction(async (draft: AccountDraft) => {
     setIsDialogVisible(false);
     await addAccounts([draft]);
   });
 
   return {
     add: add.run,
-    isPending: add.isPending || keepBoth.isPending,
+    isPending: add.isPending || addDuplicate.isPending,
     duplicateDialog: (
       <Dialog
         isVisible={isDialogVisible}
@@ -67,7 +67,7 @@ export function useAddSingleAccount(): SingleAccountAddition {
         message={duplicate ? describeDuplicate(duplicate) : undefined}
         actions={
           duplicate && !duplicate.hasSameCodes
-            ? [{label: 'Keep both', onPress: () => keepBoth.run(duplicate.draft)}]
+            ? [{label: 'Keep both', onPress: () => addDuplicate.run(duplicate.draft)}]
             : []
         }
         dismissLabel={duplicate?.hasSameCodes ? 'Close' : 'Cancel'}

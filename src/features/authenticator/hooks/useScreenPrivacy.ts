@@ -1,7 +1,8 @@
+import {createSerialQueue} from '@porchlight/core/serialQueue';
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
 import type {ScreenPrivacy} from '../../../native/screenPrivacy';
-import {logFailure} from '../../../services/log';
+import {runDetached} from '../../../services/log';
 import {memoizeByObject} from '../../../services/memoize';
 import type {Unsubscribe} from '../../../services/store';
 import {useServices} from '../../../shared/hooks/useRuntime';
@@ -10,19 +11,19 @@ import {useServices} from '../../../shared/hooks/useRuntime';
 const getPrivacyLock = memoizeByObject((screenPrivacy: ScreenPrivacy) => {
   let holderCount = 0;
   let isEnabled = false;
-  let lastChange = Promise.resolve();
+  const enqueue = createSerialQueue();
+
+  async function applyHolderCount(): Promise<void> {
+    const shouldEnable = holderCount > 0;
+    if (shouldEnable !== isEnabled) {
+      await screenPrivacy.setEnabled(shouldEnable);
+      isEnabled = shouldEnable;
+    }
+  }
 
   function changeHolderCount(change: number): void {
     holderCount += change;
-    lastChange = lastChange
-      .then(async () => {
-        const shouldEnable = holderCount > 0;
-        if (shouldEnable !== isEnabled) {
-          await screenPrivacy.setEnabled(shouldEnable);
-          isEnabled = shouldEnable;
-        }
-      })
-      .catch((error: unknown) => logFailure('screen_privacy_failed', error));
+    runDetached('screen_privacy_failed', enqueue(applyHolderCount));
   }
 
   return {

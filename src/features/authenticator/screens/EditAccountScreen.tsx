@@ -1,8 +1,9 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {getNameKey} from '@porchlight/core/otp/accountName';
-import type {AuthAccount} from '@porchlight/core/schemas/authAccount';
+import type {AccountName, AuthAccount} from '@porchlight/core/schemas/authAccount';
 import {useState, type ReactElement} from 'react';
-import {FormProvider, useForm, useWatch} from 'react-hook-form';
+import {FormProvider, useForm, useWatch, type UseFormReturn} from 'react-hook-form';
+import {useStore} from 'zustand';
 import {showBanner} from '../../../shared/components/Banner';
 import {Button} from '../../../shared/components/Button';
 import {Dialog} from '../../../shared/components/Dialog';
@@ -19,23 +20,21 @@ import {VaultGate} from '../components/VaultGate';
 import {nameFormSchema} from '../forms';
 import {useScreenPrivacy} from '../hooks/useScreenPrivacy';
 import {useVaultAction} from '../hooks/useVaultAction';
+import {getVault} from '../vault';
 import {formatAccountName, getAccountTitle} from '../wording';
 
 const TITLE = 'Edit account';
 
 interface EditFormProps {
+  form: UseFormReturn<AccountName>;
   account: AuthAccount;
   otherAccounts: AuthAccount[];
 }
 
-function EditForm({account, otherAccounts}: EditFormProps): ReactElement {
+function EditForm({form, account, otherAccounts}: EditFormProps): ReactElement {
   const services = useServices();
   const navigation = useAppNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const form = useForm({
-    resolver: zodResolver(nameFormSchema),
-    defaultValues: {issuer: account.issuer, account: account.account},
-  });
   const typedName = nameFormSchema.safeParse(useWatch({control: form.control})).data;
   const typedNameKey = typedName && getNameKey(typedName);
 
@@ -85,26 +84,41 @@ function EditForm({account, otherAccounts}: EditFormProps): ReactElement {
         dismissLabel="Keep it"
         onDismiss={() => setIsConfirming(false)}
       />
-      <DiscardGuard hasInput={form.formState.isDirty} />
     </Screen>
   );
 }
 
+/** The form's state is outside `VaultGate`, so that a typed name survives a relock. */
 export function EditAccountScreen({route}: ScreenProps<'CodesEdit'>): ReactElement {
   useScreenPrivacy();
+  const account = useStore(getVault(useServices()), state =>
+    state.status === 'unlocked'
+      ? state.accounts.find(({id}) => id === route.params.accountId)
+      : undefined,
+  );
+  const form = useForm({
+    resolver: zodResolver(nameFormSchema),
+    values: account && {issuer: account.issuer, account: account.account},
+    resetOptions: {keepDirtyValues: true},
+  });
   return (
-    <VaultGate title={TITLE}>
-      {accounts => {
-        const account = accounts.find(({id}) => id === route.params.accountId);
-        const otherAccounts = accounts.filter(other => other !== account);
-        return account ? (
-          <EditForm account={account} otherAccounts={otherAccounts} />
-        ) : (
-          <Screen title={TITLE}>
-            <Text>This account was deleted.</Text>
-          </Screen>
-        );
-      }}
-    </VaultGate>
+    <>
+      <VaultGate title={TITLE}>
+        {accounts =>
+          account ? (
+            <EditForm
+              form={form}
+              account={account}
+              otherAccounts={accounts.filter(other => other !== account)}
+            />
+          ) : (
+            <Screen title={TITLE}>
+              <Text>This account was deleted.</Text>
+            </Screen>
+          )
+        }
+      </VaultGate>
+      <DiscardGuard hasInput={form.formState.isDirty} />
+    </>
   );
 }

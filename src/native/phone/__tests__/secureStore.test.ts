@@ -4,9 +4,13 @@ import {createFilesStandIn} from '../../../../dev/stand-ins/files';
 import {createPhoneSecureStore} from '../secureStore';
 
 const mockConfirmCredential = jest.fn();
+const mockIsDeviceSecure = jest.fn();
 
 jest.mock('expo', () => ({
-  requireNativeModule: () => ({confirmCredential: mockConfirmCredential}),
+  requireNativeModule: () => ({
+    confirmCredential: mockConfirmCredential,
+    isDeviceSecure: mockIsDeviceSecure,
+  }),
 }));
 jest.mock('react-native', () => ({Platform: {}}));
 jest.mock('react-native-keychain', () => {
@@ -32,7 +36,11 @@ function createStoreOn(OS, Version, directory = createFilesStandIn().privateDire
 
 beforeEach(() => {
   jest.resetAllMocks();
-  Keychain.isPasscodeAuthAvailable.mockResolvedValue(true);
+  mockIsDeviceSecure.mockResolvedValue(true);
+  // As in the library's DeviceAvailability.kt.
+  Keychain.isPasscodeAuthAvailable.mockImplementation(
+    async () => Platform.OS === 'ios' || Platform.Version >= 30,
+  );
   Keychain.setGenericPassword.mockResolvedValue({});
   Keychain.getAllGenericPasswordServices.mockResolvedValue(['porchlight.secret.mail', 'tunnel']);
 });
@@ -58,12 +66,27 @@ it('keeps a plain secret readable in the background', async () => {
 });
 
 it('writes no protected secret without a screen lock', async () => {
-  Keychain.isPasscodeAuthAvailable.mockResolvedValue(false);
+  mockIsDeviceSecure.mockResolvedValue(false);
 
   const write = createStoreOn('android', 34).setProtectedSecret('key', 'value', 'Unlock');
 
   await expect(write).rejects.toMatchObject({reason: 'no_screen_lock'});
   expect(Keychain.setGenericPassword).not.toHaveBeenCalled();
+});
+
+it('recognizes a screen lock on Android 10', async () => {
+  await expect(createStoreOn('android', 29).hasScreenLock()).resolves.toBe(true);
+});
+
+it('opens an Android 10 secret with the passcode after a system update', async () => {
+  mockConfirmCredential.mockResolvedValue(true);
+  Keychain.getGenericPassword
+    .mockRejectedValueOnce(Object.assign(new Error(), {code: 'BIOMETRIC_NOT_ENROLLED'}))
+    .mockResolvedValueOnce({password: 'value'});
+
+  const read = createStoreOn('android', 30).getProtectedSecret('key', 'Unlock');
+
+  await expect(read).resolves.toBe('value');
 });
 
 it('reads nothing on Android 10 when the user cancels the passcode screen', async () => {
@@ -77,6 +100,8 @@ it('reads nothing on Android 10 when the user cancels the passcode screen', asyn
 
 it.each([
   ['AUTH_CANCELED', {reason: 'cancelled'}],
+  ['AUTH_ERROR', {reason: 'cancelled'}],
+  ['BIOMETRIC_VENDOR_ERROR', {reason: 'cancelled'}],
   ['BIOMETRIC_LOCKOUT', {reason: 'locked_out'}],
   ['AUTH_INVALIDATED', {code: 'AUTH_INVALIDATED'}],
 ])('reports the error %s as %j, never as a missing secret', async (code, expected) => {
@@ -94,6 +119,18 @@ it("deletes a previous iOS installation's secrets on the first launch only", asy
   await createStoreOn('ios', '17', privateDirectory).getSecret('mail');
 
   expect(Keychain.resetGenericPassword.mock.calls).toEqual([[{service: 'porchlight.secret.mail'}]]);
+});
+
+it("deletes a previous iOS installation's protected secret, which cannot be listed", async () => {
+  await createStoreOn('ios', '17').setProtectedSecret('key', 'value', 'Unlock');
+  const writeOptions = Keychain.setGenericPassword.mock.calls.map(([, , options]) => options);
+  Keychain.getAllGenericPasswordServices.mockResolvedValue(
+    writeOptions.filter(options => !options.accessControl).map(options => options.service),
+  );
+
+  await createStoreOn('ios', '17').getSecret('mail');
+
+  expect(Keychain.resetGenericPassword).toHaveBeenCalledWith({service: 'porchlight.secret.key'});
 });
 
 it('deletes nothing when the first-run marker cannot be read', async () => {
