@@ -70,6 +70,7 @@ export function createFilesStandIn(storage = createMemoryStorage()): FilesStandI
       );
     },
     shareFile: sharedFile => share({sharedFile}),
+    deleteSharedFiles: () => Promise.resolve(controls.setState({sharedFile: null})),
     shareText: sharedText => share({sharedText}),
   };
 }

@@ -18,7 +18,11 @@ async function readMetadata(filePath: string): Promise<BreachMetadata> {
     json = JSON.parse(text.decode(await readFile(filePath)));
   } catch (cause) {
     // The parser's message quotes the file, which holds addresses if the arguments are swapped.
-    throw new SyntaxError(`${filePath} is not valid JSON in UTF-8`, {cause});
+    const position = / at position \d+/.exec(String(cause))?.[0] ?? '';
+    throw new SyntaxError(
+      `${filePath} is not valid JSON${position}. Save one object as UTF-8, without comments or trailing commas.`,
+      {cause},
+    );
   }
   return parseBreachMetadata(json);
 }

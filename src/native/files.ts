@@ -25,6 +25,8 @@ export interface Files {
   pickFile(maxBytes: number): Promise<PickedFile>;
   /** Opens the share sheet, from which the user saves or sends the file. */
   shareFile(file: SharedFile): Promise<ShareResult>;
+  /** Deletes the copies that `shareFile` keeps for the receiving app. */
+  deleteSharedFiles(): Promise<void>;
   shareText(text: string): Promise<ShareResult>;
 }
 

@@ -52,7 +52,7 @@ async function runFirstCheck(dependencies: Dependencies, email: MonitoredEmail):
   }
 }
 
-function listAddress(
+function saveAddress(
   dependencies: Dependencies,
   userId: string,
   address: string,
@@ -96,7 +96,7 @@ export async function addAddress(
   {address}: {address: string},
 ): Promise<z.input<typeof addMonitoredEmailCallable.responseSchema>> {
   await consumeRateLimit(dependencies, ADD_LIMIT, userId);
-  const email = await listAddress(dependencies, userId, address);
+  const email = await saveAddress(dependencies, userId, address);
   if (email.verified) {
     await runFirstCheck(dependencies, email);
     return {state: 'verified'};

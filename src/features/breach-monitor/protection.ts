@@ -5,7 +5,7 @@ import {getBreachesQuery, getMonitoredEmailsQuery} from './queries';
 
 const ROUTE = {name: 'BreachMonitor'} as const;
 
-function summarize(status: MonitorStatus): ProtectionSummary {
+function summarizeStatus(status: MonitorStatus): ProtectionSummary {
   switch (status.state) {
     case 'empty':
       return {isOn: false, label: 'Not set up', tone: 'neutral', concerns: []};
@@ -37,7 +37,7 @@ export const breachProtection: ProtectionModule = {
     const emails = getMonitoredEmailsQuery(session).getState();
     const breaches = getBreachesQuery(session).getState();
     return emails.status === 'ready' && breaches.status === 'ready'
-      ? summarize(getMonitorStatus(emails.items, breaches.items, session.services.getNowMs()))
+      ? summarizeStatus(getMonitorStatus(emails.items, breaches.items, session.services.getNowMs()))
       : null;
   },
 };

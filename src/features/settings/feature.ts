@@ -36,4 +36,6 @@ export const settingsFeature: Feature = {
     {name: 'DeleteData', component: DeleteDataScreen},
   ],
   tab: {route: 'Settings', label: 'Settings', icon: 'cog-outline', activeIcon: 'cog'},
+  // "Export my data" leaves the account's data in the cache, in plain text.
+  clearUserData: ({services}) => services.files.deleteSharedFiles(),
 };

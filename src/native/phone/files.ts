@@ -1,6 +1,6 @@
 import {requireNativeModule} from 'expo';
 import {getDocumentAsync} from 'expo-document-picker';
-import {File, Paths} from 'expo-file-system';
+import {Directory, File, Paths} from 'expo-file-system';
 import Share, {type ShareOptions} from 'react-native-share';
 import type {Files, PickedFile, PrivateDirectory, SharedFile, ShareResult} from '../files';
 
@@ -27,12 +27,23 @@ async function openShareSheet(options: ShareOptions): Promise<ShareResult> {
   return result.success ? 'shared' : 'cancelled';
 }
 
+function getShareDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared-files');
+}
+
 async function shareFile({name, mimeType, text}: SharedFile): Promise<ShareResult> {
   // The file stays in the cache: on Android the sheet resolves before the receiver has read it.
-  const file = new File(Paths.cache, name);
-  file.create({overwrite: true});
+  const file = new File(getShareDirectory(), name);
+  file.create({intermediates: true, overwrite: true});
   file.write(text);
   return openShareSheet({url: file.uri, type: mimeType});
+}
+
+function deleteSharedFiles(): void {
+  const directory = getShareDirectory();
+  if (directory.exists) {
+    directory.delete();
+  }
 }
 
 export function createPhoneFiles(): Files {
@@ -40,6 +51,7 @@ export function createPhoneFiles(): Files {
     privateDirectory: requireNativeModule<PrivateDirectory>('PrivateDirectory'),
     pickFile,
     shareFile,
+    deleteSharedFiles: () => Promise.resolve().then(deleteSharedFiles),
     shareText: text => openShareSheet({message: text}),
   };
 }

@@ -63,10 +63,22 @@ describe('parseBreachMetadata', () => {
     });
   });
 
-  it.each([{BreachDate: '14/03/2026'}, {Name: 'a/b'}, {IsFabricated: true}, {IsRetired: true}])(
-    'refuses %j and names the field',
-    change => {
-      expect(() => parseBreachMetadata({...breach, ...change})).toThrow(Object.keys(change)[0]);
-    },
-  );
+  it('reads no-break spaces and line breaks as spaces', () => {
+    const change = {Title: 'The\nShop', DataClasses: ['Credit\u00A0cards']};
+
+    expect(parseBreachMetadata({...breach, ...change})).toMatchObject({
+      name: 'The Shop',
+      data_classes: ['Credit cards'],
+    });
+  });
+
+  it.each([
+    {BreachDate: '14/03/2026'},
+    {Title: 'Shop\0'},
+    {Name: 'a/b'},
+    {IsFabricated: true},
+    {IsRetired: true},
+  ])('refuses %j and names the field', change => {
+    expect(() => parseBreachMetadata({...breach, ...change})).toThrow(Object.keys(change)[0]);
+  });
 });

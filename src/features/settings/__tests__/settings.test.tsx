@@ -1,6 +1,8 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {createTestServices, openTestSession} from '../../../__tests__/support/createTestServices';
 import {renderApp} from '../../../__tests__/support/renderApp';
 import {getNotificationLevel} from '../../alerts/notificationLevel';
+import {settingsFeature} from '../feature';
 
 const pressButton = async name => fireEvent.press(await screen.findByRole('button', {name}));
 
@@ -37,6 +39,15 @@ it("hands the server's copy to the share sheet as a file", async () => {
   await waitFor(() => expect(services.files.controls.getState().sharedFile).not.toBeNull());
   const {name, text} = services.files.controls.getState().sharedFile;
   expect([name, JSON.parse(text)]).toEqual(['porchlight-data-2027-01-10.json', data]);
+});
+
+it('deletes the copy of an export when the session ends', async () => {
+  const services = createTestServices();
+  await services.files.shareFile({name: 'data.json', mimeType: 'application/json', text: '{}'});
+
+  await settingsFeature.clearUserData(await openTestSession(services));
+
+  expect(services.files.controls.getState().sharedFile).toBeNull();
 });
 
 it('shares the app with family', async () => {
