@@ -1,6 +1,6 @@
 import {findBrandByDomain} from '../brands/brands';
 import type {LinkOptions} from '../links/analyzeLink';
-import {servesUserContent} from '../links/host';
+import {servesUserContent, splitHost} from '../links/host';
 import type {LinkVerdict} from '../links/linkVerdict';
 import {parseUrl} from '../links/url';
 import {getLinkTrust, type LinkTrust} from '../messages/linkTrust';
@@ -8,13 +8,18 @@ import type {SenderAssessment} from './assessSender';
 import type {Finding} from './finding';
 import {areRelatedHosts} from './mailDomains';
 import type {Anchor} from './readHtml';
-import {selectLinks, type SelectedLink} from './selectLinks';
+import {MAX_URL_LENGTH, selectLinks, type SelectedLink} from './selectLinks';
 
 export const MAX_LINK_COUNT = 1000;
 
 /** A web page served straight from object storage, which costs nothing and needs no domain. */
 const STORED_PAGE_URL =
   /^https?:\/\/[^/]*(?:storage\.googleapis\.com|amazonaws\.com|core\.windows\.net|r2\.dev|ipfs)[^?]*(?:\.html?|\/ipfs\/)/;
+/** A page in a directory that holds a site's own software, where intruders place their kits. */
+const COMPROMISED_SITE_URL =
+  /^[^?#]*\/(?:wp-(?:admin|content|includes)|\.well-known)\/(?:[^?#]*(?:\/|\.php|\.html?))?(?:[?#]|$)/i;
+/** Kits read the victim's address from the fragment, which a genuine server never receives. */
+const ADDRESS_FRAGMENT_URL = /^[^#]*#[^/=]{0,64}(?:@|%40)[\w-]+\./;
 const DECEPTIVE_LINK_CODES = new Set([
   'brand_in_subdomain',
   'brand_lookalike',
@@ -58,8 +63,13 @@ function getDestination(verdict: LinkVerdict, sender: SenderAssessment): Destina
   ) {
     return 'own';
   }
+  // A billing or support service gives each customer a subdomain: `shop.billing.example`.
+  const isSenderTenant =
+    trust === 'established' &&
+    sender.host !== null &&
+    splitHost(verdict.host).subdomain === splitHost(sender.host).label;
   const isTracker = verdict.reasons.some(reason => reason.code === 'click_tracker');
-  return isTracker && trust !== 'risky' ? 'tracker' : trust;
+  return (isTracker || isSenderTenant) && trust !== 'risky' ? 'tracker' : trust;
 }
 
 function getTextMismatchPoints(
@@ -84,10 +94,13 @@ function getTextMismatchPoints(
 
 function getRiskyLinkPoints({risk, reasons}: LinkVerdict): number {
   const codes = reasons.map(reason => reason.code);
+  if (codes.includes('ip_host')) {
+    return 3.5;
+  }
   if (risk === 'high') {
     return codes.some(code => DECEPTIVE_LINK_CODES.has(code)) ? 4 : 2.5;
   }
-  return codes.includes('ip_host') || codes.includes('user_content') ? 2.5 : 1.5;
+  return codes.includes('user_content') ? 2.5 : 1.5;
 }
 
 function findLinkFindings(
@@ -108,6 +121,13 @@ function findLinkFindings(
       signal: 'hidden_destination',
       points: STORED_PAGE_URL.test(verdict.url) ? 2.5 : 1.5,
     });
+  }
+  const url = link.anchor.url.slice(0, MAX_URL_LENGTH);
+  if (
+    link.role !== 'footer' &&
+    (COMPROMISED_SITE_URL.test(url) || ADDRESS_FRAGMENT_URL.test(url))
+  ) {
+    findings.push({signal: 'risky_link', points: 2.5});
   }
   findings.push({signal: 'link_text_mismatch', points: getTextMismatchPoints(link, sender)});
   return findings.filter(finding => finding.points > 0);

@@ -24,7 +24,8 @@ const SERVICE_WORDS = parseWordSet(`
   security server service services shipping storage store subscription support system team tracking
   update verification wallet webmail
   antivirus atendimento authority docs email hr kundenservice lottery mail payroll postal soporte tax
-  voicemail
+  voicemail aviso kundendienst klantenservice seguridad servicio servizio sicherheit suporte survey
+  winner
 `);
 const FILLER_WORDS = parseWordSet('com inc ltd llc the my your from of and uk us <number>');
 /** Suffixes that cost little and rarely carry genuine mail. */
@@ -46,6 +47,7 @@ export interface SenderAssessment {
   isVerified: boolean;
   /** True when the display name has a word such as "support" or "billing". */
   hasServiceName: boolean;
+  nameTokens: string[];
   /** The display name's distinctive words. */
   nameWords: string[];
   findings: Finding[];
@@ -196,5 +198,5 @@ export function assessSender(sender: ForwardedSender, email: ParsedEmail): Sende
   }
   const nameWords = words.filter(word => !SERVICE_WORDS.has(word) && !FILLER_WORDS.has(word));
   const isVerified = sender.authentication.dmarc === 'pass';
-  return {host, type, owner, isVerified, hasServiceName, nameWords, findings};
+  return {host, type, owner, isVerified, hasServiceName, nameTokens: words, nameWords, findings};
 }

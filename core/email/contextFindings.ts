@@ -27,11 +27,16 @@ const NOTICE_CONCEPTS: Concept[] = [
   'device_problem',
 ];
 
-function getUnrelatedLinkPoints({sender, links, concepts, echoesRecipient}: EmailEvidence): number {
-  const isStranger =
-    !links.hasOwnLink &&
-    sender.type !== 'established' &&
+function getUnrelatedLinkPoints(evidence: EmailEvidence, hasScamWording: boolean): number {
+  const {sender, links, concepts, echoesRecipient} = evidence;
+  // A mail administrator has no reason to send users to another site, whatever its own domain.
+  const isUnknownSender =
+    sender.type !== 'established' ||
+    (sender.owner === null && hasAnyConcept(concepts, ['mailbox_problem', 'mail_administrator']));
+  const isNotice =
+    hasScamWording ||
     hasAnyConcept(concepts, [...NOTICE_CONCEPTS, 'service_topic', 'investment_offer']);
+  const isStranger = !links.hasOwnLink && isUnknownSender && isNotice;
   if (!links.hasUnrelatedAction) {
     return links.hasForeignAction && isStranger ? 1 : 0;
   }
@@ -58,8 +63,8 @@ function borrowsBrand({tokens, sender, links, concepts}: EmailEvidence): boolean
   );
 }
 
-/** True when the display name is an organisation's and appears in no address or link. */
-function hasUnsupportedName({sender, links, tokens, concepts}: EmailEvidence): boolean {
+/** Scores a display name that is an organisation's and appears in no address or link. */
+function getUnsupportedNamePoints({sender, links, tokens, concepts}: EmailEvidence): number {
   const {nameWords, hasServiceName, host} = sender;
   if (
     host === null ||
@@ -67,7 +72,7 @@ function hasUnsupportedName({sender, links, tokens, concepts}: EmailEvidence): b
     sender.owner !== null ||
     sender.type === 'webmail'
   ) {
-    return false;
+    return 0;
   }
   const hosts = [host, ...links.hosts].join(' ');
   const initials = nameWords.map(word => word.charAt(0)).join('');
@@ -78,22 +83,36 @@ function hasUnsupportedName({sender, links, tokens, concepts}: EmailEvidence): b
     hasServiceName ||
     (nameWords.length > 0 && concepts.has('generic_greeting')) ||
     (nameWords.length === 1 && tokens.includes(nameWords[0] ?? ''));
-  return isOrganization && !isSupported && links.hasForeignAction;
+  if (!isOrganization || isSupported) {
+    return 0;
+  }
+  if (links.hasForeignAction) {
+    return 1.5;
+  }
+  // Popular platforms send under their customers' names; an unknown domain rarely does.
+  return sender.type === 'other' && nameWords.length > 0 ? 1 : 0;
 }
 
 /** Circumstances that are common in honest mail, and count only when something else is wrong. */
-export function findContextFindings(evidence: EmailEvidence): Finding[] {
+export function findContextFindings(evidence: EmailEvidence, hasScamWording: boolean): Finding[] {
   const {sender, concepts} = evidence;
   const speaksForService =
     hasAnyConcept(concepts, ['generic_greeting', 'mail_administrator']) ||
     (concepts.has('click_request') && hasAnyConcept(concepts, NOTICE_CONCEPTS));
   const webmailPoints = speaksForService ? 2 : 0.5;
+  const isBareLink =
+    evidence.isLinkOnly && sender.type === 'other' && !evidence.links.hasOnlyEstablishedLinks;
+  const isArchivedDocument =
+    evidence.attachmentSignals.includes('archive_attachment') &&
+    hasAnyConcept(concepts, ['invoice_notice', ...NOTICE_CONCEPTS]);
   const findings: Finding[] = [
-    {signal: 'unrelated_link', points: getUnrelatedLinkPoints(evidence)},
+    {signal: 'unrelated_link', points: getUnrelatedLinkPoints(evidence, hasScamWording)},
     {signal: 'brand_name_mismatch', points: borrowsBrand(evidence) ? 1.5 : 0},
-    {signal: 'irregular_address', points: hasUnsupportedName(evidence) ? 1.5 : 0},
+    {signal: 'irregular_address', points: getUnsupportedNamePoints(evidence)},
     {signal: 'personal_address', points: sender.type === 'webmail' ? webmailPoints : 0},
     {signal: 'hidden_recipients', points: evidence.hasHiddenRecipients ? 1.5 : 0},
+    {signal: 'hidden_destination', points: isBareLink ? 1.5 : 0},
+    {signal: 'archive_attachment', points: isArchivedDocument ? 2 : 0},
     {signal: 'disguised_text', points: evidence.hasDisguisedBody ? 1.5 : 0},
   ];
   return findings.filter(finding => finding.points > 0);

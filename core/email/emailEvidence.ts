@@ -1,7 +1,7 @@
 import type {LinkOptions} from '../links/analyzeLink';
 import type {ExtractedLink} from '../links/extractLinks';
 import {findConcepts, type Concepts} from '../messages/findConcepts';
-import {tokenizeText} from '../messages/tokenizeText';
+import {SENTENCE_END, tokenizeText} from '../messages/tokenizeText';
 import {hashWording} from '../messages/wordingFeatures';
 import {assessLinks, type LinkAssessment} from './assessLinks';
 import {assessSender, type SenderAssessment} from './assessSender';
@@ -19,6 +19,7 @@ export const MAX_PLAIN_TEXT_LENGTH = 256 * 1024;
 /** The wording model also learns from texts, so it reads a comparable length. */
 const MODEL_TOKEN_COUNT = 120;
 const MAX_PADDED_OPENING_LENGTH = 10 * MAX_WORDING_LENGTH;
+const MAX_LINK_ONLY_TEXT_LENGTH = 60;
 const MAX_SUBJECT_LENGTH = 1000;
 /** Preview-text padding: runs of invisible characters between spaces. */
 const PADDING = /(?:[\s\u00ad\u200b-\u200d\u2060\ufeff]|\u034f){4,}/g;
@@ -36,6 +37,8 @@ export interface EmailEvidence {
   tokens: string[];
   wordingHashes: number[];
   hasDisguisedBody: boolean;
+  /** The body is a link with hardly any text, usually around a picture that filters cannot read. */
+  isLinkOnly: boolean;
   hasPasswordField: boolean;
   hasHiddenRecipients: boolean;
   /** A bounce, whose talk of full mailboxes and failed delivery is no pretext. */
@@ -50,6 +53,9 @@ export interface EmailEvidence {
  * which nobody can tap in mail, at several times the cost.
  */
 function findClickableLinks(text: string): ExtractedLink[] {
+  if (!text.includes('/') && !/www\./i.test(text)) {
+    return [];
+  }
   return Array.from(text.matchAll(CLICKABLE_LINK), ({0: url, index}) => ({
     url,
     start: index,
@@ -110,7 +116,7 @@ export async function collectEmailEvidence(
     .slice(0, MAX_WORDING_LENGTH);
   const wording = `${subject}\n\n${opening}`;
   const {tokens, disguisedWordCount} = tokenizeText(wording, findClickableLinks(wording));
-  const concepts = findConcepts(tokens);
+  const concepts = findConcepts([...sender.nameTokens, SENTENCE_END, ...tokens]);
   return {
     from: {name: resolvedSender.name, address: resolvedSender.address},
     subject,
@@ -121,6 +127,8 @@ export async function collectEmailEvidence(
     tokens,
     wordingHashes: hashWording(tokens.slice(0, MODEL_TOKEN_COUNT), concepts),
     hasDisguisedBody: disguisedWordCount >= 3,
+    isLinkOnly:
+      email.html !== '' && links.hosts.length > 0 && opening.length <= MAX_LINK_ONLY_TEXT_LENGTH,
     hasPasswordField: body.hasPasswordField,
     hasHiddenRecipients: /undisclosed|^recipients\b/i.test(getHeader(email, 'to') ?? ''),
     isDeliveryReport:

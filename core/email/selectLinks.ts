@@ -3,13 +3,16 @@ import {analyzeLink, type LinkOptions} from '../links/analyzeLink';
 import {findExecutableFile} from '../links/downloads';
 import type {LinkVerdict} from '../links/linkVerdict';
 import {parseUrl} from '../links/url';
+import {getLinkTrust} from '../messages/linkTrust';
 import type {Anchor} from './readHtml';
 
-const MAX_URL_LENGTH = 4096;
+export const MAX_URL_LENGTH = 4096;
 
 const ACTION_TEXT =
   /click|here|verif|confirm|log ?[io]n|sign[ -]?[io]n|update|upgrade|review|view|open|download|claim|pay|continue|restore|release|keep|activate|unlock|renew|track|start|access|secure|cancel|aqui|hier|ici/i;
-const FOOTER_TEXT = /unsubscribe|opt[ -]?out|preferences|privacy|terms|browser|web version/i;
+const FOOTER_TEXT = /unsubscribe|opt[ -]?out|preferences|browser|web version/i;
+/** Small print, unless the text also asks to act: "Confirm the new terms". */
+const LEGAL_TEXT = /privacy|terms/i;
 const URL_TEXT = /^\s*(?:https?:\/\/|www\.)\S+\s*$/i;
 const URL_PARTS = /^([^/?#]*(?:\/\/[^/?#]*)?)([^?#]*)/;
 const EMBEDDED_URL = /https?(?::|%3a|-3a)|=(?:\/\/|%2f%2f)|\/amp\//i;
@@ -30,7 +33,10 @@ function getRole(anchorText: string): LinkRole {
   if (FOOTER_TEXT.test(anchorText)) {
     return 'footer';
   }
-  return ACTION_TEXT.test(anchorText) ? 'action' : 'other';
+  if (ACTION_TEXT.test(anchorText)) {
+    return 'action';
+  }
+  return LEGAL_TEXT.test(anchorText) ? 'footer' : 'other';
 }
 
 function isListed(url: string, {lookupBlocklist}: LinkOptions): boolean {
@@ -38,10 +44,25 @@ function isListed(url: string, {lookupBlocklist}: LinkOptions): boolean {
   return parsedUrl !== null && Boolean(lookupBlocklist?.(parsedUrl));
 }
 
-/** Returns a verdict without running the link models, when the sender's own site needs none. */
-function judgeOwnLink(origin: string, isOwnHost: (host: string) => boolean): LinkVerdict | null {
+/** A popular site that neither publishes its users' pages nor forwards elsewhere. */
+function isPlainSite(host: string): boolean {
+  return getLinkTrust({host, risk: 'none'}) === 'established';
+}
+
+/**
+ * Returns a verdict without running the link models, which are the largest cost per message, for
+ * the sender's own site and for a popular site that the reader is not asked to visit.
+ */
+function judgeByOrigin(
+  origin: string,
+  role: LinkRole,
+  isOwnHost: (host: string) => boolean,
+): LinkVerdict | null {
   const url = parseUrl(origin);
-  if (url === null || url.userInfo !== null || !isOwnHost(url.host)) {
+  if (url === null || url.userInfo !== null) {
+    return null;
+  }
+  if (!isOwnHost(url.host) && (role === 'action' || !isPlainSite(url.host))) {
     return null;
   }
   const {host} = url;
@@ -76,8 +97,8 @@ export function selectLinks(
       isListed(url, options);
     const target = isDistinct ? url : `${origin} ${role === 'action'}`;
     if (!verdictsByTarget.has(target)) {
-      const ownVerdict = isDistinct ? null : judgeOwnLink(origin, isOwnHost);
-      verdictsByTarget.set(target, ownVerdict ?? analyzeLink(url, options));
+      const originVerdict = isDistinct ? null : judgeByOrigin(origin, role, isOwnHost);
+      verdictsByTarget.set(target, originVerdict ?? analyzeLink(url, options));
     }
     const verdict = verdictsByTarget.get(target);
     if (verdict) {

@@ -18,7 +18,7 @@ export const LINK_TRUST_LEVELS = [
  */
 export type LinkTrust = (typeof LINK_TRUST_LEVELS)[number];
 
-export function getLinkTrust({host, risk}: LinkVerdict): LinkTrust {
+export function getLinkTrust({host, risk}: Pick<LinkVerdict, 'host' | 'risk'>): LinkTrust {
   if (compareRisks(risk, 'medium') >= 0) {
     return 'risky';
   }

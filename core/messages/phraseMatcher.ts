@@ -6,7 +6,7 @@ import {SENTENCE_END, tokenizeText} from './tokenizeText';
  * - `a|b` matches either alternative, and `sign_in` is an alternative of two words;
  * - `suspend*` matches any word with that prefix, which must have at least 4 characters;
  * - `~3` skips up to 3 tokens within a sentence, and `~~3` also across sentences;
- * - `<link>`, `<phone>`, `<email>`, `<money>` and `<number>` match the tokenizer's placeholders.
+ * - `<link>`, `<phone>` and the like match the tokenizer's placeholders.
  *
  * Phrases are indexed by their first word and gaps are bounded, so matching is linear in the text.
  */

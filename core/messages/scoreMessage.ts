@@ -4,7 +4,7 @@ import {hasAnyConcept, type Concept} from './findConcepts';
 import type {LinkTrust} from './linkTrust';
 import type {MessageEvidence} from './messageEvidence';
 
-export const MEDIUM_MESSAGE_SCORE = 0.75;
+export const MEDIUM_MESSAGE_SCORE = 0.6;
 const LOW_MESSAGE_SCORE = 0.25;
 const HIGH_MESSAGE_SCORE = 4;
 
@@ -19,6 +19,8 @@ const POINTS_BY_LINK_TRUST: Record<LinkTrust, number> = {
 };
 const PRETEXT_POINTS = 0.75;
 const PRETEXT_WITH_DOUBTFUL_LINK_POINTS = 2.25;
+/** Banks end a record of a transaction with a dispute link, often on a short domain of their own. */
+const ROUTINE_DISPUTE_LINK_POINTS = 0.75;
 const STRONG_PATTERN_POINTS = 1;
 const ROUTINE_NOTICE_POINTS = -1.25;
 const BRAND_LINK_MISMATCH_POINTS = 1;
@@ -26,11 +28,12 @@ const DISGUISED_SPELLING_POINTS = 1;
 /** Without a link, a number or a request, a notice gives its reader no way to be harmed. */
 const NO_CHANNEL_POINTS = -0.75;
 
-const ROUTINE_CONCEPTS: Concept[] = [
+export const ROUTINE_CONCEPTS: Concept[] = [
   'code_delivery',
   'transaction_record',
   'safety_advice',
   'optional_action',
+  'requested_action',
   'appointment',
 ];
 
@@ -39,7 +42,9 @@ function getPatternPoints({patterns, concepts, linkTrust}: MessageEvidence): num
   // "Not you? Call us" closes most genuine bank alerts.
   const hasPretext = patterns.some(pattern => pattern.strength !== 'dispute');
   if (hasDoubtfulLink && patterns.length > 0) {
-    return PRETEXT_WITH_DOUBTFUL_LINK_POINTS;
+    return !hasPretext && concepts.has('transaction_record')
+      ? ROUTINE_DISPUTE_LINK_POINTS
+      : PRETEXT_WITH_DOUBTFUL_LINK_POINTS;
   }
   if (hasAnyConcept(concepts, ROUTINE_CONCEPTS)) {
     return hasPretext ? 0 : ROUTINE_NOTICE_POINTS;
@@ -47,15 +52,23 @@ function getPatternPoints({patterns, concepts, linkTrust}: MessageEvidence): num
   return hasPretext ? PRETEXT_POINTS : 0;
 }
 
+function getChannelPoints({linkTrust, concepts, hasPhoneNumber}: MessageEvidence): number {
+  if (linkTrust === null) {
+    return hasPhoneNumber || concepts.has('click_request') ? 0 : NO_CHANNEL_POINTS;
+  }
+  // A brand's real address says nothing about the number that the reader is asked to call.
+  const isCallback =
+    hasAnyConcept(concepts, ['dispute_callback', 'cancel_callback']) &&
+    !concepts.has('transaction_record');
+  return linkTrust === 'established' && isCallback ? 0 : POINTS_BY_LINK_TRUST[linkTrust];
+}
+
 export function scoreMessage(evidence: MessageEvidence, wordingModel: LinearModel): number {
   const {linkTrust, patterns} = evidence;
-  let score = scoreLinearModel(wordingModel, evidence.wordingHashes) + getPatternPoints(evidence);
-  if (linkTrust !== null) {
-    score += POINTS_BY_LINK_TRUST[linkTrust];
-  } else if (!evidence.hasPhoneNumber && !evidence.concepts.has('click_request')) {
-    score += NO_CHANNEL_POINTS;
-  }
-
+  let score =
+    scoreLinearModel(wordingModel, evidence.wordingHashes) +
+    getPatternPoints(evidence) +
+    getChannelPoints(evidence);
   if (evidence.hasBrandLinkMismatch) {
     score += BRAND_LINK_MISMATCH_POINTS;
   }

@@ -7,7 +7,8 @@ export const SENTENCE_END = '.';
 export interface TokenizedText {
   /**
    * Lower-case words without diacritics or apostrophes, single CJK characters, `SENTENCE_END`, and
-   * the placeholders `<link>`, `<email>`, `<phone>`, `<money>`, `<fortune>` and `<number>`.
+   * the placeholders `<link>`, `<email>`, `<phone>`, `<money>`, `<fortune>`, `<number>` and
+   * `<masked>`, which is a partly hidden account number such as `XX1234`.
    */
   tokens: string[];
   /** The number of words spelled to evade filters: `P a y P a l`, `acc0unt`, `wal-let`. */
@@ -35,13 +36,14 @@ const SWAPPED_LETTER = /[a-z]II?(?=(?:ing|e|ed)?\b)|\bl(?=mp[a-z]{4}|n[vfs][a-z]
 const TOKEN_BEFORE_IGNORED_STOP = /^(?:\.|mr|mrs|ms|dr|no)$/;
 
 const AMOUNT = '\\d(?:[\\d,.]{0,18}\\d)?';
-const CURRENCY_CODE = '(?:usd|gbp|eur|aud|cad|sgd|inr|aed|rs)';
+const CURRENCY_CODE = '(?:usd|gbp|eur|aud|cad|sgd|inr|aed|rs|nzd|chf|zar|ngn|ghs|ksh|pkr|php|rm)';
 const TOKEN = new RegExp(
   [
     `((?:(?:us|r)?[$£€₹¥]|${CURRENCY_CODE}[.:]?) ?${AMOUNT}(?: ?(?:million|m)\\b)?|${AMOUNT} ?(?:[$£€]|(?:${CURRENCY_CODE}|dollars|pounds|euros?)\\b))`,
     // Scammers write the letter o for zero and pad numbers with punctuation.
     '(\\d(?:[ ().~*_\\u2010-\\u2015-]{0,4}(?:\\d|o(?![a-np-z]))){8,14})',
     `(${AMOUNT}(?![a-z\\d]))`,
+    '((?:x{1,16}|\\*{1,16})\\d{3,6}(?![a-z\\d]))',
     '[a-z\\d\\u0430-\\u044f]+',
     '[\\u3040-\\u30ff\\u4e00-\\u9fff\\ue000\\ue001]',
     '([.!?\\u3002]|\\n[ \\t\\r]{0,8}\\n)',
@@ -102,7 +104,8 @@ function isFortune(amount: string): boolean {
   return wholeUnits >= MIN_FORTUNE_AMOUNT || /(?:million|m)$/.test(amount);
 }
 
-function toToken([text, amount, digitRun, number, sentenceEnd]: RegExpMatchArray): string {
+function toToken(match: RegExpMatchArray): string {
+  const {0: text, 1: amount, 2: digitRun, 3: number, 4: maskedNumber, 5: sentenceEnd} = match;
   if (amount) {
     return isFortune(amount) ? '<fortune>' : '<money>';
   }
@@ -112,6 +115,9 @@ function toToken([text, amount, digitRun, number, sentenceEnd]: RegExpMatchArray
   }
   if (number) {
     return '<number>';
+  }
+  if (maskedNumber) {
+    return '<masked>';
   }
   if (sentenceEnd) {
     return SENTENCE_END;

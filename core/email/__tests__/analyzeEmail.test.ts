@@ -140,6 +140,42 @@ describe('analyzeEmail', () => {
     expect(await analyze(fields)).toMatchObject({risk: 'none', reasons: [], signals: []});
   });
 
+  it.each([
+    [
+      "a page in a site's software directory",
+      'risky_link',
+      {html: buildLockedAccountHtml('https://shop.example/wp-includes/id/')},
+    ],
+    [
+      "the reader's address in a link's fragment",
+      'risky_link',
+      {html: buildLockedAccountHtml('https://shop.example/id#ann@home.example')},
+    ],
+    [
+      'a prize whose body is only a linked picture',
+      'hidden_destination',
+      {subject: 'You have won a prize', html: '<a href="https://other.example"><img src="a"></a>'},
+    ],
+    [
+      'an action link whose text mentions terms',
+      'unrelated_link',
+      {html: 'Your mailbox is full. <a href="https://other.example">Confirm the new terms</a>'},
+    ],
+  ])('flags %s', async (_, signal, fields) => {
+    expect(await analyze(fields)).toMatchObject({
+      risk: FLAGGED,
+      signals: expect.arrayContaining([signal]),
+    });
+  });
+
+  it("does not read a newsletter's footer as a mailbox threat", async () => {
+    const verdict = await analyze({
+      html: 'Spring fair on Sunday. <a href="https://other.example">View the programme</a> To stop receiving these emails, unsubscribe.',
+    });
+
+    expect(verdict.risk).toBe('none');
+  });
+
   it('decodes a brand name behind a comment and reports the real address', async () => {
     const verdict = await analyze({from: '(junk) =?utf-8?B?VVBT?= <x@free.test>'});
 

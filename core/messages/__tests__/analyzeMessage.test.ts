@@ -107,6 +107,10 @@ describe('analyzeMessage', () => {
     ],
     ['a family message', 'Hi Mum, running late. Can you put the oven on?'],
     ['a thank-you for a gift card', 'Thanks for the gift card, Grandpa!'],
+    [
+      'a transfer record with a masked account and a dispute number',
+      'Rs.900 sent from A/c XX4410 to Corner Shop. Not you? Call 18005550199',
+    ],
     ['an empty text', ''],
   ])('passes %s', (_, text) => {
     expect(analyzeMessage(text)).toMatchObject({risk: 'none', kind: null, reasons: []});
@@ -124,6 +128,13 @@ describe('analyzeMessage', () => {
     const {risk, kind, reasons} = analyzeMessage(text);
 
     expect(analyzeMessage(transform(text))).toMatchObject({risk, kind, reasons});
+  });
+
+  it("flags a callback request that also names the brand's real site", () => {
+    const text =
+      'Your amazon.com order of $1,299 is placed. To cancel it, call 1-800-555-0199 now.';
+
+    expect(analyzeMessage(text)).toMatchObject({risk: FLAGGED, kind: 'fake_invoice'});
   });
 
   it('finds a request at the end of a long chat', () => {

@@ -26,6 +26,7 @@ export const ACCOUNT_PHRASES = {
     'someone|somebody ~4 tried|attempted|accessed|logged|signed|using',
     'payment|withdrawal|login|transfer|transaction ~3 attempted|requested',
     'violat*|infring*|against ~4 policy|policies|terms|standards|copyright|guidelines',
+    'to stop|cancel|decline|reject|reverse ~2 it|this|payment|transfer|transaction|request ~3 <link>',
   ],
   not_you: [
     'not_you|wasnt_you|isnt_you|not_u|not_yours',
@@ -39,7 +40,8 @@ export const ACCOUNT_PHRASES = {
   mailbox_problem: [
     `${MAILBOX} ~5 full|exceeded|quota|limit_reached|out_of_space|deactivation|termination|upgrade_required|validation|revalidat*`,
     'exceeded|reached ~4 storage|quota',
-    'stop|unable|not_be_able|no_longer ~3 receiv*|sending ~2 mail|mails|email|emails|messages',
+    // "To stop receiving emails" is a newsletter's footer, so the loss must be a prediction.
+    'will_stop|may_stop|unable|not_be_able|will_no_longer ~3 receiv*|sending ~2 mail|mails|email|emails|messages',
     'storage|mailbox|quota ~2 <number> used|full',
     'password ~6 expire|expires|expired|expiring|expiry|expiration',
     'pending|undelivered|held|quarantined|delayed|blocked|withheld|suspended ~2 messages|mails|emails|incoming',
@@ -49,6 +51,7 @@ export const ACCOUNT_PHRASES = {
     'photos|videos|files|data ~5 will_be|permanently ~1 deleted|removed|lost|erased',
     'old|classic|outdated|new|latest version ~4 mailbox|webmail|mail|email',
     'upgrade|migrate|validate|revalidate|reactivate ~3 mailbox|webmail|email_account|mail_account|e_mail_account',
+    'messages|mails|emails ~4 not_delivered|failed_to_deliver|undeliver*|rejected ~8 inbox|mailbox|server',
   ],
   mail_administrator: [
     'mail|email|webmail|mailbox|server|system|it|ict ~1 administrator|admin|helpdesk|help_desk|service_desk',
@@ -60,6 +63,7 @@ export const ACCOUNT_PHRASES = {
     'document|documents|files ~4 ready|awaiting|waiting|pending|shared|completed',
     'new|missed ~1 voicemail|voice_mail|voice_message|fax',
     'salary|payroll|benefits|handbook|bonus ~2 increase|adjustment|review|revised|increment',
+    'new|unread|important|secure ~1 message|notification|notice|alert ~~8 read|view|<link>',
   ],
   delivery_problem: [
     `${PARCEL} ~9 on_hold|held|suspended|undeliverable|returned_to|detained|stuck|awaiting_payment|unclaimed|customs|warehouse|depot|not_be_delivered|cannot_be|failed|waiting_for_delivery|pending_delivery`,
@@ -72,7 +76,10 @@ export const ACCOUNT_PHRASES = {
     'parcel|package|shipment ~10 fee|is_due|unpaid|surcharge|postage',
     `missed ~2 ${PARCEL}|you`,
     'reschedule|rebook|schedule|arrange ~3 delivery',
-    'update|confirm|correct|verify ~3 address',
+    'update|confirm|correct|verify|fill_in|complete ~2 your|the|delivery|shipping|full|correct address',
+    `courier|driver|carrier|postman ~3 ${FAILED}`,
+    `${PARCEL} ~6 pending|waiting ~3 distribution|terminal|confirmation|payment`,
+    `pay ~8 receive|release ~2 ${PARCEL}`,
   ],
   service_topic: [
     'your ~2 account|password|mailbox|storage|subscription|membership|plan|balance|wallet|session|fax|voicemail|package|parcel',

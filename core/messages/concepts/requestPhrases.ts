@@ -42,6 +42,8 @@ export const REQUEST_PHRASES = {
     'i|we need ~3 digit_code|verification_code|security_code|otp',
     'code ~3 got|received ~~12 is_mine|meant_for_me|what_is_it|wrong_number',
     'whats|what_is ~2 code ~3 received|got|sent',
+    `read|repeat ~1 back|out ~3 ${CODE}`,
+    `${CODE} ~~6 tell|text|send me what`,
   ],
   gift_card_request: [
     `you|u|please|pls|kindly ~5 buy|purchase|get|pick_up|grab ~6 ${GIFT_CARD} ~~14 me|i|im|ill|my`,
@@ -73,6 +75,7 @@ export const REQUEST_PHRASES = {
     'bill|invoice|rent|payment ~8 can|could you|u ~1 pay|cover',
     'help ~3 pay|paying|with_a_payment|with_a_bill|financially',
     'pay_you_back|pay_u_back|pay_it_back|repay_you|reimburse_you',
+    `can|could|would you|u ~2 send|transfer|wire|lend ~2 ${CRYPTO}|<number>`,
   ],
   crypto_request: [
     `send|pay|transfer|deposit ~7 ${CRYPTO} ~~10 address|wallet|atm|machine`,
@@ -96,6 +99,7 @@ export const REQUEST_PHRASES = {
     'full_name|full_names|your_name|your_names ~~10 occupation|nationality|marital_status|sex|passport|next_of_kin',
     'send|provide|forward|reconfirm|furnish ~5 full_name|full_names|bank_details|banking_details|private_phone|private_telephone|direct_phone|copy_of_your',
     'send|provide|reply|give|drop|share|let_me_have ~3 your ~1 cell|whatsapp|mobile|personal ~1 number',
+    'reply|text|send|respond ~6 ssn|social_security_number|medicare_number|date_of_birth|dob|card_number',
   ],
   remote_access_request: [
     'install|download|open|run ~4 anydesk|any_desk|teamviewer|team_viewer|quicksupport|ultraviewer|logmein|rustdesk|supremo',
@@ -119,6 +123,7 @@ export const REQUEST_PHRASES = {
   click_request: [
     'click|tap|press|follow|open|visit|use ~3 here|link|below|url|button|<link>',
     'go_to|via|at|through|here ~1 <link>',
+    'http|https',
   ],
   link_activation_request: [
     'reply ~2 y|yes|<number> ~~10 exit|reopen|re_open|activate_the_link|open_it_again',

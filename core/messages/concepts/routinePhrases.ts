@@ -12,6 +12,7 @@ export const ROUTINE_PHRASES = {
     'never|not|dont ~2 share|disclose|give|reveal ~5 code|otp|pin|password|anyone|cvv|it|this',
     'never|wont|will_not ~3 ask|call|request',
   ],
+  requested_action: ['as ~2 requested|request|instructed', 'you requested|asked_for'],
   optional_action: [
     'ignore|disregard ~2 this|it|if',
     'no ~1 action ~2 required|needed|necessary',
@@ -27,10 +28,14 @@ export const ROUTINE_PHRASES = {
     'min|minimum|total ~1 due',
     'txn|ref_no|refno|rrn|emi|bal',
     'upi|imps|neft|rtgs|utr|subtotal|sub_total',
+    '<masked>',
+    'card|a_c|acct ~1 <number>',
+    '<money> ~2 spent|debited|credited|refunded|withdrawn|deducted|reversed',
   ],
   delivery_update: [
     'out_for_delivery|has_shipped|shipped|dispatched|on_its_way|on_the_way|was_delivered|been_delivered|arriving|arrives|ready_for_pickup|ready_for_collection|ready_to_collect',
     'will_be_delivered|will_arrive|should_arrive|will_deliver|due_to_arrive',
+    'successfully_delivered|has_been_picked_up|estimated_to_arrive|order_is_ready',
   ],
   appointment: ['appointment|appt|reservation|booking|prescription|flight|check_in'],
   keyword_reply: ['reply|text|txt|sms ~1 help|yes|no|c|block', 'msg|message ~2 data rates'],

@@ -21,9 +21,10 @@ export const STORY_PHRASES = {
     '<money> ~~8 to deposit|claim',
     'pending|unclaimed ~1 payment|transfer|deposit ~~20 deposit|claim|accept',
     'ready|waiting to_be claimed|deposited',
+    `apply|applied|application ~6 ${REFUND}`,
   ],
   prize_offer: [
-    'you|youve|u|your_number|your_email|your_mobile ~4 won|awarded|winner',
+    'you|youve|u|ur|your_number|your_email|your_mobile ~4 won|awarded|winner',
     'you|youve|youre|u ~3 selected|chosen|picked ~6 voucher|<money>|receive|win|participate|reward|prize|gift|exclusive|winner|free',
     `claim|redeem|collect|unlock ~4 ${PRIZE}`,
     `congrat* ~~8 won|winner|selected|chosen|${PRIZE}`,
@@ -34,6 +35,7 @@ export const STORY_PHRASES = {
     'little|small gift|freebie|something|reward ~2 for_you',
     'lottery|lotto|sweepstake*|powerball|mega_millions ~8 winner|won|winning|claim*',
     'free_spins|no_deposit|welcome_bonus|mystery_box',
+    'prize|prizes|cash|holiday|voucher|vouchers ~6 guaranteed|to_claim|await*',
   ],
   investment_offer: [
     'guarantee*|risk_free|daily|weekly|huge|stable|assured ~2 return|returns|profit|profits|income|earnings',
@@ -56,6 +58,8 @@ export const STORY_PHRASES = {
     'hiring|recruiting ~~12 <money> ~1 per_day|a_day|daily',
     'mystery|secret shopper',
     'your resume|cv|profile|background ~5 recommended|caught|selected|impressed',
+    'no_experience ~~8 pay|paid|salary|earn|<money>',
+    'reviewed|noticed|found|came_across ~1 your resume|cv|profile ~8 job|position|role|opening',
   ],
   loan_offer: [
     'loan|loans ~6 approved|preapproved|no_credit_check|low_interest|interest_rate_of',
@@ -104,6 +108,7 @@ export const STORY_PHRASES = {
     'this_is|using|on ~1 work|spare|old|temporary phone',
     'phone|mines ~2 repaired|being_fixed',
     'save|use|text|message|delete ~2 this|new|old number',
+    'phones broke|broken|dead|smashed',
   ],
   personal_trouble: [
     'in jail|prison|custody|trouble|hospital|the_hospital',
@@ -112,6 +117,8 @@ export const STORY_PHRASES = {
     'had|in|been_in|caused ~2 accident|crash',
     'cant|cannot|locked_out|unable ~4 bank|banking|my_account|my_card',
     'my ~1 account|card|funds ~3 frozen|blocked|locked',
+    'lost ~1 my wallet|passport|purse',
+    'im|i_am stuck',
   ],
   secrecy: [
     'dont|do_not|not_to ~1 tell|inform|discuss|mention ~3 anyone|anybody|mom|mum|dad|family|bank|staff|parents|teller',
@@ -133,6 +140,8 @@ export const STORY_PHRASES = {
     'hot|sexy|lonely|naughty|horny|single|ukrainian|russian ~1 singles|women|girls|ladies|wives|milf*',
     'my ~1 private|nude|naked|hot|sexy photos|pics|pictures|videos',
     'sugar daddy|mommy|mummy|baby',
+    'secret admirer',
+    'secretly fancies|likes|loves',
   ],
   wrong_number: [
     'wrong_number ~~20 polite|where_are_you_from|friends|fate|destiny|kind|friendly|nice_person|meet_you',

@@ -1,7 +1,7 @@
 import type {Phrase} from '../phraseMatcher';
 
 const ACCOUNT =
-  'cuenta|tarjeta|acceso|conta|cartao|acesso|compte|carte|acces|konto|kontos|karte|zugang|zugriff|conto|carta|account|rekening|betaalpas|abonnement|suscripcion|assinatura|cpf|cnh|аккаунт|учетн*';
+  'cuenta|tarjeta|acceso|conta|cartao|acesso|compte|carte|acces|konto|kontos|karte|zugang|zugriff|conto|carta|account|rekening|betaalpas|creditcard|bankpas|kreditkarte|abonnement|suscripcion|assinatura|cpf|cnh|аккаунт|учетн*';
 const PARCEL =
   'paquete|envio|encomenda|pacote|entrega|colis|livraison|paket|sendung|lieferung|zustellung|pacco|spedizione|consegna|pakket|zending|paczka|przesylka';
 

@@ -1,11 +1,16 @@
+import {hasAnyConcept} from '@porchlight/core/messages/findConcepts';
 import {
   collectMessageEvidence,
   type MessageEvidence,
 } from '@porchlight/core/messages/messageEvidence';
-import {MEDIUM_MESSAGE_SCORE, scoreMessage} from '@porchlight/core/messages/scoreMessage';
+import {
+  MEDIUM_MESSAGE_SCORE,
+  ROUTINE_CONCEPTS,
+  scoreMessage,
+} from '@porchlight/core/messages/scoreMessage';
 import type {LinearModel} from '@porchlight/core/models/linearModel';
 import {writeGeneratedModule} from '../generatedModule';
-import {trainLogisticRegression} from '../logisticRegression';
+import {trainLogisticRegression, type HashedExample} from '../logisticRegression';
 import {readTextCorpus, readWrittenExamples, type LabelledMessage} from '../messages/corpus';
 import {
   hashBaselineFeatures,
@@ -25,7 +30,11 @@ const WEIGHT_BY_SOURCE: Record<string, number> = {
 };
 
 /** Many user reports without any pretext are genuine service texts with a wrong label. */
-const UNCERTAIN_REPORT_WEIGHT = 0.5;
+const UNCERTAIN_REPORT_WEIGHT = 0.6;
+const NO_CHANNEL_REPORT_WEIGHT = 0.2;
+
+/** The stronger penalty gave the best recall on sources that were left out. */
+const TEXT_WORDING_OPTIONS = {...WORDING_OPTIONS, l2Penalty: 0.004};
 
 function prepareExample(message: LabelledMessage): TextExample {
   return {
@@ -35,18 +44,41 @@ function prepareExample(message: LabelledMessage): TextExample {
   };
 }
 
+function getWeight({evidence, source}: TextExample): number {
+  if (source !== 'imc25' || evidence.patterns.some(pattern => pattern.strength !== 'dispute')) {
+    return WEIGHT_BY_SOURCE[source] ?? 1;
+  }
+  if (hasAnyConcept(evidence.concepts, ROUTINE_CONCEPTS)) {
+    return 0;
+  }
+  const hasChannel = evidence.linkTrust !== null || evidence.hasPhoneNumber;
+  return hasChannel ? UNCERTAIN_REPORT_WEIGHT : NO_CHANNEL_REPORT_WEIGHT;
+}
+
+/** Gives both labels the same total weight, so that the bias does not depend on their counts. */
+function balanceLabels(examples: Required<HashedExample>[]): HashedExample[] {
+  function sumWeights(isPositive: boolean): number {
+    return examples
+      .filter(example => example.isPositive === isPositive)
+      .reduce((sum, {weight}) => sum + weight, 0);
+  }
+
+  const positiveWeight = sumWeights(true);
+  const negativeWeight = sumWeights(false);
+  const meanWeight = (positiveWeight + negativeWeight) / 2;
+  return examples.map(example => ({
+    ...example,
+    weight: (example.weight * meanWeight) / (example.isPositive ? positiveWeight : negativeWeight),
+  }));
+}
+
 function trainWordingModel(examples: TextExample[]): LinearModel {
-  return trainLogisticRegression(
-    examples.map(({evidence, isPositive, source}) => ({
-      hashes: evidence.wordingHashes,
-      isPositive,
-      weight:
-        source === 'imc25' && evidence.patterns.length === 0
-          ? UNCERTAIN_REPORT_WEIGHT
-          : (WEIGHT_BY_SOURCE[source] ?? 1),
-    })),
-    WORDING_OPTIONS,
-  );
+  const weightedExamples = examples.map(example => ({
+    hashes: example.evidence.wordingHashes,
+    isPositive: example.isPositive,
+    weight: getWeight(example),
+  }));
+  return trainLogisticRegression(balanceLabels(weightedExamples), TEXT_WORDING_OPTIONS);
 }
 
 export function train(dataDirectory: string): void {
