@@ -27,6 +27,17 @@ const DEVICE = {
   last_contact_at: 1,
 };
 
+const FAMILY_LINK = {
+  id: 'item',
+  user_id: 'owner',
+  role: 'protected',
+  other_user_id: 'helper',
+  other_email: null,
+  state: 'pending',
+  created_at: 1,
+  summary: null,
+};
+
 /** For each collection that the owner reads: a document, and a change that the owner may make. */
 const OWNER_COLLECTIONS = [
   {name: 'devices', data: DEVICE, change: {safe_mode_on: true}},
@@ -41,7 +52,7 @@ const OWNER_COLLECTIONS = [
   {name: 'aliases', data: {state: 'paused'}},
   {name: 'monitored_emails', data: {verified: false}},
   {name: 'vpn_peers', data: {address: '10.0.0.2'}},
-  {name: 'family_links', data: {role: 'protected'}},
+  {name: 'family_links', data: FAMILY_LINK},
 ];
 
 let owner;
