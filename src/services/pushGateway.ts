@@ -19,7 +19,7 @@ export interface PushGateway {
 
 const MAX_DELIVERED_ID_COUNT = 1000;
 
-/** Null until the first result of a session, whose alerts are history and are not delivered. */
+/** Null until the first result of a session, whose older alerts are history and not delivered. */
 const getDeliveredAlertIds = defineStoredValue<string[] | null>({
   key: 'delivered_alert_ids',
   version: 1,
@@ -32,6 +32,7 @@ export function createFirestorePushGateway(session: Session): PushGateway {
   const queries = [getUnreadAlertsQuery(session), getUnreadWarningsQuery(session)];
   const deliveredIds = getDeliveredAlertIds(session);
   const listeners = new Set<(message: PushMessage) => void>();
+  const createdAtMs = session.services.getNowMs();
   let isRegistered = false;
 
   function deliverNewAlerts(): void {
@@ -48,8 +49,14 @@ export function createFirestorePushGateway(session: Session): PushGateway {
     const ids = [...new Set([...unreadAlerts.map(alert => alert.id), ...knownIds])];
     const keptIds = ids.slice(0, Math.max(MAX_DELIVERED_ID_COUNT, unreadAlerts.length));
     runDetached('delivered_alerts_save_failed', deliveredIds.write(keptIds));
-    if (previousIds) {
-      listeners.forEach(listener => listener({alerts}));
+    // This phone can raise an alert between sign-in and the first result.
+    const newAlerts = previousIds
+      ? alerts
+      : alerts.filter(
+          ({device_id: deviceId, at}) => deviceId === session.device.id && at >= createdAtMs,
+        );
+    if (newAlerts.length > 0) {
+      listeners.forEach(listener => listener({alerts: newAlerts}));
     }
   }
 
