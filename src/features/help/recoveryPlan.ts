@@ -102,8 +102,10 @@ const RECOVERY_STEPS: RecoveryStep[] = [
   },
 ];
 
+/** Someone who is not sure what was taken chooses nothing, and must still call their bank. */
 export function listRecoverySteps(exposures: readonly Exposure[]): RecoveryStep[] {
+  const assumedExposures: readonly Exposure[] = exposures.length > 0 ? exposures : ['card_details'];
   return RECOVERY_STEPS.filter(
-    step => step.exposures?.some(exposure => exposures.includes(exposure)) ?? true,
+    step => step.exposures?.some(exposure => assumedExposures.includes(exposure)) ?? true,
   );
 }

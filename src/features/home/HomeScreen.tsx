@@ -2,11 +2,14 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {Heading} from '../../shared/components/Heading';
+import {ListGroup} from '../../shared/components/ListGroup';
+import {ListRow} from '../../shared/components/ListRow';
 import {Logo} from '../../shared/components/Logo';
 import {Screen} from '../../shared/components/Screen';
 import {SectionLabel} from '../../shared/components/SectionLabel';
 import {Slot} from '../../shared/components/Slot';
 import {useSession} from '../../shared/hooks/useSession';
+import {openRoute} from '../../shared/navigation/openRoute';
 import {MAIN_BUTTON_HEIGHT, SPACING} from '../../shared/theme/metrics';
 import {ModuleGrid} from './ModuleGrid';
 import {getProtectionStore, refreshProtection} from './protectionStore';
@@ -25,6 +28,16 @@ export function HomeScreen(): ReactElement {
         <Slot name="homeHeader" />
       </View>
       <StatusHero status={status} />
+      {status.level === 'protected' && (
+        <ListGroup>
+          <ListRow
+            title="Is this a scam?"
+            subtitle="Check a link, message or QR code"
+            icon="magnify-scan"
+            onPress={() => openRoute({name: 'Check'})}
+          />
+        </ListGroup>
+      )}
       <Slot name="homeCard" />
       <SectionLabel>Your protection</SectionLabel>
       <ModuleGrid modules={modules} />

@@ -1,4 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, screen, userEvent} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {renderApp} from '../../../__tests__/support/renderApp';
 import {getContacts} from '../../../services/contacts';
 import {openRoute} from '../../../shared/navigation/openRoute';
@@ -81,5 +83,28 @@ it('texts the saved contact a blocked address that cannot be tapped', async () =
 
   expect(decodeURIComponent(services.links.controls.getState().openedUrl)).toMatch(
     /^sms:5550123\?body=.*bad-site\[\.\]com$/s,
+  );
+});
+
+it('calls although full storage could not save the number', async () => {
+  const {services} = await renderApp({
+    route: {name: 'Contact', params: {role: 'bank', shouldCall: true}},
+  });
+  await userEvent.paste(await screen.findByLabelText('Name of the bank'), 'North Bank');
+  await userEvent.paste(screen.getByLabelText('Phone number'), '159');
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));
+
+  await press('Save and call');
+
+  expect(services.links.controls.getState().openedUrl).toBe('tel:159');
+});
+
+it('reads the next question to a screen reader', async () => {
+  await renderApp({route: {name: 'RequestQuestions'}});
+
+  await press('No');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Do they want gift cards?',
   );
 });

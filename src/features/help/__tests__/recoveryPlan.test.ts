@@ -1,7 +1,7 @@
 import {listRecoverySteps} from '../recoveryPlan';
 
 it.each([
-  [[], ['stop_contact']],
+  [[], ['stop_contact', 'call_bank']],
   [['gift_cards'], ['stop_contact', 'call_card_issuer']],
   [
     ['identity', 'bank_payment', 'card_details'],

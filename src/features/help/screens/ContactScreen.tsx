@@ -4,6 +4,7 @@ import {ContactForm} from '../../../shared/components/ContactForm';
 import {Notice} from '../../../shared/components/Notice';
 import {Screen} from '../../../shared/components/Screen';
 import {Text} from '../../../shared/components/Text';
+import {runUserAction} from '../../../shared/hooks/useAsyncAction';
 import {useSession} from '../../../shared/hooks/useSession';
 import type {ScreenProps} from '../../../shared/navigation/routes';
 import {CONTACT_TEXTS} from '../contactTexts';
@@ -16,7 +17,8 @@ export function ContactScreen({navigation, route}: ScreenProps<'Contact'>): Reac
   const {title, introduction, nameLabel, warning} = CONTACT_TEXTS[role];
 
   async function saveContact(contact: Contact | null): Promise<void> {
-    await contacts.update(current => ({...current, [role]: contact}));
+    // The call is urgent, so it does not depend on the save.
+    runUserAction(() => contacts.update(current => ({...current, [role]: contact})));
     navigation.goBack();
     if (contact && shouldCall) {
       await session.services.links.openUrl(createCallUrl(contact.phone_number));

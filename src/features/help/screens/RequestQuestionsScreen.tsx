@@ -1,4 +1,5 @@
-import {useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
+import {AccessibilityInfo} from 'react-native';
 import {Button} from '../../../shared/components/Button';
 import {Columns} from '../../../shared/components/Columns';
 import {Screen} from '../../../shared/components/Screen';
@@ -15,6 +16,10 @@ export function RequestQuestionsScreen({
   const sign = WARNING_SIGN_ORDER[index] ?? 'code';
   const {icon, question, example} = WARNING_SIGNS[sign];
   const isLast = index === WARNING_SIGN_ORDER.length - 1;
+  // A screen reader's focus stays on No while the question changes.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(question);
+  }, [question]);
   return (
     <Screen
       title={`Question ${index + 1} of ${WARNING_SIGN_ORDER.length}`}

@@ -1,7 +1,8 @@
-import {screen} from '@testing-library/react-native';
+import {screen, userEvent} from '@testing-library/react-native';
 import {seedCachedQuery} from '../../../__tests__/support/createTestServices';
 import {renderApp} from '../../../__tests__/support/renderApp';
 import {getDevicesQuery} from '../../../services/devices';
+import {scamCheckFeature} from '../../scam-check/feature';
 import {homeFeature} from '../feature';
 
 const protection = {
@@ -33,4 +34,13 @@ it('does not say Protected while a module’s query has failed', async () => {
   await renderApp({features: [homeFeature, {protection: {...protection, getSummary}}]});
 
   expect(screen.getByRole('heading', {name: 'Couldn’t check'})).toBeVisible();
+});
+
+it('leads to the Check tab when the phone is protected', async () => {
+  await seedCachedQuery('unread_warnings', []);
+  await renderApp({features: [homeFeature, scamCheckFeature]});
+
+  await userEvent.press(screen.getByRole('button', {name: /^Is this a scam/}));
+
+  expect(await screen.findByRole('tab', {name: 'Check'})).toBeSelected();
 });
