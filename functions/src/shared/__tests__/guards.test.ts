@@ -44,6 +44,9 @@ describe('createGatewayGuard', () => {
 
 it.each([
   {header: '203.0.113.1, 198.51.100.2', expected: '198.51.100.2'},
+  {header: '2001:db8:0:7:a:b:c:d', expected: '2001:db8:0:7::/64'},
+  {header: '2001:DB8::7:a:b:c:e', expected: '2001:db8:0:7::/64'},
+  {header: '::ffff:198.51.100.2', expected: '::ffff:198.51.100.2'},
   {header: undefined, expected: '192.0.2.9'},
 ])('takes the IP address $expected from X-Forwarded-For $header', ({header, expected}) => {
   expect(getIpAddress(createRequest({'x-forwarded-for': header}))).toBe(expected);
