@@ -47,11 +47,8 @@ export const emailSecurityFeature: Feature = {
       getScanner(session).activities,
     ],
     getSummary(session) {
-      const {status} = getMailboxesQuery(session).getState();
-      if (status !== 'ready') {
-        return status === 'loading'
-          ? null
-          : {isOn: false, label: 'Couldn’t check', tone: 'neutral', concerns: []};
+      if (getMailboxesQuery(session).getState().status !== 'ready') {
+        return null;
       }
       return getEmailSummary({
         mailboxes: listMailboxes(session),
