@@ -90,7 +90,7 @@ function getUnsupportedNamePoints({sender, links, tokens, concepts}: EmailEviden
     return 1.5;
   }
   // Popular platforms send under their customers' names; an unknown domain rarely does.
-  return sender.type === 'other' && nameWords.length > 0 ? 1 : 0;
+  return sender.type === 'other' && nameWords.length > 0 && links.hasOwnLink ? 1 : 0;
 }
 
 /** Circumstances that are common in honest mail, and count only when something else is wrong. */

@@ -9,9 +9,9 @@ import {sumPoints, type Finding} from './finding';
 
 // Points are set by judgement: the development mail is too narrow to fit them. One point is a
 // hint, two or three are an irregularity that honest mail sometimes shows, and four are decisive.
-export const MEDIUM_EMAIL_SCORE = 3.25;
+export const MEDIUM_EMAIL_SCORE = 3.75;
 const DECISIVE_POINTS = 4;
-const LOW_EMAIL_SCORE = 3;
+const LOW_EMAIL_SCORE = 3.25;
 const HIGH_EMAIL_SCORE = 6.5;
 
 const MAX_PRETEXT_POINTS = 2.5;
@@ -25,7 +25,7 @@ const SUSPICIOUS_WORDING_POINTS = 0.5;
 const SUSPICIOUS_SENDER_POINTS = 2;
 /** With less evidence than this beside its wording, a message is never reported. */
 const MIN_SUPPORT_POINTS = 1;
-const MAX_UNSUPPORTED_SCORE = 2.75;
+const MAX_UNSUPPORTED_SCORE = 3;
 /** A message whose every link leads to an established site offers no fake page to visit. */
 const ESTABLISHED_LINKS_POINTS = -1.5;
 

@@ -93,7 +93,7 @@ export function selectLinks(
     const [, origin = '', path = ''] = URL_PARTS.exec(url) ?? [];
     const isDistinct =
       EMBEDDED_URL.test(url.slice(origin.length)) ||
-      findExecutableFile(path) !== null ||
+      (path.includes('.') && findExecutableFile(path) !== null) ||
       isListed(url, options);
     const target = isDistinct ? url : `${origin} ${role === 'action'}`;
     if (!verdictsByTarget.has(target)) {
