@@ -8,7 +8,7 @@ const TEST_FILES = ['**/__tests__/**', 'e2e/**', 'playwright.config.ts', 'jest.s
 
 const DEV_IMPORTS = {regex: '^(\\.\\.?/)+dev/', message: 'Only dev/ and tests may import dev/.'};
 const FEATURE_IMPORTS = {
-  regex: '^(\\.\\./)+(features|navigation)/',
+  regex: '^(\\.\\./)+(features/|navigation/(?!routes|openRoute))',
   message: 'shared, services, native and config must not import features or navigation.',
 };
 const PLATFORM_IMPORTS = {

@@ -90,11 +90,11 @@ export function parseEntry(entry: RawEntry): ParsedEntry {
     return skipEntry(entry, {kind: 'invalid_secret'});
   }
   return createValidEntry({
-      issuer: normalizeName(entry.issuer),
-      account: normalizeName(entry.account),
-      secret_enc: secret,
-      algorithm: algorithm.data,
-      digits: digits.data,
-      period: period.data,
-    });
+    issuer: normalizeName(entry.issuer),
+    account: normalizeName(entry.account),
+    secret_enc: secret,
+    algorithm: algorithm.data,
+    digits: digits.data,
+    period: period.data,
+  });
 }

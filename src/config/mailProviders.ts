@@ -26,7 +26,9 @@ const mailEnvironmentSchema = z.object({
 });
 
 /** Returns the providers' public endpoints with the OAuth clients that the operator registered. */
-export function createMailSettings(environment: z.infer<typeof mailEnvironmentSchema>): MailSettings {
+export function createMailSettings(
+  environment: z.infer<typeof mailEnvironmentSchema>,
+): MailSettings {
   const {googleClientId, microsoftClientId, aliasDomain} = environment;
   return {
     aliasDomain,

@@ -10,11 +10,14 @@ const AUTH_URL = `http://127.0.0.1:${DEV_PORTS.auth}`;
 
 it('downloads the list with nothing but a refresh token', async () => {
   const {customToken} = await createTestUser();
-  const signIn = await fetch(`${AUTH_URL}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=emulator`, {
-    method: 'POST',
-    headers: {'Content-Type': 'application/json'},
-    body: JSON.stringify({token: customToken, returnSecureToken: true}),
-  });
+  const signIn = await fetch(
+    `${AUTH_URL}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=emulator`,
+    {
+      method: 'POST',
+      headers: {'Content-Type': 'application/json'},
+      body: JSON.stringify({token: customToken, returnSecureToken: true}),
+    },
+  );
   const config = {
     functions_url: getFunctionUrl('').replace(/\/$/, ''),
     token_url: `${AUTH_URL}/securetoken.googleapis.com/v1/token?key=emulator`,

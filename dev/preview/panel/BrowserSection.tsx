@@ -23,12 +23,18 @@ const EXAMPLE_DOMAINS = [
 ];
 
 export function BrowserSection({standIns, runtime}: PanelProps): ReactElement {
-  const [result, setResult] = useState('Addresses go through the real filter. No website is contacted.');
+  const [result, setResult] = useState(
+    'Addresses go through the real filter. No website is contacted.',
+  );
 
   /** The filter reports a site once a minute, so a quick second visit reopens the earlier event. */
   function reopenBlockPage(host: string): void {
     const session = runtime.currentSession.getState();
-    const event = session && getBlockEvents(session).getState().find(({domain, action}) => domain === host && action === 'blocked');
+    const event =
+      session &&
+      getBlockEvents(session)
+        .getState()
+        .find(({domain, action}) => domain === host && action === 'blocked');
     if (event && standIns.appState.getState().isForeground) {
       standIns.links.openAppLink(`${APP_LINK_PREFIX}block/${event.id}`);
     }

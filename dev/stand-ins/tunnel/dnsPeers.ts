@@ -5,7 +5,12 @@ const WEBSITE_ADDRESS = '192.0.2.80';
 
 export function createAddressQuery(host: string): Uint8Array {
   const id = Math.floor(Math.random() * 0x10000);
-  return encode({type: 'query', id, flags: RECURSION_DESIRED, questions: [{type: 'A', name: host}]});
+  return encode({
+    type: 'query',
+    id,
+    flags: RECURSION_DESIRED,
+    questions: [{type: 'A', name: host}],
+  });
 }
 
 export function hasAddress(response: Uint8Array): boolean {
@@ -15,6 +20,11 @@ export function hasAddress(response: Uint8Array): boolean {
 /** The simulated network's resolver. It knows every name, and contacts no real host. */
 export function answerQuery(query: Uint8Array): Uint8Array {
   const {id, questions = []} = decode(query);
-  const answers = questions.map(({name}) => ({type: 'A' as const, name, ttl: 60, data: WEBSITE_ADDRESS}));
+  const answers = questions.map(({name}) => ({
+    type: 'A' as const,
+    name,
+    ttl: 60,
+    data: WEBSITE_ADDRESS,
+  }));
   return encode({type: 'response', id, questions, answers});
 }

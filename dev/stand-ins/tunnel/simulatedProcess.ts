@@ -44,7 +44,8 @@ export function startSimulatedProcess(options: ProcessOptions): SimulatedProcess
 
   const host: TunnelHost = {
     readFile: name => options.files.readFile(name),
-    writeFile: (name, bytes) => (hasEnded ? Promise.resolve() : options.files.writeFile(name, bytes)),
+    writeFile: (name, bytes) =>
+      hasEnded ? Promise.resolve() : options.files.writeFile(name, bytes),
     clock: {
       now: () => systemClock.now(),
       startTimer(callback, delayMs) {
@@ -64,7 +65,8 @@ export function startSimulatedProcess(options: ProcessOptions): SimulatedProcess
     },
     queryUpstream: query =>
       options.isOnline() ? Promise.resolve(answerQuery(query)) : rejectUnreachable(),
-    sendHttpRequest: request => (options.isOnline() ? sendFetchRequest(request) : rejectUnreachable()),
+    sendHttpRequest: request =>
+      options.isOnline() ? sendFetchRequest(request) : rejectUnreachable(),
     exchangeTcp: (_target, request) =>
       gateway && isGatewayReachable() ? gateway.exchangeTcp(request) : rejectUnreachable(),
     async setMode({kind}) {

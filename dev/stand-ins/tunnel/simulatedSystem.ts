@@ -125,7 +125,10 @@ export function createSimulatedSystem(options: SimulatedSystemOptions): Simulate
     sendMessage: json =>
       Promise.resolve(process?.controller.handleAppMessage(JSON.parse(json) as AppMessage)),
     getSystemState: () =>
-      Promise.resolve({runState: system.getState().runState, process: process ? 'running' : 'stopped'}),
+      Promise.resolve({
+        runState: system.getState().runState,
+        process: process ? 'running' : 'stopped',
+      }),
     getPublicKey() {
       const randomKey = base64.encode(crypto.getRandomValues(new Uint8Array(WIREGUARD_KEY_BYTES)));
       system.setState(({publicKey}) => ({publicKey: publicKey ?? randomKey}));

@@ -28,7 +28,11 @@ export function createTestServices() {
   const call = jest.fn().mockRejectedValue({code: 'functions/internal'});
   return {
     ...standIns,
-    backend: {...createBackend(EMULATOR_SETTINGS, inMemoryPersistence), call, getRefreshToken: async () => 'refresh-token'},
+    backend: {
+      ...createBackend(EMULATOR_SETTINGS, inMemoryPersistence),
+      call,
+      getRefreshToken: async () => 'refresh-token',
+    },
     pushGateway,
     createPushGateway: () => pushGateway,
   };

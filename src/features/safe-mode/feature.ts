@@ -34,7 +34,9 @@ export const safeModeFeature: Feature = {
       if (refId === STOP_ALERT_REF_ID) {
         return deviceId === session.device.id ? {name: 'SafeMode'} : null;
       }
-      const isStored = getBlockEvents(session).getState().some(({id}) => id === refId);
+      const isStored = getBlockEvents(session)
+        .getState()
+        .some(({id}) => id === refId);
       return isStored ? {name: 'Block', params: {eventId: refId}} : null;
     },
   },

@@ -14,12 +14,18 @@ export function isInternetBlocked({status, vpn}: TunnelView): boolean {
   return Boolean(status?.is_lockdown_enabled) && (vpn.state === 'off' || vpn.state === 'paused');
 }
 
-function createWarning(label: string, reason: string, concern?: Partial<Concern>): ProtectionSummary {
+function createWarning(
+  label: string,
+  reason: string,
+  concern?: Partial<Concern>,
+): ProtectionSummary {
   return {
     isOn: false,
     label,
     tone: 'warning',
-    concerns: [{level: 'attention', reason, actionLabel: 'Fix this', route: {name: 'SafeMode'}, ...concern}],
+    concerns: [
+      {level: 'attention', reason, actionLabel: 'Fix this', route: {name: 'SafeMode'}, ...concern},
+    ],
   };
 }
 
@@ -27,7 +33,10 @@ function describeBlocksToday(events: readonly BlockEvent[], nowMs: number): stri
   const todayStartMs = +startOfDay(nowMs);
   const domains = new Set(
     events
-      .filter(({action, category, at}) => action === 'blocked' && category !== 'adult' && at >= todayStartMs)
+      .filter(
+        ({action, category, at}) =>
+          action === 'blocked' && category !== 'adult' && at >= todayStartMs,
+      )
       .map(({domain}) => domain),
   );
   return domains.size > 0
@@ -56,9 +65,18 @@ export function summarizeSafeMode(
         return {...createWarning('On', 'A phone setting is blocking your internet.'), isOn: true};
       }
       if (nowMs - (view.status?.list_built_at ?? 0) > MAX_LIST_AGE_MS) {
-        return {...createWarning('Needs an update', 'Safe Mode needs the latest list of scam websites.'), isOn: true};
+        return {
+          ...createWarning('Needs an update', 'Safe Mode needs the latest list of scam websites.'),
+          isOn: true,
+        };
       }
-      return {isOn: true, label: 'On', tone: 'success', concerns: [], highlight: describeBlocksToday(events, nowMs)};
+      return {
+        isOn: true,
+        label: 'On',
+        tone: 'success',
+        concerns: [],
+        highlight: describeBlocksToday(events, nowMs),
+      };
   }
 }
 

@@ -35,7 +35,9 @@ async function findDefaultRegion(session: Session): Promise<VpnRegionSummary> {
 
 export function connectVpn(session: Session): Promise<void> {
   const manager = getTunnelManager(session);
-  return manager.connectVpn(async () => manager.getState().intent.region ?? findDefaultRegion(session));
+  return manager.connectVpn(
+    async () => manager.getState().intent.region ?? findDefaultRegion(session),
+  );
 }
 
 /** Moves a running VPN to `region`, or remembers it for the next connection. */

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useAppNavigation} from '../../shared/navigation/routes';
+import {useAppNavigation} from '../navigation/routes';
 import {MAIN_BUTTON_HEIGHT, MIN_TARGET_SIZE, RADIUS, SPACING} from '../theme/metrics';
 import {useTheme} from '../theme/theme';
 import {Heading} from './Heading';

@@ -7,12 +7,14 @@ import {Notice} from './Notice';
 const SETTING_PROBLEMS = {
   other_app_always_on: {
     title: 'Another VPN app is in the way',
-    message: 'It is set to stay on. In your phone’s VPN settings, turn off “Always-on VPN” for that app, then come back.',
+    message:
+      'It is set to stay on. In your phone’s VPN settings, turn off “Always-on VPN” for that app, then come back.',
     page: 'vpn',
   },
   lockdown: {
     title: 'A phone setting is blocking your internet',
-    message: 'In your phone’s VPN settings, choose Porchlight and turn off “Block connections without VPN”.',
+    message:
+      'In your phone’s VPN settings, choose Porchlight and turn off “Block connections without VPN”.',
     page: 'vpn',
   },
   private_dns: {
@@ -22,7 +24,11 @@ const SETTING_PROBLEMS = {
   },
 } as const;
 
-export function TunnelSettingNotice({problem}: {problem: keyof typeof SETTING_PROBLEMS}): ReactElement {
+export function TunnelSettingNotice({
+  problem,
+}: {
+  problem: keyof typeof SETTING_PROBLEMS;
+}): ReactElement {
   const {tunnel} = useServices();
   const {title, message, page} = SETTING_PROBLEMS[problem];
   const openSettings = useAsyncAction(() => tunnel.openSystemSettings(page));

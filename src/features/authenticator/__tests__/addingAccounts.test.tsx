@@ -1,4 +1,9 @@
-import {createDraft, encodeText, OTHER_SECRET, SECRET} from '@porchlight/core/otp/__tests__/fixtures';
+import {
+  createDraft,
+  encodeText,
+  OTHER_SECRET,
+  SECRET,
+} from '@porchlight/core/otp/__tests__/fixtures';
 import {act, screen} from '@testing-library/react-native';
 import {SAMPLE_EXPORT_TEXT, SAMPLE_QR_CODES} from '../../../../dev/sample-data/authAccounts';
 import {openRoute} from '../../../shared/navigation/openRoute';
@@ -123,7 +128,12 @@ describe('by camera', () => {
     await pressButton('Add 3 accounts');
 
     await screen.findByText('Tap a code to copy it.');
-    expect(await readSavedIssuers(services)).toEqual(['Shop', 'Library', 'Pension Office', 'Photos']);
+    expect(await readSavedIssuers(services)).toEqual([
+      'Shop',
+      'Library',
+      'Pension Office',
+      'Photos',
+    ]);
   });
 });
 

@@ -7,7 +7,13 @@ import {useAsyncAction} from '../../../shared/hooks/useAsyncAction';
 import {useServices} from '../../../shared/hooks/useRuntime';
 import {MAX_LIST_AGE_MS} from '../protection';
 
-export function ListStatusRow({builtAt, nowMs}: {builtAt: number | null; nowMs: number}): ReactElement {
+export function ListStatusRow({
+  builtAt,
+  nowMs,
+}: {
+  builtAt: number | null;
+  nowMs: number;
+}): ReactElement {
   const {tunnel} = useServices();
   const update = useAsyncAction(
     async () => {
@@ -25,10 +31,20 @@ export function ListStatusRow({builtAt, nowMs}: {builtAt: number | null; nowMs: 
   return (
     <ListRow
       title="List of scam websites"
-      subtitle={builtAt === null ? 'Not downloaded yet' : `Updated ${formatTimeAgo(builtAt, nowMs)}`}
+      subtitle={
+        builtAt === null ? 'Not downloaded yet' : `Updated ${formatTimeAgo(builtAt, nowMs)}`
+      }
       icon="format-list-checks"
       tone={isCurrent ? 'primary' : 'warning'}
-      trailing={<Button isCompact variant="text" label="Update" onPress={update.run} isLoading={update.isPending} />}
+      trailing={
+        <Button
+          isCompact
+          variant="text"
+          label="Update"
+          onPress={update.run}
+          isLoading={update.isPending}
+        />
+      }
     />
   );
 }

@@ -24,7 +24,13 @@ const RETRYABLE_PROBLEMS = {
   system_error: {title: 'Your phone stopped Safe Mode', message: 'Tap Retry to start it again.'},
 };
 
-function ProblemNotice({safeMode, onRetry}: {safeMode: SafeModeView; onRetry: () => void}): ReactElement | null {
+function ProblemNotice({
+  safeMode,
+  onRetry,
+}: {
+  safeMode: SafeModeView;
+  onRetry: () => void;
+}): ReactElement | null {
   if (safeMode.state === 'bypassed') {
     return safeMode.cause === 'private_dns' ? (
       <TunnelSettingNotice problem="private_dns" />
@@ -42,7 +48,11 @@ function ProblemNotice({safeMode, onRetry}: {safeMode: SafeModeView; onRetry: ()
   return safeMode.problem === 'other_app_always_on' ? (
     <TunnelSettingNotice problem={safeMode.problem} />
   ) : (
-    <Notice tone="warning" {...RETRYABLE_PROBLEMS[safeMode.problem]} action={{label: 'Retry', onPress: onRetry}} />
+    <Notice
+      tone="warning"
+      {...RETRYABLE_PROBLEMS[safeMode.problem]}
+      action={{label: 'Retry', onPress: onRetry}}
+    />
   );
 }
 

@@ -24,7 +24,11 @@ export function WeekCard({days}: {days: DailyCount[]}): ReactElement {
         <Text variant="display">{todayCount}</Text>
         <Text variant="secondary">blocked today</Text>
       </View>
-      <View accessible role="img" aria-label={`Blocked this week: ${chartLabel}`} style={styles.chart}>
+      <View
+        accessible
+        role="img"
+        aria-label={`Blocked this week: ${chartLabel}`}
+        style={styles.chart}>
         {days.map(({dayStartMs, blockCount}, index) => (
           <View key={dayStartMs} style={styles.day}>
             <View
@@ -46,7 +50,12 @@ export function WeekCard({days}: {days: DailyCount[]}): ReactElement {
 
 const useStyles = createStylesHook(({colors, isStacked}) => ({
   card: isStacked ? {} : {flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xl},
-  chart: {flexGrow: 1, flexDirection: 'row', alignItems: 'flex-end', minHeight: MAX_BAR_HEIGHT + SPACING.xxl},
+  chart: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    minHeight: MAX_BAR_HEIGHT + SPACING.xxl,
+  },
   day: {flex: 1, alignItems: 'center', gap: 2},
   bar: {width: SPACING.lg, borderRadius: SPACING.xs, backgroundColor: colors.chartBar},
   todayBar: {backgroundColor: colors.tones.primary.color},

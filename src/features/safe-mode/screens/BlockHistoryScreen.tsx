@@ -16,7 +16,9 @@ export function BlockHistoryScreen(): ReactElement {
   return (
     <ListScreen
       title="Blocked websites"
-      listHeader={<Text variant="secondary">The last 30 days. This list never leaves your phone.</Text>}
+      listHeader={
+        <Text variant="secondary">The last 30 days. This list never leaves your phone.</Text>
+      }
       items={events}
       keyExtractor={({id}) => id}
       renderItem={({item, index}) => (

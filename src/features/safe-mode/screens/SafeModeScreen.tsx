@@ -64,7 +64,10 @@ export function SafeModeScreen({navigation, route}: ScreenProps<'SafeMode'>): Re
             <BlockRow key={event.id} event={event} nowMs={nowMs} />
           ))}
           {events.length > RECENT_EVENT_COUNT && (
-            <ListRow title="See the last 30 days" onPress={() => navigation.navigate('BlockHistory')} />
+            <ListRow
+              title="See the last 30 days"
+              onPress={() => navigation.navigate('BlockHistory')}
+            />
           )}
         </ListGroup>
       )}
@@ -85,7 +88,8 @@ export function SafeModeScreen({navigation, route}: ScreenProps<'SafeMode'>): Re
         </Text>
       )}
       <Text variant="secondary">
-        A browser set to use its own “secure DNS” provider goes around Safe Mode. Leave that setting on automatic.
+        A browser set to use its own “secure DNS” provider goes around Safe Mode. Leave that setting
+        on automatic.
       </Text>
     </Screen>
   );

@@ -19,7 +19,10 @@ function describeState(vpn: VpnView): {title: string; message: string} {
     case 'unknown':
       return {title: 'Checking', message: 'This takes a moment.'};
     case 'off':
-      return {title: 'Not connected', message: 'Tap to keep your connection private, on public Wi-Fi too.'};
+      return {
+        title: 'Not connected',
+        message: 'Tap to keep your connection private, on public Wi-Fi too.',
+      };
     case 'connecting':
       return {title: 'Connecting', message: 'This takes a moment. Tap to cancel.'};
     case 'connected':

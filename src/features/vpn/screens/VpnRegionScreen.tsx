@@ -36,7 +36,11 @@ export function VpnRegionScreen({navigation}: ScreenProps<'VpnRegion'>): ReactEl
   return (
     <Screen title="Location" onRefresh={() => refreshRegions(session)}>
       {regions === null && (
-        <QueryPlaceholder status={hasFailed ? 'error' : 'loading'} subject="the locations" onRetry={() => refreshRegions(session)} />
+        <QueryPlaceholder
+          status={hasFailed ? 'error' : 'loading'}
+          subject="the locations"
+          onRetry={() => refreshRegions(session)}
+        />
       )}
       {regions?.length === 0 && (
         <StateView
@@ -48,7 +52,9 @@ export function VpnRegionScreen({navigation}: ScreenProps<'VpnRegion'>): ReactEl
       )}
       {regions && regions.length > 0 && (
         <>
-          <Text variant="secondary">Websites will think you are in this place. The nearest one is the fastest.</Text>
+          <Text variant="secondary">
+            Websites will think you are in this place. The nearest one is the fastest.
+          </Text>
           <RadioGroup
             label="Location"
             options={regions.map(({id, name}) => ({value: id, title: name, icon: 'map-marker'}))}
