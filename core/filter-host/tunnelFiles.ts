@@ -26,7 +26,6 @@ const storedConfigSchema = z.object({
   revision: z.int(),
   config: tunnelConfigSchema,
 });
-export type StoredConfig = z.infer<typeof storedConfigSchema>;
 
 const tunnelStateSchema = z.object({
   config_revision: z.int(),
