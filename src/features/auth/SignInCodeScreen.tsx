@@ -1,4 +1,5 @@
 import {requestCodeCallable, verifyCodeCallable} from '@porchlight/core/api/auth';
+import {MINUTE_MS} from '@porchlight/core/time';
 import {signInWithCustomToken} from 'firebase/auth';
 import {useRef, type ReactElement} from 'react';
 import {CodeForm} from '../../shared/components/CodeForm';
@@ -7,6 +8,9 @@ import {Slot} from '../../shared/components/Slot';
 import {StateView} from '../../shared/components/StateView';
 import {useServices} from '../../shared/hooks/useRuntime';
 import type {ScreenProps} from '../../shared/navigation/routes';
+
+/** The reply waits for the new-phone email, and giving up on it would waste the code. */
+const VERIFICATION_OPTIONS = {timeoutMs: MINUTE_MS};
 
 export function SignInCodeScreen({route}: ScreenProps<'SignInCode'>): ReactElement {
   const {email, resendAfterSeconds} = route.params;
@@ -17,7 +21,11 @@ export function SignInCodeScreen({route}: ScreenProps<'SignInCode'>): ReactEleme
   async function signIn(code: string): Promise<void> {
     if (verification.current?.code !== code) {
       const device = await deviceInfo.getIdentity();
-      const {custom_token} = await backend.call(verifyCodeCallable, {email, code, device});
+      const {custom_token} = await backend.call(
+        verifyCodeCallable,
+        {email, code, device},
+        VERIFICATION_OPTIONS,
+      );
       verification.current = {code, token: custom_token};
     }
     await signInWithCustomToken(backend.auth, verification.current.token);

@@ -1,6 +1,6 @@
 import type {Feature} from '../../services/feature';
 import {SignInCodeScreen} from './SignInCodeScreen';
-import {watchAccount} from './watchAccount';
+import {checkSession, watchAccount} from './watchAccount';
 import {WelcomeScreen} from './WelcomeScreen';
 
 declare global {
@@ -16,4 +16,5 @@ export const authFeature: Feature = {
     {name: 'SignInCode', component: SignInCodeScreen},
   ],
   start: watchAccount,
+  runBackgroundTask: checkSession,
 };

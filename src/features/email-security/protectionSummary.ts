@@ -23,7 +23,7 @@ const STALE_SCAN_CONCERN: Concern = {
 export function getEmailSummary(inputs: SummaryInputs): ProtectionSummary {
   const {mailboxes, findings, activities, deviceId, nowMs} = inputs;
   if (mailboxes.length === 0) {
-    return {isOn: false, label: 'Off', tone: 'neutral', concerns: []};
+    return {isOn: false, label: 'Not set up', tone: 'neutral', concerns: []};
   }
   const isOn = mailboxes.some(({status}) => status === 'connected');
   const staleMailboxes = mailboxes.filter(

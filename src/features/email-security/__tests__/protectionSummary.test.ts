@@ -15,7 +15,7 @@ function getSummary(inputs) {
 }
 
 it.each([
-  ['no mailbox', [], {isOn: false, label: 'Off', concerns: []}],
+  ['no mailbox', [], {isOn: false, label: 'Not set up', concerns: []}],
   ['a recent scan', [{}], {isOn: true, label: 'On', concerns: []}],
   ['a lapsed token', [{status: 'expired'}], {isOn: false, label: 'Reconnect', concerns: []}],
   ['a stale scan', [STALE], {label: 'Not checked lately', concerns: [{level: 'attention'}]}],
