@@ -1,10 +1,8 @@
+import {functionsUrlSchema, parseEnvironment} from '@porchlight/core/api/gatewayConfig';
 import {z} from 'zod';
 
 const configSchema = z.object({
-  FUNCTIONS_URL: z
-    .url()
-    .regex(/^(https:\/\/|http:\/\/127\.0\.0\.1[:/])/, 'Expected an https URL')
-    .transform(url => url.replace(/\/+$/, '')),
+  FUNCTIONS_URL: functionsUrlSchema,
   MAIL_GATEWAY_SECRET: z.string().min(32),
   /** The host name in the MX record and in the certificate. */
   MX_HOSTNAME: z.hostname(),
@@ -14,9 +12,5 @@ const configSchema = z.object({
 });
 
 export function parseConfig(environment: NodeJS.ProcessEnv): z.infer<typeof configSchema> {
-  const result = configSchema.safeParse(environment);
-  if (!result.success) {
-    throw new Error(`Invalid environment configuration:\n${z.prettifyError(result.error)}`);
-  }
-  return result.data;
+  return parseEnvironment(configSchema, environment);
 }

@@ -1,12 +1,10 @@
+import {functionsUrlSchema, parseEnvironment} from '@porchlight/core/api/gatewayConfig';
 import {z} from 'zod';
 
 const ipAddressSchema = z.union([z.ipv4(), z.ipv6()]);
 
 const configSchema = z.object({
-  FUNCTIONS_URL: z
-    .url()
-    .regex(/^(https:\/\/|http:\/\/127\.0\.0\.1[:/])/, 'Expected an https URL')
-    .transform(url => url.replace(/\/+$/, '')),
+  FUNCTIONS_URL: functionsUrlSchema,
   GATEWAY_TOKEN: z.string().min(1),
   /** The address that websites see, which differs from the interface's behind a cloud's NAT. */
   PUBLIC_IP: ipAddressSchema,
@@ -15,9 +13,5 @@ const configSchema = z.object({
 export type GatewayConfig = z.infer<typeof configSchema>;
 
 export function parseConfig(environment: NodeJS.ProcessEnv): GatewayConfig {
-  const result = configSchema.safeParse(environment);
-  if (!result.success) {
-    throw new Error(`Invalid environment configuration:\n${z.prettifyError(result.error)}`);
-  }
-  return result.data;
+  return parseEnvironment(configSchema, environment);
 }

@@ -18,6 +18,7 @@ import {isWellKnownHost} from '@porchlight/core/links/wellKnownDomains';
 import {MINUTE_MS, SECOND_MS} from '@porchlight/core/time';
 import type {GatewayConfig} from './config';
 import {startDnsServer} from './dnsServer';
+import {restoreFirewallIfMissing} from './firewall';
 import {logFailure, logTrafficFailure} from './log';
 import {createPeerApiServer} from './peerApi';
 import {createPeerTable} from './peerTable';
@@ -27,6 +28,7 @@ import {reconcilePeers} from './wireGuard';
 const DNS_PORT = 53;
 /** Below WireGuard's 5 s handshake retry, so that a new peer connects on its second attempt. */
 const PEER_SYNC_INTERVAL_MS = 2 * SECOND_MS;
+const FIREWALL_CHECK_INTERVAL_MS = 2 * SECOND_MS;
 
 async function repeatForever(
   eventName: string,
@@ -85,6 +87,7 @@ export async function runGateway(config: GatewayConfig): Promise<void> {
       cursor = changes.cursor;
       await reconcilePeers(peers.getCidrsByPublicKey());
     }),
+    repeatForever('firewall_check', FIREWALL_CHECK_INTERVAL_MS, restoreFirewallIfMissing),
     repeatForever('list_update', MINUTE_MS, () => updater.updateIfDue()),
     repeatForever('event_expiry', MINUTE_MS, () => peers.discardOldEvents()),
   ]);

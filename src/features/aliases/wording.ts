@@ -46,7 +46,7 @@ export const TYPE_WORDING: Record<AliasType, TypeWording> = {
     deleteWarning:
       'If you signed up anywhere with this number, password reset codes will never reach you, and one day someone else may get the number. Change your number there first.',
     failureAdvice:
-      'Check that your phone has a signal and that the number below is right. We also stop when there are very many texts in one day.',
+      'Check that your phone has a signal and that the number below is right. If you get a great many texts in one day, we stop passing them on until the next day.',
   },
 };
 

@@ -8,6 +8,7 @@ import {createTestUser} from '../../../../dev/testing/users';
 import {waitUntil} from '../../../../dev/testing/waitUntil';
 import {receiveAliasSms} from '../entryPoints';
 import {sendForwardingCode, verifyNumber} from '../sms/forwardingNumber';
+import {forwardSms} from '../sms/forwardSms';
 import {changeAlias} from '../updateAlias';
 import {decodeSegments, encodeUcs2, startKannel} from './kannelHost';
 
@@ -80,6 +81,17 @@ it('keeps a long Unicode text intact', async () => {
   const received = decodeSegments(await kannel.takeReceivedLines(3));
   expect(received.swap16().toString('utf16le')).toBe(`From ${SENDER}:\n${text}`);
   await waitForCount('forwarded_count', 2);
+});
+
+it('delivers and counts a text that was pending when Kannel crashed', async () => {
+  await kannel.disconnectCarrier();
+  await forwardSms(dependencies, {id: 'pending', from: 'Shop', to: alias.value, text: 'Привет'});
+
+  await kannel.crashAndRestart();
+
+  const received = decodeSegments(await kannel.takeReceivedLines(1));
+  expect(received.swap16().toString('utf16le')).toBe('From Shop:\nПривет');
+  await waitForCount('forwarded_count', 3);
 });
 
 it('blocks a text to a paused alias, and sends nothing to anyone', async () => {

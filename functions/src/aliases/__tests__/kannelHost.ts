@@ -1,5 +1,5 @@
 import {once} from 'node:events';
-import {readFile, writeFile} from 'node:fs/promises';
+import {mkdir, readFile, writeFile} from 'node:fs/promises';
 import {connect, createServer} from 'node:net';
 import path from 'node:path';
 import {unescapeBuffer} from 'node:querystring';
@@ -8,15 +8,17 @@ import {waitUntil} from '../../../../dev/testing/waitUntil';
 
 const CONFIG_PATH = path.resolve(__dirname, '../../../../gateways/sms/kannel.conf');
 const FAKE_SMSC_PATH = '/usr/lib/kannel/test/fakesmsc';
-const FAKE_SMSC_GROUP = '\ngroup = smsc\nsmsc = fake\nsmsc-id = carrier\nport = 10000\n';
-const PORTS = {smsbox: 13001, sendsms: 13013};
+const CARRIER_PORT = 10000;
+const FAKE_SMSC_GROUP = `\ngroup = smsc\nsmsc = fake\nsmsc-id = carrier\nport = ${CARRIER_PORT}\n`;
+/** In starting order. */
+const BOX_PORTS = {bearerbox: 13001, smsbox: 13013};
 
-const waitForPort = (machine, port) => waitUntil(() => machine.run(`ss -Hltn 'sport = :${port}'`));
+const findListener = (machine, port) => machine.run(`ss -Hltn 'sport = :${port}'`);
 
 /** Makes the namespace's sendsms port reachable from the test, through a Unix socket. */
 async function publishSendsmsPort(machine) {
   const socketPath = path.join(machine.directory, 'sendsms');
-  machine.start(['socat', `UNIX-LISTEN:${socketPath},fork`, `TCP:127.0.0.1:${PORTS.sendsms}`]);
+  machine.start(['socat', `UNIX-LISTEN:${socketPath},fork`, `TCP:127.0.0.1:${BOX_PORTS.smsbox}`]);
   const server = createServer(client => client.pipe(connect(socketPath)).pipe(client)).unref();
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return server.address().port;
@@ -28,8 +30,10 @@ export async function startKannel(machine, webhookPort, webhookSecret) {
     .replace('https://', 'http://')
     .replace('<SMS_WEBHOOK_SECRET>', webhookSecret)
     .replace('<webhook host and path>', `127.0.0.1:${webhookPort}/`)
+    .replaceAll('/var/spool/kannel', machine.directory)
     .replaceAll(/<\w+ password>/g, 'test');
   const configPath = path.join(machine.directory, 'kannel.conf');
+  await Promise.all(['store', 'dlr'].map(name => mkdir(path.join(machine.directory, name))));
   await writeFile(configPath, config + FAKE_SMSC_GROUP);
   await machine.bridge(
     `TCP-LISTEN:${webhookPort},bind=127.0.0.1,fork`,
@@ -37,29 +41,47 @@ export async function startKannel(machine, webhookPort, webhookSecret) {
   );
   const sendsmsPort = await publishSendsmsPort(machine);
 
-  machine.start(['/usr/sbin/bearerbox', '-v', '4', configPath]);
-  await waitForPort(machine, PORTS.smsbox);
-  machine.start(['/usr/sbin/smsbox', '-v', '4', configPath]);
-  await waitForPort(machine, PORTS.sendsms);
-
   const receivedLines = [];
-  const pidPath = path.join(machine.directory, 'carrier.pid');
+  const getPidPath = name => path.join(machine.directory, `${name}.pid`);
+  const startProgram = (name, command) =>
+    machine.start(['sh', '-c', `echo $$ >${getPidPath(name)}; exec "$@"`, 'sh', ...command]);
+  const killProgram = name => machine.run(`kill -KILL $(cat ${getPidPath(name)})`);
 
-  function startCarrier(args) {
-    const command = [FAKE_SMSC_PATH, '-H', '127.0.0.1', '-r', '10000', ...args];
-    const carrier = machine.start(['sh', '-c', `echo $$ >${pidPath}; exec "$@"`, 'sh', ...command]);
-    createInterface(carrier.stderr).on('line', line => {
+  async function startBoxes() {
+    for (const [name, port] of Object.entries(BOX_PORTS)) {
+      startProgram(name, [`/usr/sbin/${name}`, '-v', '4', configPath]);
+      await waitUntil(() => findListener(machine, port));
+    }
+  }
+
+  function startCarrier(args = []) {
+    const command = [FAKE_SMSC_PATH, '-H', '127.0.0.1', '-r', String(CARRIER_PORT), ...args];
+    createInterface(startProgram('carrier', command).stderr).on('line', line => {
       receivedLines.push(...(/Got message \d+: <(.*)>$/.exec(line)?.slice(1) ?? []));
     });
   }
 
-  startCarrier([]);
+  await startBoxes();
+  startCarrier();
   return {
     sendsmsUrl: `http://127.0.0.1:${sendsmsPort}/cgi-bin/sendsms?username=porchlight&password=test`,
     /** `line` is `<sender> <recipient> <type> <content>`. fakesmsc takes a long one only as an argument. */
     async sendFromCarrier(line) {
-      await machine.run(`kill -KILL $(cat ${pidPath})`);
+      await killProgram('carrier');
       startCarrier(['-m', '1', line]);
+    },
+    async disconnectCarrier() {
+      await killProgram('carrier');
+      await waitUntil(async () => !(await machine.run(`ss -Htn 'sport = :${CARRIER_PORT}'`)));
+    },
+    /** Kills Kannel as a power failure would, starts it again, and reconnects the carrier. */
+    async crashAndRestart() {
+      for (const [name, port] of Object.entries(BOX_PORTS).reverse()) {
+        await killProgram(name);
+        await waitUntil(async () => !(await findListener(machine, port)));
+      }
+      await startBoxes();
+      startCarrier();
     },
     takeReceivedLines: count =>
       waitUntil(() => receivedLines.length >= count && receivedLines.splice(0)),

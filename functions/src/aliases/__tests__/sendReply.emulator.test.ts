@@ -1,11 +1,15 @@
 import {randomUUID} from 'node:crypto';
+import {analyzeEmail} from '@porchlight/core/email/analyzeEmail';
+import {FORWARDED_SENDER_HEADER} from '@porchlight/core/email/forwardedSender';
 import {HOUR_MS} from '@porchlight/core/time';
+import {dkimSign} from 'mailauth';
 import {createTestDependencies} from '../../../../dev/testing/dependencies';
 import {readMail} from '../../../../dev/testing/mail';
 import {consumeRateLimit} from '../../shared/rateLimit';
 import {getReplyAddress} from '../mail/addresses';
 import {REPLY_LIMIT} from '../mail/sendReply';
 import {
+  createMailDependencies,
   createMessage,
   createUserWithAlias,
   deliverMessage,
@@ -85,6 +89,50 @@ it('answers a stranger, a forged owner and a replayed message alike, and tells t
   expect(replies).toEqual(Array(3).fill(NOT_OWNER));
   expect(await readMail(contactAddress)).toEqual([]);
   expect(await readNotices()).toHaveLength(1);
+});
+
+describe('a message that only DKIM authenticates', () => {
+  const {resolveDns: resolveDevelopmentDns} = createMailDependencies();
+  // The owner's provider publishes the development key.
+  const resolveDns = (name, type) =>
+    resolveDevelopmentDns(name.replace('_domainkey.mail.', '_domainkey.alias.'), type);
+
+  async function deliverSigned(to, unsignedText = '') {
+    const {envelope} = createReply({ip: '192.0.2.9'});
+    const {bytes} = createReply({to});
+    const {DKIM_SELECTOR: selector, DKIM_PRIVATE_KEY: privateKey} = process.env;
+    const signatureData = [{signingDomain: 'mail.example', selector, privateKey}];
+    const {signatures} = await dkimSign(bytes, {signatureData, signTime: new Date()});
+    return deliverMessage(
+      {envelope, bytes: Buffer.from(unsignedText + signatures + bytes)},
+      {resolveDns},
+    );
+  }
+
+  it('is sent if its signed To holds the reply address', async () => {
+    expect(await deliverSigned(replyAddress)).toMatch(/^250 /);
+  });
+
+  it('is refused if only an unsigned Cc holds the reply address', async () => {
+    expect(await deliverSigned('friend@shop.example', `Cc: ${replyAddress}\r\n`)).toBe(NOT_OWNER);
+  });
+});
+
+it('signs no reply that can be replayed as forwarded mail from another sender', async () => {
+  await deliverMessage(createReply());
+  const {raw} = await readNewestMessage(contactAddress);
+  const replayed = [
+    'Authentication-Results: mx.google.com; dkim=pass; dmarc=pass',
+    `${FORWARDED_SENDER_HEADER}: v=1&name=&address=alerts%40bank.example&spf=pass&dkim=pass&dmarc=pass`,
+    raw,
+  ].join('\r\n');
+
+  const {sender} = await analyzeEmail(replayed, {
+    authservId: 'mx.google.com',
+    aliasDomain: 'alias.example',
+  });
+
+  expect(sender.address).toBe(alias.value);
 });
 
 it('refuses an address that never wrote to the alias', async () => {

@@ -14,7 +14,7 @@ import {waitUntil} from '../../../../dev/testing/waitUntil';
 import {consumeRateLimit} from '../../shared/rateLimit';
 import {sendForwardingCode, verifyNumber} from '../sms/forwardingNumber';
 import {forwardSms} from '../sms/forwardSms';
-import {DESTINATION_SMS_LIMIT, getTotalSmsLimit, USER_SMS_LIMIT} from '../sms/sendSms';
+import {DESTINATION_SMS_LIMIT, getTotalSmsLimit, USER_SMS_LIMIT} from '../sms/limits';
 import {changeAlias} from '../updateAlias';
 
 jest.mock('firebase-functions/logger');
@@ -120,6 +120,18 @@ it('asks for a retry when Kannel is unavailable', async () => {
   expect(await readSms(alias.forward_to)).toHaveLength(1);
 });
 
+it('counts the retries of a text once toward the caps', async () => {
+  dependencies.clock.advance(13 * DAY_MS);
+  await setRateLimitCount(USER_SMS_LIMIT, user.userId, USER_SMS_LIMIT.maxCount - 1);
+  const sms = createSms();
+  jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(new Response(null, {status: 503}));
+  await expect(forwardSms(dependencies, sms)).rejects.toThrow();
+
+  await forwardSms(dependencies, sms);
+
+  expect(await readSms(alias.forward_to)).toHaveLength(1);
+});
+
 it.each([
   ['user', 10, USER_SMS_LIMIT, () => user.userId],
   ['destination', 11, DESTINATION_SMS_LIMIT, () => alias.forward_to],
@@ -127,7 +139,7 @@ it.each([
 ])('sends nothing past the daily cap of the %s', async (_name, dayOffset, limit, getSubject) => {
   // A day of its own, in which no other test sends.
   dependencies.clock.advance(dayOffset * DAY_MS);
-  await exhaustRateLimit(limit, getSubject());
+  await setRateLimitCount(limit, getSubject(), limit.maxCount);
 
   await forwardSms(dependencies, createSms());
 
@@ -135,13 +147,13 @@ it.each([
   expect(await readAlias(alias)).toMatchObject({failed_count: 1});
 });
 
-/** Counts one request to create the window's document, and then sets that document to the limit. */
-async function exhaustRateLimit(limit, subject) {
+/** Counts one request to create the window's document, and then sets that document to `count`. */
+async function setRateLimitCount(limit, subject, count) {
   await consumeRateLimit(dependencies, limit, subject);
   const windowEnd = new Date((Math.floor(dependencies.clock.now() / DAY_MS) + 1) * DAY_MS);
   const {docs} = await dependencies.firestore
     .collection('rate_limits')
     .where('expires_at', '==', windowEnd)
     .get();
-  await Promise.all(docs.map(snapshot => snapshot.ref.update({count: limit.maxCount})));
+  await Promise.all(docs.map(snapshot => snapshot.ref.update({count})));
 }

@@ -1,28 +1,57 @@
 import type {MailEnvelope} from '@porchlight/core/api/mailGateway';
 import {toAuthenticationResult} from '@porchlight/core/email/authentication';
 import type {ForwardedSender} from '@porchlight/core/email/forwardedSender';
-import {authenticate, type AuthenticateResult, type DNSResolver} from 'mailauth';
+import {isPublicSuffix, normalizeHost} from '@porchlight/core/links/host';
+import {authenticate, type AuthenticateResult, type DKIMResult, type DNSResolver} from 'mailauth';
 import PostalMime from 'postal-mime';
 import {getDomain, isPlainAddress} from './addresses';
-import type {RawMessage} from './rawMessage';
+import {copyFields, joinMessage, type RawMessage} from './rawMessage';
+
+/** mailauth's types omit `signingHeaders`, whose `keys` names the signed fields that are present. */
+type Signature = DKIMResult & {signingHeaders?: {keys: string}};
 
 export interface Sender extends ForwardedSender {
   /** SPF or DKIM vouches for the From domain, whether or not it publishes a DMARC record. */
   isAligned: boolean;
+  /** The header fields that the From domain vouches for, in lowercase. */
+  authenticatedFieldNames: string[];
   /** DMARC failed, and the domain's policy is `reject`. */
   isRejected: boolean;
 }
 
-function hasAlignedPass({spf, dkim, dmarc}: AuthenticateResult, fromDomain: string): boolean {
+/** mailauth aligns SPF only under a DMARC record, and ignores `aspf=s`. */
+function hasAlignedSpfPass({spf, dmarc}: AuthenticateResult, fromDomain: string): boolean {
+  const alignment = dmarc ? dmarc.alignment?.spf : undefined;
   const spfDomain = spf && spf.status.result === 'pass' ? spf.domain.toLowerCase() : '';
-  return (
-    `.${spfDomain}`.endsWith(`.${fromDomain}`) ||
-    Boolean(dmarc && dmarc.status.result === 'pass' && dmarc.alignment.spf.result) ||
-    // Anyone can append text to a message whose signature covers only part of its body.
-    dkim.results.some(
-      ({status}) => status.result === 'pass' && status.aligned && !status.underSized,
-    )
+  const isRelaxedMatch =
+    Boolean(alignment?.result) ||
+    (spfDomain.endsWith(`.${fromDomain}`) && !isPublicSuffix(fromDomain));
+  return spfDomain === fromDomain || (isRelaxedMatch && !alignment?.strict);
+}
+
+/** mailauth ignores `adkim=s`. */
+function findAlignedSignatures({dkim, dmarc}: AuthenticateResult, fromDomain: string): Signature[] {
+  const isStrict = dmarc && dmarc.alignment?.dkim.strict;
+  return dkim.results.filter(
+    ({status, signingDomain}) =>
+      status.result === 'pass' &&
+      // Anyone can append text to a message whose signature covers only part of its body.
+      !status.underSized &&
+      (isStrict ? normalizeHost(signingDomain) === fromDomain : status.aligned),
   );
+}
+
+/** SPF vouches for a whole message, and DKIM only for the fields that it signs. */
+function listAuthenticatedFieldNames(
+  result: AuthenticateResult,
+  message: RawMessage,
+  fromDomain: string,
+): string[] {
+  return hasAlignedSpfPass(result, fromDomain)
+    ? message.fields.map(({name}) => name)
+    : findAlignedSignatures(result, fromDomain).flatMap(
+        ({signingHeaders}) => signingHeaders?.keys.toLowerCase().split(/\s*:\s*/) ?? [],
+      );
 }
 
 function hasTemporaryError({spf, dkim, dmarc}: AuthenticateResult): boolean {
@@ -40,7 +69,8 @@ export async function authenticateSender(
   envelope: MailEnvelope,
   message: RawMessage,
 ): Promise<Sender | null> {
-  const result = await authenticate(message.bytes, {
+  const headerLines = message.fields.map(({line}) => line);
+  const result = await authenticate(joinMessage(headerLines, message.bodyBytes), {
     ip: envelope.client_ip,
     helo: envelope.helo,
     sender: envelope.sender,
@@ -53,14 +83,20 @@ export async function authenticateSender(
   if (!address || otherAddresses.length > 0 || !isPlainAddress(address) || !spf || !dmarc) {
     return null;
   }
-  const isAligned = hasAlignedPass(result, getDomain(address));
+  const fromDomain = normalizeHost(getDomain(address));
+  const authenticatedFieldNames = fromDomain
+    ? listAuthenticatedFieldNames(result, message, fromDomain)
+    : [];
+  const isAligned = authenticatedFieldNames.includes('from');
   if (!isAligned && dmarc.status.result !== 'none' && hasTemporaryError(result)) {
     throw Object.assign(new Error('A DNS lookup for SPF, DKIM or DMARC failed'), {code: 'EDNS'});
   }
 
   const dmarcKeyword = dmarc.status.result === 'pass' && !isAligned ? 'fail' : dmarc.status.result;
   const dkimKeywords = dkim.results.map(({status}) => status.result);
-  const {from, replyTo} = await PostalMime.parse(message.headerBytes);
+  const {from, replyTo} = await PostalMime.parse(
+    joinMessage(copyFields(message, ['from', 'reply-to']), Buffer.alloc(0)),
+  );
   const replyAddress = replyTo?.[0]?.address;
   return {
     name: from?.name ?? '',
@@ -74,6 +110,7 @@ export async function authenticateSender(
       dmarc: toAuthenticationResult(dmarcKeyword),
     },
     isAligned,
+    authenticatedFieldNames,
     isRejected: dmarcKeyword === 'fail' && dmarc.policy?.trim().toLowerCase() === 'reject',
   };
 }

@@ -1,4 +1,4 @@
-import {createHash} from 'node:crypto';
+import {createHash, randomUUID} from 'node:crypto';
 
 const CRLF = '\r\n';
 const CR = 0x0d;
@@ -17,9 +17,7 @@ export interface HeaderField {
 /** A message whose header and body are never decoded, so that they pass through unchanged. */
 export interface RawMessage {
   fields: HeaderField[];
-  headerBytes: Buffer;
   bodyBytes: Buffer;
-  bytes: Buffer;
 }
 
 /** Without these, the body cannot be read. */
@@ -49,8 +47,8 @@ function normalizeLineEnds(input: Buffer): Buffer {
 }
 
 /**
- * Returns null if the header section is past a limit. A bare CR or LF becomes CRLF first, so that
- * every later reader finds the same fields.
+ * Returns null if the header section is past a limit. A bare CR or LF becomes CRLF and a malformed
+ * field is dropped, so that every later reader finds the same fields.
  */
 export function splitMessage(input: Buffer): RawMessage | null {
   const bytes = normalizeLineEnds(input);
@@ -59,8 +57,7 @@ export function splitMessage(input: Buffer): RawMessage | null {
   if (headerLength > MAX_HEADER_BYTES) {
     return null;
   }
-  const headerBytes = bytes.subarray(0, headerLength);
-  const headerText = headerBytes.toString('latin1');
+  const headerText = bytes.toString('latin1', 0, headerLength);
   if ((headerText.match(/^dkim-signature\s*:/gim)?.length ?? 0) > MAX_SIGNATURE_COUNT) {
     return null;
   }
@@ -68,7 +65,7 @@ export function splitMessage(input: Buffer): RawMessage | null {
     .split(/\r\n(?![ \t])/)
     .map(line => ({name: /^([!-9;-~]+)[ \t]*:/.exec(line)?.[1]?.toLowerCase() ?? '', line}))
     .filter(({name}) => name);
-  return {fields, headerBytes, bodyBytes: bytes.subarray(headerLength), bytes};
+  return {fields, bodyBytes: bytes.subarray(headerLength)};
 }
 
 /** Returns the unfolded value of each field called `name`. */
@@ -92,8 +89,14 @@ export function joinMessage(lines: string[], bodyBytes: Buffer): Buffer {
   return Buffer.concat([Buffer.from(lines.join(CRLF) + CRLF + CRLF, 'latin1'), bodyBytes]);
 }
 
-/** Identifies a message across retries, which may add trace fields and signatures. */
+/**
+ * Identifies a message across retries, which may add trace fields and signatures. Without Message-ID
+ * and Date a retry cannot be told from a new message with the same text, so its key is random.
+ */
 export function computeMessageKey(message: RawMessage): string {
+  if (copyFields(message, ['message-id', 'date']).length === 0) {
+    return randomUUID();
+  }
   const lines = copyFields(message, ['message-id', 'date', 'from', 'subject']);
   return createHash('sha256').update(JSON.stringify(lines)).update(message.bodyBytes).digest('hex');
 }

@@ -50,9 +50,11 @@ function spellAddress(address: string): string {
   return address.replaceAll('@', ' at ');
 }
 
-/** The name loses what could imitate or hide the address in brackets after it. */
+/** What could imitate or hide the address after a name: brackets, and the start of an encoded word. */
+const DECEPTIVE_NAME_TEXT = /(?:[\s\p{C}\p{Ps}\p{Pe}]|=\?)+/gu;
+
 function describeSender({name, address, isAligned}: Sender): string {
-  const cleanName = [...name.replace(/[\s\p{C}()]+/gu, ' ').trim()]
+  const cleanName = [...name.replace(DECEPTIVE_NAME_TEXT, ' ').trim()]
     .slice(0, MAX_NAME_LENGTH)
     .join('');
   const description = spellAddress(cleanName ? `${cleanName} (${address})` : address);
@@ -126,6 +128,13 @@ export function createReplyHeader(
   contactAddress: string,
   nowMs: number,
 ): string[] {
+  // Without a signed copy of this field, a recipient could add one and replay the reply as a forward.
+  const aliasSender = formatForwardedSender({
+    name: '',
+    address: alias.value,
+    replyTo: null,
+    authentication: {spf: 'pass', dkim: 'pass', dmarc: 'pass'},
+  });
   return [
     `From: ${alias.value}`,
     `To: ${Buffer.from(contactAddress).toString('latin1')}`,
@@ -135,5 +144,6 @@ export function createReplyHeader(
       formatField(name, filterMessageIds(alias, contactAddress, getFieldValues(message, name))),
     ),
     ...copyFields(message, CONTENT_FIELD_NAMES),
+    ...formatField(FORWARDED_SENDER_HEADER, aliasSender),
   ];
 }

@@ -6,7 +6,7 @@ import {consumeRateLimit} from '../../shared/rateLimit';
 import {sendNotice} from '../../shared/users';
 import {applyOncePerMessage} from '../counters';
 import {createReplyRefusalNotice, type ReplyRefusal} from '../notices';
-import {authenticateSender} from './authenticateSender';
+import {authenticateSender, type Sender} from './authenticateSender';
 import {containsAddress} from './containsAddress';
 import {
   computeMessageKey,
@@ -35,9 +35,13 @@ async function notifyOwner(
   });
 }
 
-/** A signed message that the owner wrote to someone else must not be replayed as a reply. */
-function isAddressedTo(message: RawMessage, address: string): boolean {
-  return copyFields(message, ['to', 'cc']).join().toLowerCase().includes(address.toLowerCase());
+/**
+ * A signed message that the owner wrote to someone else must not be replayed as a reply, also not
+ * with an added Cc: its acceptance would confirm the real address.
+ */
+function isAddressedTo(message: RawMessage, sender: Sender, address: string): boolean {
+  const fieldNames = ['to', 'cc'].filter(name => sender.authenticatedFieldNames.includes(name));
+  return copyFields(message, fieldNames).join().toLowerCase().includes(address.toLowerCase());
 }
 
 export async function sendReply(
@@ -55,7 +59,7 @@ export async function sendReply(
   if (sender?.address.toLowerCase() !== alias.forward_to) {
     return SMTP_REPLIES.notOwner;
   }
-  if (!sender.isAligned || !isAddressedTo(message, envelope.recipient)) {
+  if (!sender.isAligned || !isAddressedTo(message, sender, envelope.recipient)) {
     await notifyOwner(dependencies, alias, 'unauthenticated');
     return SMTP_REPLIES.notOwner;
   }

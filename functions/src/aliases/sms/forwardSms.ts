@@ -4,10 +4,11 @@ import type {Dependencies} from '../../shared/dependencies';
 import {getErrorCode, RequestError} from '../../shared/errors';
 import {addToCounter, applyOncePerMessage, countBlocked, countFailure} from '../counters';
 import {findAlias, getRouteId} from '../documents';
-import {sendSms} from './sendSms';
+import {submitToKannel} from './kannel';
+import {consumeSmsLimits} from './limits';
 
 /** With the sender's line this is at most 25 segments, which Kannel's `max-messages` must allow. */
-export const MAX_TEXT_LENGTH = 1600;
+const MAX_TEXT_LENGTH = 1600;
 const MAX_SENDER_LENGTH = 20;
 
 export interface InboundSms {
@@ -43,23 +44,29 @@ export async function forwardSms(dependencies: Dependencies, sms: InboundSms): P
   if (sms.text.length > MAX_TEXT_LENGTH) {
     return countFailure(dependencies, message);
   }
-  await applyOncePerMessage(dependencies, 'forward', message, () =>
-    sendSms(dependencies, alias.user_id, {
-      from: alias.value,
-      to: alias.forward_to,
-      text: `${describeSender(alias, sms.from)}:\n${sms.text}`,
-      reportParameters: {route: routeId, id: sms.id},
-    }).catch(async (error: unknown) => {
+  await applyOncePerMessage(dependencies, 'forward', message, async () => {
+    try {
+      // A step of its own, or the retries of a few texts during an outage would use up the caps.
+      await applyOncePerMessage(dependencies, 'sms_limits', message, () =>
+        consumeSmsLimits(dependencies, alias.user_id, alias.forward_to),
+      );
+      await submitToKannel({
+        from: alias.value,
+        to: alias.forward_to,
+        text: `${describeSender(alias, sms.from)}:\n${sms.text}`,
+        reportParameters: {route: routeId, id: sms.id},
+      });
+    } catch (error) {
       logger.warn('alias_sms_failed', {aliasId: alias.id, code: getErrorCode(error)});
       await countFailure(dependencies, message);
       // A cap or the allowlist would refuse the retry too.
-      if (!(error instanceof RequestError)) {
+      if (!(error instanceof RequestError) || error.code === 'unavailable') {
         throw new RequestError('unavailable', 'Kannel did not accept the message', {
           reason: 'delivery_failed',
         });
       }
-    }),
-  );
+    }
+  });
 }
 
 /** A text counts as forwarded only when the carrier reports that the phone received it. */

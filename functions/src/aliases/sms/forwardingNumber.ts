@@ -12,8 +12,9 @@ import {
 } from '../../shared/verificationCodes';
 import {createRefusal, getAliases, getForwardingNumberReference} from '../documents';
 import {createForwardingNumberNotice} from '../notices';
+import {submitToKannel} from './kannel';
+import {consumeSmsLimits, parseDestination} from './limits';
 import {isPoolNumber} from './numberPool';
-import {parseDestination, sendSms} from './sendSms';
 import {smsSettings} from './settings';
 
 /** Bounds the texts that one account can cause to strangers. */
@@ -33,13 +34,14 @@ export async function sendForwardingCode(
   if (await isPoolNumber(dependencies, number)) {
     throw createRefusal('alias_number', 'number must not be in the alias pool');
   }
-  return sendVerificationCode(dependencies, getCodeTarget(userId, number), code =>
-    sendSms(dependencies, userId, {
+  return sendVerificationCode(dependencies, getCodeTarget(userId, number), async code => {
+    await consumeSmsLimits(dependencies, userId, number);
+    await submitToKannel({
       from: smsSettings.get().SMS_CODE_SENDER,
       to: number,
       text: `${code} is your Porchlight code. It confirms this number for your phone aliases. Never tell it to anyone.`,
-    }),
-  );
+    });
+  });
 }
 
 /** Points every phone alias of the user at `destination`, and returns the user. */

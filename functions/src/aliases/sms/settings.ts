@@ -1,9 +1,6 @@
+import {secureUrlSchema} from '@porchlight/core/api/gatewayConfig';
 import {z} from 'zod';
 import {defineSettings, secretKeySchema} from '../../shared/settings';
-
-const secureUrlSchema = z
-  .url()
-  .regex(/^(https:\/\/|http:\/\/127\.0\.0\.1[:/])/, 'Expected an https URL');
 
 export const smsSettings = defineSettings({
   variables: {

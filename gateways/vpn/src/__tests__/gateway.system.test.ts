@@ -166,6 +166,15 @@ describe('the firewall', () => {
     expect(await getVisibleIp(source, ...getTarget())).not.toBeNull();
   });
 
+  it('returns after the ruleset is flushed', async () => {
+    await gateway.run('nft flush ruleset');
+
+    await waitUntil(() => getGatewayLog().includes('firewall_restored'));
+
+    expect(await getVisibleIp(ann, bob.tunnelIp)).toBeNull();
+    expect(await getVisibleIp(ann, WEBSITE_IP)).toBe(GATEWAY_IP);
+  });
+
   it('closes the tunnel address to the uplink', async () => {
     await network.router.run(`ip route add ${GATEWAY_ADDRESS} via ${GATEWAY_IP}`);
 

@@ -1,5 +1,5 @@
 import {execFileSync} from 'node:child_process';
-import {readFile, writeFile} from 'node:fs/promises';
+import {copyFile, readFile, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {encodeAnswer} from '@porchlight/core/dns/__tests__/dnsMessages';
 import {build} from 'esbuild';
@@ -90,11 +90,15 @@ async function startWireGuard(machine, config) {
 
 /** Installs the shipped configuration, firewall and bundle. Returns a getter of the gateway's log. */
 export async function startGateway(machine, {privateKeyPath, token}) {
+  await copyFile(
+    path.join(DEPLOY_DIRECTORY, 'firewall.nft'),
+    path.join(machine.directory, 'firewall.nft'),
+  );
   const config = await readFile(path.join(DEPLOY_DIRECTORY, 'wg0.conf'), 'utf8');
   await startWireGuard(
     machine,
     config
-      .replace('/opt/porchlight', DEPLOY_DIRECTORY)
+      .replace('/opt/porchlight', machine.directory)
       .replace('/etc/wireguard/wg0.key', privateKeyPath),
   );
   const port = DEV_PORTS.functions;

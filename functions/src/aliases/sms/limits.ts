@@ -1,15 +1,14 @@
 import {parseMobileNumber, type MobileNumber} from '@porchlight/core/aliases/phoneNumbers';
 import {DAY_MS} from '@porchlight/core/time';
 import type {Dependencies} from '../../shared/dependencies';
-import {consumeRateLimit} from '../../shared/rateLimit';
+import {consumeRateLimit, type RateLimit} from '../../shared/rateLimit';
 import {createRefusal} from '../documents';
-import {submitToKannel, type OutgoingSms} from './kannel';
 import {smsSettings} from './settings';
 
 export const USER_SMS_LIMIT = {name: 'sms_user', maxCount: 100, windowMs: DAY_MS};
 export const DESTINATION_SMS_LIMIT = {name: 'sms_destination', maxCount: 150, windowMs: DAY_MS};
 
-export function getTotalSmsLimit(): typeof USER_SMS_LIMIT {
+export function getTotalSmsLimit(): RateLimit {
   return {name: 'sms_total', maxCount: smsSettings.get().SMS_DAILY_LIMIT, windowMs: DAY_MS};
 }
 
@@ -25,16 +24,15 @@ export function parseDestination(text: string): MobileNumber {
   return destination;
 }
 
-/** Throws a `RequestError` if the allowlist or a cap forbids `sms`, and another error if Kannel fails. */
-export async function sendSms(
+/** Counts one text to `destination`. Throws a `RequestError` if the allowlist or a cap forbids it. */
+export async function consumeSmsLimits(
   dependencies: Dependencies,
   userId: string,
-  sms: OutgoingSms,
+  destination: string,
 ): Promise<void> {
-  const {number} = parseDestination(sms.to);
+  const {number} = parseDestination(destination);
   // In this order, a user who is past their own cap uses up none of the wider ones.
   await consumeRateLimit(dependencies, USER_SMS_LIMIT, userId);
   await consumeRateLimit(dependencies, DESTINATION_SMS_LIMIT, number);
   await consumeRateLimit(dependencies, getTotalSmsLimit(), 'all');
-  await submitToKannel(sms);
 }
