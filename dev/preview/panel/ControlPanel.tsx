@@ -20,8 +20,8 @@ import {WifiSection} from './WifiSection';
 const SECTIONS: ComponentType<PanelProps>[] = [
   AccountSection,
   MailSection,
-  MailboxSection,
   BrowserSection,
+  MailboxSection,
   PhoneSection,
   NotificationsSection,
   TunnelSection,

@@ -62,6 +62,10 @@ body {
   border-radius: 16px;
   background: #fff;
 }
+#panel section > div:not(.row) {
+  display: grid;
+  gap: 10px;
+}
 #panel h2 {
   margin: 0;
   color: #5f6368;
