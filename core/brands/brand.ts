@@ -15,7 +15,7 @@ export interface Brand {
   kind: BrandKind;
   /** Lowercase letters and digits: how the name is spelled in a hostname. */
   tokens: readonly string[];
-  /** Domains that the brand operates, subdomains included. The first is its main site. */
+  /** Domains that the brand operates, subdomains included. */
   domains: readonly string[];
 }
 

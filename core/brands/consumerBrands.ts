@@ -5,7 +5,7 @@ Apple | apple appleid icloud itunes | apple.com icloud.com appleid.com icloud.co
 Microsoft | microsoft office365 outlook onedrive hotmail sharepoint microsoftonline | microsoft.com live.com office.com outlook.com office365.com microsoftonline.com microsoftonline-p.com microsoftonline-p.net microsoft.us office365.us microsoft365.com hotmail.com onedrive.com sharepoint.com office.net msn.com aka.ms xbox.com microsoft
 Google | google gmail | google.com gmail.com google.co.uk google.ca google.com.au g.co googlemail.com googleapis.com gstatic.com google
 YouTube | youtube | youtube.com youtu.be
-Facebook | facebook meta | facebook.com fb.com meta.com fb.me messenger.com facebookmail.com fbcdn.net facebook.net
+Facebook | facebook meta | facebook.com fb.com meta.com fb.me messenger.com facebookmail.com fbcdn.net facebook.net facebook-hardware.com
 Instagram | instagram | instagram.com cdninstagram.com ig.me
 WhatsApp | whatsapp | whatsapp.com whatsapp.net wa.me
 Telegram | telegram | telegram.org t.me telegram.me
@@ -28,7 +28,7 @@ Discord | discord | discord.com discord.gg discordapp.com discordapp.net
 `;
 
 const RETAILERS = `
-Amazon | amazon | amazon.com amazon.co.uk amazon.ca amazon.com.au amazon.de amazon.fr amazon.it amazon.es amazon.in amazon.co.jp amazon.com.br amazon.com.mx amazon.dev a.co amzn.to amzn.eu primevideo.com media-amazon.com
+Amazon | amazon | amazon.com amazon.co.uk amazon.ca amazon.com.au amazon.de amazon.fr amazon.it amazon.es amazon.in amazon.co.jp amazon.com.br amazon.com.mx amazon.dev a.co amzn.to amzn.eu primevideo.com media-amazon.com payments-amazon.com amazonpay.com
 eBay | ebay | ebay.com ebay.co.uk ebay.ca ebay.com.au ebay.de ebay.fr ebay.it ebay.us
 Walmart | walmart | walmart.com walmart.ca
 Costco | costco | costco.com costco.ca costco.co.uk costco.com.au
@@ -48,7 +48,7 @@ Vinted | vinted | vinted.com vinted.co.uk vinted.fr
 const TELECOM_OPERATORS = `
 AT&T | att | att.com att.net currently.com
 Verizon | verizon | verizon.com verizonwireless.com verizon.net vzw.com
-T-Mobile | tmobile | t-mobile.com tmobile.com
+T-Mobile | tmobile | t-mobile.com tmobile.com t-mobilemoney.com
 Xfinity | xfinity comcast | xfinity.com comcast.com comcast.net
 Spectrum | spectrum | spectrum.com spectrum.net
 Cox | cox | cox.com cox.net

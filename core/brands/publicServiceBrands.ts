@@ -8,8 +8,8 @@ DHL | dhl | dhl.com dhl.de dhl.co.uk dhlparcel.co.uk dhlparcel.nl dhlecommerce.c
 Royal Mail | royalmail | royalmail.com royalmailgroup.com ryml.me
 Post Office | postoffice | postoffice.co.uk
 Parcelforce | parcelforce | parcelforce.com parcelforce.net
-Evri | evri myhermes | evri.com evri.link myhermes.co.uk myhermes.de
-DPD | dpd | dpd.co.uk dpd.com dpdlocal.co.uk dpd.de dpdgroup.com
+Evri | evri myhermes | evri.com evri.link myhermes.co.uk
+DPD | dpd | dpd.co.uk dpd.com dpdlocal.co.uk dpd.de dpdgroup.com dpdlocal-online.co.uk
 Yodel | yodel | yodel.co.uk
 InPost | inpost | inpost.co.uk inpost.pl inpost.eu
 Canada Post | canadapost postescanada | canadapost-postescanada.ca canadapost.ca postescanada.ca
@@ -26,7 +26,7 @@ const AGENCIES = `
 IRS | irs internalrevenueservice | irs.gov
 Social Security | ssa socialsecurity | ssa.gov socialsecurity.gov
 Medicare | medicare | medicare.gov cms.gov
-DMV | dmv | usa.gov dmv.ca.gov dmv.ny.gov
+DMV | dmv | dmv.ca.gov dmv.ny.gov
 FBI | fbi | fbi.gov ic3.gov
 FTC | ftc | ftc.gov
 HMRC | hmrc | hmrc.gov.uk tax.service.gov.uk
@@ -44,7 +44,7 @@ Services Australia | servicesaustralia centrelink | servicesaustralia.gov.au cen
 `;
 
 const TOLL_OPERATORS = `
-E-ZPass | ezpass | e-zpassiag.com e-zpassny.com ezpassnj.com ezpassva.com ezpassnh.com ezpassritba.com driveezmd.com
+E-ZPass | ezpass | e-zpassiag.com e-zpassny.com ezpassnj.com ezpassva.com ezpassnh.com ezpassritba.com driveezmd.com ezpassde.com ezpassmd.com ezpassmaineturnpike.com
 SunPass | sunpass | sunpass.com
 FasTrak | fastrak bayareafastrak | bayareafastrak.org fastrak.org
 The Toll Roads | thetollroads | thetollroads.com
@@ -52,7 +52,7 @@ TxTag | txtag | txtag.org
 EZDriveMA | ezdrivema | ezdrivema.com
 Peach Pass | peachpass | peachpass.com mypeachpass.com
 Illinois Tollway | illinoistollway getipass | illinoistollway.com getipass.com
-PA Turnpike | paturnpike | paturnpike.com
+PA Turnpike | paturnpike | paturnpike.com paturnpiketollbyplate.com
 Good To Go | mygoodtogo | mygoodtogo.com
 407 ETR | 407etr | 407etr.com
 Linkt | linkt | linkt.com.au

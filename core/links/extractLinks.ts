@@ -3,6 +3,7 @@ import {isInternetName, splitHost} from './host';
 import {isIpAddress} from './ipAddress';
 import {parseUrl} from './url';
 import {parseWordSet} from './wordSet';
+import {hasAccidentalSuffix, isHostSplitMidWord} from './wrappedHost';
 
 export interface ExtractedLink {
   /** The link with obfuscation, line breaks and trailing punctuation removed. */
@@ -106,28 +107,44 @@ function trimTrailingText(candidate: string): string {
 }
 
 /** Decides whether `tail`, the first word of the next line, is the rest of `head`. */
-function isWrappedLink(head: string, previousLine: string, tail: string): boolean {
+function isWrappedLink(
+  head: string,
+  previousLine: string,
+  tail: string,
+  hasProse: boolean,
+): boolean {
   const trimmedTail = trimTrailingText(tail);
   if (trimmedTail === '' || SCHEME_PATTERN.test(tail) || /^www\./i.test(tail)) {
     return /^https?:\/\/$/i.test(head) && trimmedTail !== '';
   }
-  const endsMidWord = /[-=&%_]$/.test(previousLine);
+  const breaksAtPunctuation = /[-=&%_]$/.test(previousLine) || /^\.[a-z]/.test(tail);
   const isInPath = getOrigin(head) !== head;
   if (!isInPath && !hasCompleteHost(head + trimmedTail)) {
     return false;
   }
-  if (endsMidWord) {
+  if (breaksAtPunctuation) {
     return true;
   }
   if (hasCompleteHost(head)) {
-    return URL_PUNCTUATION_PATTERN.test(trimmedTail) && !hasCompleteHost(trimmedTail);
+    return (
+      (URL_PUNCTUATION_PATTERN.test(trimmedTail) && !hasCompleteHost(trimmedTail)) ||
+      (!isInPath && hasAccidentalSuffix(head, trimmedTail))
+    );
   }
   const isExplicit = SCHEME_PATTERN.test(head) || /^www\./i.test(head) || tail.startsWith('.');
-  return isExplicit || (head.endsWith('.') && /^[a-z]{2,6}\//.test(tail));
+  return (
+    isExplicit ||
+    (head.endsWith('.') && /^[a-z]{2,6}\//.test(tail)) ||
+    isHostSplitMidWord(head, tail, hasProse)
+  );
 }
 
 /** Reads the link candidate that `match` starts, following it over line breaks. */
-function readCandidate(text: string, match: RegExpExecArray): {candidate: string; end: number} {
+function readCandidate(
+  text: string,
+  match: RegExpExecArray,
+  hasProse: boolean,
+): {candidate: string; end: number} {
   const matchEnd = match.index + match[0].length;
   const continuesAfterMatch =
     SCHEME_PATTERN.test(match[0]) ||
@@ -142,7 +159,7 @@ function readCandidate(text: string, match: RegExpExecArray): {candidate: string
     }
     const tailStart = end + lineBreak[0].length;
     const tail = text.slice(tailStart, findEnd(text, tailStart));
-    if (!isWrappedLink(head, lines[lines.length - 1] ?? '', tail)) {
+    if (!isWrappedLink(head, lines[lines.length - 1] ?? '', tail, hasProse)) {
       break;
     }
     lines.push(tail);
@@ -153,14 +170,14 @@ function readCandidate(text: string, match: RegExpExecArray): {candidate: string
   return {candidate: lines.join(''), end};
 }
 
-function isLink(url: string, isWholeText: boolean): boolean {
+function isLink(url: string, hasProse: boolean): boolean {
   if (SCHEME_PATTERN.test(url)) {
     return parseUrl(url) !== null;
   }
   if (!hasCompleteHost(url)) {
     return false;
   }
-  return getOrigin(url) !== url || isBareHostLink(url) || (isWholeText && !url.includes('@'));
+  return getOrigin(url) !== url || isBareHostLink(url) || (!hasProse && !url.includes('@'));
 }
 
 /**
@@ -169,14 +186,14 @@ function isLink(url: string, isWholeText: boolean): boolean {
  */
 export function extractLinks(source: string): ExtractedLink[] {
   const {text, offsets} = cleanLinkText(source);
-  const trimmedLength = text.trim().length;
+  const hasProse = /[ \t\u00a0]/.test(text.trim());
   const links: ExtractedLink[] = [];
   START_PATTERN.lastIndex = 0;
   for (let match = START_PATTERN.exec(text); match !== null; match = START_PATTERN.exec(text)) {
-    const {candidate, end} = readCandidate(text, match);
+    const {candidate, end} = readCandidate(text, match, hasProse);
     const url = /[.:]/.test(candidate) ? trimTrailingText(candidate) : '';
     const urlEnd = end - (candidate.length - url.length);
-    const isAccepted = url !== '' && isLink(url, end - match.index === trimmedLength);
+    const isAccepted = url !== '' && isLink(url, hasProse);
     if (isAccepted) {
       links.push({url, start: offsets[match.index] ?? 0, end: offsets[urlEnd] ?? source.length});
     }

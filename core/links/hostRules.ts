@@ -21,6 +21,8 @@ export type HostAssessment =
 /** A country's suffix, other than those that are sold or given away as generic ones. */
 const NATIONAL_SUFFIX_PATTERN =
   /^(?:(?:com?|org|net)\.)?(?!cc|cf|co$|ga|gq|me|ml|pw|tk|ws)[a-z]{2}$/;
+/** What banks append to their names in their own domains: `schwabbank.com`, `rbcrewards.com`. */
+const BANK_PRODUCT_PATTERN = /^(?:bank|cards?|rewards)\.(?:com|ca|co\.uk|com\.au)$/;
 /** Shorter words in other alphabets equal a token by chance. */
 const MIN_HOMOGLYPH_WORD_LENGTH = 5;
 /** Shorter words equal a token's skeleton by chance: api3 and apple. */
@@ -31,13 +33,23 @@ export function isNationalBrandSite({parts, imitation}: HostEvidence): boolean {
   return parts.label === imitation?.token && NATIONAL_SUFFIX_PATTERN.test(parts.suffix);
 }
 
+/** True for a domain that the bank probably registered itself, although the table lacks it. */
+function isBankProductSite({parts, imitation}: HostEvidence): boolean {
+  return (
+    imitation?.brand.kind === 'bank' &&
+    parts.label.startsWith(imitation.token) &&
+    BANK_PRODUCT_PATTERN.test(parts.registrableDomain.slice(imitation.token.length))
+  );
+}
+
 /** True for a brand's name spelled in lookalike characters, or beside words such as "verify". */
 export function isBrandLure(evidence: HostEvidence): boolean {
   const {parts, imitation} = evidence;
   if (
     imitation === null ||
     ['fragment', 'typo'].includes(imitation.type) ||
-    isNationalBrandSite(evidence)
+    isNationalBrandSite(evidence) ||
+    isBankProductSite(evidence)
   ) {
     return false;
   }
@@ -61,15 +73,15 @@ export function isBrandLure(evidence: HostEvidence): boolean {
 }
 
 /** True when a one-edit distance from a brand's name is all that is unusual about the host. */
-export function isBareTypo({
-  parts,
-  imitation,
-  actionWordCount,
-  serviceWordCount,
-}: HostEvidence): boolean {
+function isBareTypo({parts, imitation, actionWordCount, serviceWordCount}: HostEvidence): boolean {
   const isPlainName =
     parts.subdomain === '' && !parts.hasPrivateSuffix && !parts.label.includes('-');
   return imitation?.type === 'typo' && isPlainName && actionWordCount + serviceWordCount === 0;
+}
+
+/** True for a name that may cause a warning but never a block or a high risk. */
+export function isInconclusiveImitation(evidence: HostEvidence): boolean {
+  return isBareTypo(evidence) || isBankProductSite(evidence);
 }
 
 /** Applies the DNS filter's rules to a normalized host. `score` leaves the decision to the model. */
@@ -91,7 +103,7 @@ export function assessHost(wellKnownDomains: BloomFilter, queriedHost: string): 
   if (isBrandLure(evidence)) {
     return {decision: 'block', evidence};
   }
-  return parts.hasKnownSuffix && !isBareTypo(evidence)
+  return parts.hasKnownSuffix && !isInconclusiveImitation(evidence)
     ? {decision: 'score', evidence}
     : {decision: 'pass'};
 }

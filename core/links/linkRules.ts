@@ -13,7 +13,7 @@ import {
   servesUserContent,
   splitHost,
 } from './host';
-import {isBareTypo, isBrandLure, isNationalBrandSite} from './hostRules';
+import {isBrandLure, isInconclusiveImitation, isNationalBrandSite} from './hostRules';
 import {isIpAddress, isPrivateIpv4} from './ipAddress';
 import type {LinkFinding, LinkReason} from './linkVerdict';
 import {countLureWords} from './lureWords';
@@ -171,7 +171,7 @@ export function assessLink(wellKnownDomains: BloomFilter, url: ParsedUrl): LinkA
 
   const isLocal = isIpAddress(host) ? isPrivateIpv4(host) : !parts.hasKnownSuffix;
   const isModelExempt = officialBrand !== null || isShortenerHost(host) || isTrackerHost || isLocal;
-  const unknownHostLimit = isBareTypo(evidence.host) ? 'medium' : 'high';
+  const unknownHostLimit = isInconclusiveImitation(evidence.host) ? 'medium' : 'high';
   const riskLimit = evidence.isWellKnown ? getWellKnownRiskLimit(evidence) : unknownHostLimit;
   return {evidence, findings, maxModelRisk: isModelExempt ? 'none' : riskLimit, officialBrand};
 }

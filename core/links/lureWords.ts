@@ -17,7 +17,9 @@ const SERVICE_WORDS = parseWordSet(`
   prize protect review safe service shipment shipping support tax track transfer user wallet web
 `);
 
-const LURE_WORD_INDEX = createTermIndex([...ACTION_WORDS, ...SERVICE_WORDS]);
+export const LURE_WORDS: readonly string[] = [...ACTION_WORDS, ...SERVICE_WORDS];
+
+const LURE_WORD_INDEX = createTermIndex(LURE_WORDS);
 
 export interface LureWordCounts {
   actionWordCount: number;

@@ -40,25 +40,26 @@ export const SHORTENER_HOSTS = parseWordSet(`
 /** Hosts on which anyone can publish a page, form or file under a path. */
 export const USER_CONTENT_HOSTS = parseWordSet(`
   1drv.ms about.me acrobat.adobe.com airtable.com api.whatsapp.com app.box.com archive.org
-  beacons.ai bio.link bio.site bitbucket.org campsite.bio canva.com cdn.discordapp.com
-  cdn.jsdelivr.net cf-ipfs.com chat.whatsapp.com cloudflare-ipfs.com discord.gg
-  dl.dropboxusercontent.com docs.google.com docsend.com drive.google.com dropbox.com
-  express.adobe.com firebasestorage.googleapis.com flow.page flowcode.com form.jotform.com
-  forms.gle forms.microsoft.com forms.office.com gamma.app gateway.ipfs.io gateway.pinata.cloud
-  github.com gitlab.com graph.org heylink.me indd.adobe.com ipfs.io jotform.com linkin.bio
-  linktr.ee lnk.bio lookerstudio.google.com mediafire.com medium.com mega.nz msha.ke
-  new.express.adobe.com notion.so onedrive.live.com pastebin.com raw.githubusercontent.com
-  s3.amazonaws.com script.google.com share.hsforms.com sites.google.com solo.to
+  beacons.ai bio.link bio.site bitbucket.org buy.stripe.com campsite.bio canva.com cash.me
+  cdn.discordapp.com cdn.jsdelivr.net cf-ipfs.com chat.whatsapp.com cloudflare-ipfs.com
+  customervoice.microsoft.com discord.gg dl.dropboxusercontent.com docs.google.com docsend.com
+  drive.google.com dropbox.com express.adobe.com firebasestorage.googleapis.com flow.page
+  flowcode.com form.jotform.com forms.cloud.microsoft forms.gle forms.microsoft.com forms.office.com
+  gamma.app gateway.ipfs.io gateway.pinata.cloud github.com gitlab.com graph.org groups.google.com
+  heylink.me indd.adobe.com invoice.stripe.com ipfs.io jotform.com linkin.bio linktr.ee lnk.bio
+  lookerstudio.google.com media.discordapp.net mediafire.com medium.com mega.nz monzo.me msha.ke
+  new.express.adobe.com notion.so onedrive.live.com pastebin.com paypal.me raw.githubusercontent.com
+  revolut.me s3.amazonaws.com script.google.com share.hsforms.com sites.google.com solo.to
   storage.cloud.google.com storage.googleapis.com surveymonkey.com sway.cloud.microsoft
-  sway.office.com t.me tally.so taplink.cc telegra.ph unpkg.com wa.me we.tl web.archive.org
-  wetransfer.com
+  sway.office.com t.me tally.so taplink.cc telegra.ph telegram.me unpkg.com wa.me we.tl
+  web.archive.org wetransfer.com
 `);
 
 /** Well-known domains whose subdomains serve customers' files and forms beside the service. */
 export const USER_CONTENT_DOMAINS = parseWordSet(`
   aliyuncs.com b-cdn.net backblazeb2.com caspio.com crazydomains.com formstack.com gorgias.help
   googleusercontent.com inmotionhosting.com oraclecloud.com screenconnect.com secureserver.net
-  sharepoint.com sibforms.com typeform.com wix.com
+  sharepoint.com sibforms.com storage.googleapis.com typeform.com wix.com
 `);
 
 /** Domains of mailing and app-link services, which count a click and then redirect. */

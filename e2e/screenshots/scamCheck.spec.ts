@@ -1,6 +1,7 @@
+import {test as testWithoutFixtures, type Route} from '@playwright/test';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
-import type {Preview} from '../support/preview';
+import {Preview} from '../support/preview';
 
 async function enterText(phone: Preview, text: string) {
   await phone.getField('Paste or type a message or link').fill(text);
@@ -43,4 +44,20 @@ test('check input', async ({phone}) => {
   await phone.pressControl('Show to the camera');
   await expect(phone.getText('This code sends cryptocurrency')).toBeVisible();
   await captureScreen(phone, 'check-scan');
+});
+
+// The failure is logged, which the `phone` fixture forbids.
+testWithoutFixtures('check loading and failure', async ({page}) => {
+  const phone = new Preview(page);
+  await phone.open();
+  await phone.signIn();
+  await phone.openTab('Check');
+  const pendingRoutes: Route[] = [];
+  await page.route(/runCheck/, route => pendingRoutes.push(route));
+  await checkText(phone, 'usps-redeliver.example/pay');
+  await expect(phone.app.getByRole('progressbar', {name: 'Loading'})).toBeVisible();
+  await captureScreen(phone, 'check-loading');
+  await Promise.all(pendingRoutes.map(route => route.abort()));
+  await expect(phone.getText('The check didn’t finish')).toBeVisible();
+  await captureScreen(phone, 'check-failed');
 });

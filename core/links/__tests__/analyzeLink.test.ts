@@ -144,3 +144,17 @@ it('ignores campaign parameters', () => {
 
   expect(verdict?.risk).toBe(analyzeLink(url)?.risk);
 });
+
+it('warns about a sign-in page in a storage bucket that is addressed by subdomain', () => {
+  expect(analyzeLink('x1.storage.googleapis.com/paypal-login/index.html')?.reasons).toContainEqual({
+    code: 'user_content',
+    service: 'x1.storage.googleapis.com',
+  });
+});
+
+it.each(['paypal.me/stranger', 'forms.cloud.microsoft/r/abc', 'buy.stripe.com/abc'])(
+  'does not attribute the user content at %s to the brand',
+  url => {
+    expect(analyzeLink(url)?.officialBrand).toBeNull();
+  },
+);

@@ -44,6 +44,22 @@ it.each(['social-security-lawyers.test', 'chase-plumbing.test', 'online-banking.
   },
 );
 
+it.each([
+  'www.schwabbank.com',
+  'auth.anzrewards.com',
+  'santandercards.co.uk',
+  'macquariebank.com.au',
+])('lets the bank product domain %s pass', host => {
+  expect(classifyHost(host)).toBeNull();
+});
+
+it.each(['rbc-rewards.com', 'rbcrewards.top', 'rbcrewards.com.evil-login.top'])(
+  'blocks %s, which only resembles a bank product domain',
+  host => {
+    expect(classifyHost(host)).toBe('fake_bank');
+  },
+);
+
 it.each(['paypla.com', 'barclay.com', 'netflux.com', 'coinbaze.com'])(
   'does not block %s on edit distance alone',
   host => {

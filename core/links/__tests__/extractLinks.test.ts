@@ -32,6 +32,18 @@ it.each([
     'https://usps-redel\r\niver.example/pay',
     'https://usps-redeliver.example/pay',
   ],
+  ['a break in a lure word', 'Pay at post-redel\niver.example/a', 'post-redeliver.example/a'],
+  ['a break in a brand name', 'Go to wellsfar\ngo-help.example', 'wellsfargo-help.example'],
+  ['a break after a brand name', 'See paypal-pur\nchase.com/a', 'paypal-purchase.com/a'],
+  ['a break and no other text', 'my-hol\niday.example/a', 'my-holiday.example/a'],
+  ['a break inside .com', 'Visit chase.co\nm today', 'chase.com'],
+  ['a break that leaves a country suffix', 'At bank.ba\nrclays.co.uk', 'bank.barclays.co.uk'],
+  ['a break after a dot and no other text', 'online.\ntsb.co.uk', 'online.tsb.co.uk'],
+  ['a sentence on the previous line', 'I use paypal.\nbbc.com has more', 'bbc.com'],
+  ['a break before a dot', 'Open example.com/a.pdf\n.exe', 'example.com/a.pdf.exe'],
+  ['a word on the previous line', 'Go to\nlloydsbank.com', 'lloydsbank.com'],
+  ['a hyphenated word on the previous line', 'Your follow-up\nchase.com/a', 'chase.com/a'],
+  ['a caption on the previous line', 'T-MOBILE\nt-mobile.com', 't-mobile.com'],
   ['a break in the suffix', 'https://example.co\nm/pay', 'https://example.com/pay'],
   ['a break after the scheme', 'https://\nexample.com/pay', 'https://example.com/pay'],
   [
@@ -71,8 +83,8 @@ it.each([
   expect(listUrls(text)).toEqual([]);
 });
 
-it('accepts a domain that reads as prose when it is the whole input', () => {
-  expect(listUrls(' prize.win\n')).toEqual(['prize.win']);
+it.each([' prize.win\n', '(prize.win).'])('accepts the prose-like domain in %j', text => {
+  expect(listUrls(text)).toEqual(['prize.win']);
 });
 
 it('reports the range of the link as it was written', () => {

@@ -3,6 +3,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {SAMPLE_MESSAGES} from '../../../../dev/sample-data/scamMessages';
 import {createTestServices} from '../../../__tests__/support/createTestServices';
 import {renderApp} from '../../../__tests__/support/renderApp';
+import * as inputAnalysis from '../analyzeInput';
 
 const MODEL_LOAD_TIMEOUT = {timeout: 30_000};
 
@@ -72,6 +73,32 @@ it('explains an empty clipboard', async () => {
   await openAndPaste(' ');
 
   expect(screen.getByText(/There is nothing to paste/)).toBeOnTheScreen();
+});
+
+describe('when the analysis throws', () => {
+  beforeEach(async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+    jest.spyOn(inputAnalysis, 'analyzeInput').mockImplementationOnce(() => {
+      throw new Error('Analysis failed');
+    });
+    await openAndPaste('paypal-refund.example');
+    await screen.findByText('The check didn’t finish', {}, MODEL_LOAD_TIMEOUT);
+  });
+
+  afterEach(() => {
+    jest.mocked(console.warn).mockRestore();
+    jest.mocked(inputAnalysis.analyzeInput).mockRestore();
+  });
+
+  it('keeps the text', () => {
+    expect(getField()).toHaveDisplayValue('paypal-refund.example');
+  });
+
+  it('gives the verdict on Retry', async () => {
+    await pressButton('Retry');
+
+    expect(await findHeading('This looks like a scam')).toBeOnTheScreen();
+  });
 });
 
 it('opens on text that was shared before the app started', async () => {
