@@ -1,4 +1,4 @@
-import type {Alert} from '../schemas/alert';
+import type {Alert, AlertSeverity} from '../schemas/alert';
 import type {Device} from '../schemas/device';
 import {
   MAX_CONTACT_AGE_MS,
@@ -12,11 +12,14 @@ export interface PhoneState extends Pick<Device, 'id' | 'safe_mode_on' | 'last_c
   report: StatusReport | null;
 }
 
-function getStatus(phones: PhoneState[], unreadAlerts: Alert[]): FamilySummary['status'] {
-  const severities = unreadAlerts
+function listSeverities(phones: PhoneState[], unreadAlerts: Alert[]): AlertSeverity[] {
+  return unreadAlerts
     .filter(({source}) => source !== 'family')
     .filter(({device_id}) => device_id === null || phones.some(({id}) => id === device_id))
     .map(({severity}) => severity);
+}
+
+function getStatus(phones: PhoneState[], severities: AlertSeverity[]): FamilySummary['status'] {
   const statuses = phones.map(phone => phone.report?.status);
   if (severities.includes('critical') || statuses.includes('at_risk')) {
     return 'at_risk';
@@ -43,7 +46,8 @@ function getProtections(phones: PhoneState[]): FamilySummary['protections'] {
 
 /**
  * Returns the worst state of the signed-in `phones`. The server's own facts count too, because a
- * closed app reports nothing. A phone that fell silent long before the others is left out.
+ * closed app reports nothing. Of a phone whose last contact is more than
+ * MAX_CONTACT_AGE_MS before the newest, only the unread alerts count.
  */
 export function computeSummary(
   phones: PhoneState[],
@@ -59,7 +63,7 @@ export function computeSummary(
     phone => lastContactAt - phone.last_contact_at <= MAX_CONTACT_AGE_MS,
   );
   return {
-    status: getStatus(activePhones, unreadAlerts),
+    status: getStatus(activePhones, listSeverities(phones, unreadAlerts)),
     protections: getProtections(activePhones),
     last_contact_at: lastContactAt,
   };

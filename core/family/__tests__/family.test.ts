@@ -80,6 +80,12 @@ describe('computeSummary', () => {
       'protected',
     ],
     ['an abandoned second phone', [createPhone(), oldPhone], [], 'protected'],
+    [
+      'a critical alert of a second phone that lost contact',
+      [createPhone(), oldPhone],
+      [createAlert({device_id: 'old'})],
+      'at_risk',
+    ],
   ])('gives the status of %s', (_name, phones, alerts, expectedStatus) => {
     expect(computeSummary(phones, alerts, NOW_MS).status).toBe(expectedStatus);
   });

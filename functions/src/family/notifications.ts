@@ -1,4 +1,5 @@
 import {FAMILY_EVENTS, type FamilyEventKind} from '@porchlight/core/family/events';
+import {alertSchema} from '@porchlight/core/schemas/alert';
 import {familyLinkSchema, type FamilyLink} from '@porchlight/core/schemas/familyLink';
 import {DAY_MS} from '@porchlight/core/time';
 import {getAlertReference, writeAlert, type NewAlert} from '../shared/alerts';
@@ -17,6 +18,8 @@ export interface FamilyEvent {
   kind: FamilyEventKind;
   /** Events of one kind and key make one alert. Omitted for an event that a link has only once. */
   key?: string;
+  /** With it, an event that is newer than its key's alert raises that alert again once it is read. */
+  timeMs?: number;
 }
 
 function createEventMail(kind: FamilyEventKind, {other_email}: FamilyLink): MailContent {
@@ -48,7 +51,7 @@ async function isWithinMailLimit(dependencies: Dependencies, subject: string): P
 export async function notifyUser(
   dependencies: Dependencies,
   {userId, linkId}: {userId: string; linkId: string},
-  {kind, key = ''}: FamilyEvent,
+  {kind, key = '', timeMs = 0}: FamilyEvent,
 ): Promise<boolean> {
   const {firestore} = dependencies;
   const {severity, title} = FAMILY_EVENTS[kind];
@@ -68,8 +71,10 @@ export async function notifyUser(
       transaction.get(alertReference),
     ]);
     const link = parseDocument(linkSnapshot, familyLinkSchema);
-    const isRetry = alertSnapshot.get('has_mail_failed') === true;
-    if (!user || !link || (alertSnapshot.exists && !isRetry)) {
+    const storedAlert = parseDocument(alertSnapshot, alertSchema);
+    const isNew = !storedAlert || (storedAlert.read && timeMs > storedAlert.at);
+    const isRetry = !isNew && alertSnapshot.get('has_mail_failed') === true;
+    if (!user || !link || !(isNew || isRetry)) {
       return null;
     }
     if (isRetry) {

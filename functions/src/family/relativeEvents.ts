@@ -3,6 +3,7 @@ import type {Alert} from '@porchlight/core/schemas/alert';
 import type {Device} from '@porchlight/core/schemas/device';
 import {MINUTE_MS} from '@porchlight/core/time';
 import type {Dependencies} from '../shared/dependencies';
+import {waitForAll} from '../shared/waitForAll';
 import {readHelperLinks} from './documents';
 import {notifyLinkedUsers, type FamilyEvent} from './notifications';
 import {refreshSummary} from './summaries';
@@ -16,9 +17,9 @@ export interface DocumentChange<Data> {
   timeMs: number;
 }
 
-/** The key makes a redelivery, and every further event of `kind` in the same window, a no-op. */
+/** A redelivery is a no-op, as is a further event of `kind` in the window while its alert is unread. */
 export function createWindowedEvent(kind: FamilyEventKind, timeMs: number): FamilyEvent {
-  return {kind, key: String(Math.floor(timeMs / EVENT_WINDOW_MS))};
+  return {kind, key: String(Math.floor(timeMs / EVENT_WINDOW_MS)), timeMs};
 }
 
 /**
@@ -35,8 +36,12 @@ export async function publishChange(
   if (links.length === 0) {
     return;
   }
-  const isMailed = !event || (await notifyLinkedUsers(dependencies, links, event));
-  await refreshSummary(dependencies, userId);
+  // Concurrent, so that a slow SMTP server cannot leave an alert beside an outdated summary.
+  const notification = event
+    ? notifyLinkedUsers(dependencies, links, event)
+    : Promise.resolve(true);
+  await waitForAll([notification, refreshSummary(dependencies, userId)]);
+  const isMailed = await notification;
   if (!isMailed && canRetry) {
     throw new Error(`The SMTP server refused a mail to a helper of userId ${userId}`);
   }

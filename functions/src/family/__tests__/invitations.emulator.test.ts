@@ -111,6 +111,22 @@ describe('an invitation', () => {
 
     await expectRefusal(requestLink(dependencies, relative, helper), 'relative_limit');
   });
+
+  it('keeps the relative limit under concurrent requests', async () => {
+    for (let index = 1; index < MAX_RELATIVE_COUNT; index++) {
+      await requestLink(dependencies, await createTestUser(), helper);
+    }
+    const relatives = [relative, await createTestUser()];
+    const invitations = await Promise.all(
+      relatives.map(user => createInvitation(dependencies, user)),
+    );
+
+    await Promise.allSettled(
+      invitations.map(invitation => acceptInvitation(dependencies, helper, invitation)),
+    );
+
+    expect(await readLinks(helper)).toHaveLength(MAX_RELATIVE_COUNT);
+  });
 });
 
 describe('a pending link', () => {

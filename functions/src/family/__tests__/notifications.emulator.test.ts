@@ -11,7 +11,7 @@ import {endSession} from '../../auth/endSession';
 import {writeAlert} from '../../shared/alerts';
 import {getUserCollection} from '../../shared/documents';
 import {checkContactBatch, enqueueContactChecks} from '../contactCheck';
-import {getLinks} from '../documents';
+import {getLinks, getStatusReports} from '../documents';
 import {endLink} from '../links';
 import {MAIL_LIMIT} from '../notifications';
 import {EVENT_WINDOW_MS, handleAlertChange} from '../relativeEvents';
@@ -96,6 +96,48 @@ describe('an event', () => {
     await deliverAlertEvent('remoteControlApp');
 
     await expectHelperNotified('remoteControlApp');
+  });
+
+  it('updates the summary without waiting for its mail', async () => {
+    const reports = getStatusReports(dependencies.firestore, relative.userId);
+    await reports.doc(relative.deviceId).set({...REPORT, status: 'at_risk'});
+    let resolveMail;
+    const mailDelivery = new Promise(resolve => (resolveMail = resolve));
+    jest.spyOn(dependencies.mailer, 'send').mockReturnValue(mailDelivery);
+
+    const delivery = deliverAlertEvent('remoteControlApp');
+
+    await expect(
+      waitUntil(async () => (await readHelperLink()).get('summary.status') === 'at_risk'),
+    ).resolves.toBe(true);
+    resolveMail();
+    await delivery;
+  });
+
+  describe('whose alert the helper has read', () => {
+    let timeMs;
+
+    beforeEach(async () => {
+      dependencies.clock.advance(EVENT_WINDOW_MS - (dependencies.clock.now() % EVENT_WINDOW_MS));
+      timeMs = dependencies.clock.now();
+      await deliverAlertEvent('blockOverridden', timeMs);
+      const alerts = getUserCollection(dependencies.firestore, helper.userId, 'alerts');
+      await Promise.all((await alerts.get()).docs.map(({ref}) => ref.update({read: true})));
+    });
+
+    it('alerts again when it recurs in the same window', async () => {
+      await deliverAlertEvent('blockOverridden', timeMs + 1);
+
+      const alerts = await readCollection(dependencies, helper, 'alerts');
+      expect(alerts.filter(({read}) => !read)).toHaveLength(1);
+      expect(getRecipients()).toEqual([helper.email, helper.email]);
+    });
+
+    it('does not alert again when it is redelivered', async () => {
+      await deliverAlertEvent('blockOverridden', timeMs);
+
+      await expectHelperNotified('blockOverridden');
+    });
   });
 
   it('stops being mailed at the daily limit, which does not hold back another kind', async () => {
