@@ -46,6 +46,16 @@ it('stops showing a relative as protected after three days without contact', asy
   expect(await screen.findByRole('button', {name})).toBeVisible();
 });
 
+it('shows each of several helper requests once on Home', async () => {
+  const request = {role: 'protected', state: 'pending', summary: null};
+  await renderFamily([
+    createLink(request),
+    createLink({...request, id: 'link-2', other_email: 'anna@mail.example'}),
+  ]);
+
+  expect(await screen.findAllByRole('button', {name: /Asks to be your helper/})).toHaveLength(2);
+});
+
 it('reports Home’s state for a user who has a helper', async () => {
   const {session} = await renderFamily([createLink({role: 'protected'})]);
   await screen.findByRole('button', {name: 'Turn on Safe Mode'});

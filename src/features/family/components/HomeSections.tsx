@@ -47,7 +47,10 @@ export function FamilyHomeNotice(): ReactElement | null {
 /** Every link is always on Home, so nobody can be a helper unnoticed. */
 export function FamilyHomeSection(): ReactElement {
   const navigation = useAppNavigation();
-  const links = useFamilyLinks().filter(link => !isHelperRequest(link));
+  const allLinks = useFamilyLinks();
+  // FamilyHomeNotice shows the first request.
+  const firstRequest = allLinks.find(isHelperRequest);
+  const links = allLinks.filter(link => link !== firstRequest);
   return (
     <>
       <SectionLabel>Your family</SectionLabel>

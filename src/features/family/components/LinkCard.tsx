@@ -8,7 +8,11 @@ import {RelativeCard} from './RelativeCard';
 
 function getRowProps({role, state, other_email: email}: FamilyLink): ListRowProps {
   if (role === 'helper' || email === null) {
-    return {title: 'Waiting for your relative', subtitle: 'They confirm you', icon: 'timer-sand'};
+    return {
+      title: 'Waiting for your relative',
+      subtitle: 'They still need to confirm you',
+      icon: 'timer-sand',
+    };
   }
   return state === 'pending'
     ? {title: email, subtitle: 'Asks to be your helper', icon: 'account-question', tone: 'warning'}

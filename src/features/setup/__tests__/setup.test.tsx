@@ -55,6 +55,14 @@ it('says what one account shares on a relative’s phone, and recommends two', a
   expect(screen.getByText(/you both see each other’s alerts, flagged emails/)).toBeOnTheScreen();
 });
 
+it('says what signing out does before it offers to', async () => {
+  await renderApp({route: ROUTE});
+
+  fireEvent.press(await screen.findByRole('radio', {name: 'It’s a relative’s phone'}));
+
+  expect(await screen.findByText(/Signing out stops protection/)).toBeOnTheScreen();
+});
+
 it('does not count a refused permission as done', async () => {
   const {services} = await renderApp({route: ROUTE});
   services.notifications.controls.setState({promptResult: 'blocked'});

@@ -28,6 +28,11 @@ const ACCOUNT_LINES = [
     tone: 'success',
     text: 'With two linked accounts, those stay private, and you still hear when they may need you.',
   },
+  {
+    icon: 'logout',
+    tone: 'neutral',
+    text: 'Signing out stops protection here until someone signs in. Any family helpers are told.',
+  },
 ] as const;
 
 export function PhoneOwnerStep(): ReactElement {
@@ -67,7 +72,7 @@ export function PhoneOwnerStep(): ReactElement {
         isVisible={isExplaining}
         icon="account-multiple"
         title="We recommend two accounts"
-        message={`This phone is signed in as ${email}. If that is you, sign in with your relative’s address instead, and link to them in the last step.`}
+        message={`This phone is signed in as ${email}. If that is your relative, keep it. If it is you, use their address instead. The last step links you.`}
         actions={[
           {label: 'Sign out and use theirs', onPress: signOut.run, isLoading: signOut.isPending},
           {label: 'Keep this account', variant: 'outlined', onPress: keepAccount},
