@@ -23,7 +23,8 @@ export function ConnectMailboxScreen({navigation}: ScreenProps<'ConnectMailbox'>
   const {isOnline} = useStore(useServices().connectivity);
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const options = {
-    onConnected: () => navigation.popTo('EmailSecurity'),
+    // Email Security and set-up both open this screen.
+    onConnected: () => navigation.isFocused() && navigation.goBack(),
     onFailure: setFailureMessage,
   };
   const connections = {
