@@ -1,5 +1,6 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {seedCachedQuery} from '../../../__tests__/support/createTestServices';
+import {pressButton} from '../../../__tests__/support/pressButton';
 import {renderApp} from '../../../__tests__/support/renderApp';
 import {getActionQueue} from '../../../services/actionQueue';
 
@@ -22,11 +23,6 @@ const createAlias = (overrides = {}) => ({
 async function renderAliases(aliases, route = {name: 'Aliases'}) {
   await seedCachedQuery('aliases', aliases);
   return renderApp({route});
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
 }
 
 const listQueuedRequests = session =>

@@ -1,10 +1,11 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {createApp, INSTALLABLE_APPS} from '../../../../dev/sample-data/sampleApps';
 import {
   createTestServices,
   openTestSession,
   seedCachedQuery,
 } from '../../../__tests__/support/createTestServices';
+import {pressButton} from '../../../__tests__/support/pressButton';
 import {renderApp} from '../../../__tests__/support/renderApp';
 import {getActionQueue} from '../../../services/actionQueue';
 import {listUnreadAlerts} from '../../../services/alerts';
@@ -29,11 +30,6 @@ async function runBackgroundScan(services) {
 
 async function openScreen(...apps) {
   return renderApp({services: createServicesWith(...apps), route: {name: 'AppSecurity'}});
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
 }
 
 beforeEach(() => seedCachedQuery('unread_warnings', []));

@@ -1,5 +1,6 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {seedCachedQuery} from '../../../__tests__/support/createTestServices';
+import {pressButton} from '../../../__tests__/support/pressButton';
 import {renderApp} from '../../../__tests__/support/renderApp';
 import {listUnreadAlerts} from '../../../services/alerts';
 import {breachProtection} from '../protection';
@@ -10,8 +11,6 @@ async function renderMonitor(emails, breaches = [], route = {name: 'BreachMonito
   await seedCachedQuery('breaches', breaches);
   return renderApp({route});
 }
-
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', {name}));
 
 it('says when it checked and against how many breaches', async () => {
   await renderMonitor([createEmail()]);

@@ -1,6 +1,7 @@
 import {DAY_MS} from '@porchlight/core/time';
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {createTestServices, seedCachedQuery} from '../../../__tests__/support/createTestServices';
+import {pressButton} from '../../../__tests__/support/pressButton';
 import {renderApp} from '../../../__tests__/support/renderApp';
 import {createMailbox, createStoredFinding} from './fixtures';
 
@@ -13,8 +14,6 @@ async function renderMailbox({mailbox = {}, findings = [], route = {name: 'Email
   await seedCachedQuery('email_findings', findings.map(createStoredFinding));
   return renderApp({services, route});
 }
-
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', {name}));
 
 it('says that the mailboxes could not be loaded, rather than that there are none', async () => {
   await renderApp({route: {name: 'EmailSecurity'}});

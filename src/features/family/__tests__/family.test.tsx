@@ -2,6 +2,7 @@ import {INVITATION_LIFETIME_MINUTES} from '@porchlight/core/family/invitationCod
 import {DAY_MS, MINUTE_MS} from '@porchlight/core/time';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createTestServices, seedCachedQuery} from '../../../__tests__/support/createTestServices';
+import {pressButton} from '../../../__tests__/support/pressButton';
 import {renderApp} from '../../../__tests__/support/renderApp';
 import {getActionQueue} from '../../../services/actionQueue';
 import {createInvitationUrl} from '../invitationUrl';
@@ -25,11 +26,6 @@ function createLink(overrides = {}, lastContactAt = Date.now()) {
 async function renderFamily(links, options = {}) {
   await seedCachedQuery('family_links', links);
   return renderApp(options);
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
 }
 
 function listQueuedReports(session) {

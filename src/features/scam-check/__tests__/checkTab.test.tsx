@@ -2,6 +2,7 @@ import {MAX_MESSAGE_LENGTH} from '@porchlight/core/messages/messageVerdict';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {SAMPLE_MESSAGES} from '../../../../dev/sample-data/scamMessages';
 import {createTestServices} from '../../../__tests__/support/createTestServices';
+import {pressButton} from '../../../__tests__/support/pressButton';
 import {renderApp} from '../../../__tests__/support/renderApp';
 import * as inputAnalysis from '../analyzeInput';
 
@@ -9,8 +10,6 @@ const MODEL_LOAD_TIMEOUT = {timeout: 30_000};
 
 const getField = () => screen.getByLabelText('Paste or type a message or link');
 const findHeading = (name: string) => screen.findByRole('heading', {name}, MODEL_LOAD_TIMEOUT);
-const pressButton = (name: string) =>
-  act(async () => fireEvent.press(screen.getByRole('button', {name})));
 
 async function openAndPaste(text: string) {
   const {services} = await renderApp({route: {name: 'Check'}});

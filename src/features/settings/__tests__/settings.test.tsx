@@ -1,10 +1,9 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createTestServices, openTestSession} from '../../../__tests__/support/createTestServices';
+import {pressButton} from '../../../__tests__/support/pressButton';
 import {renderApp} from '../../../__tests__/support/renderApp';
 import {getNotificationLevel} from '../../alerts/notificationLevel';
 import {settingsFeature} from '../feature';
-
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', {name}));
 
 describe('Delete my data', () => {
   async function submitConfirmation(text) {

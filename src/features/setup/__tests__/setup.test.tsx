@@ -1,13 +1,9 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {pressButton} from '../../../__tests__/support/pressButton';
 import {renderApp} from '../../../__tests__/support/renderApp';
 import {SETUP_STEPS} from '../setupProgress';
 
 const ROUTE = {name: 'Setup'};
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
-}
 
 async function skipSteps(stepCount) {
   for (let index = 0; index < stepCount; index++) {
