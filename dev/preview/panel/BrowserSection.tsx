@@ -24,7 +24,7 @@ const EXAMPLE_DOMAINS = [
 
 export function BrowserSection({standIns, runtime}: PanelProps): ReactElement {
   const [result, setResult] = useState(
-    'Addresses go through the real filter. No website is contacted.',
+    'Addresses go through the real filter. No website is contacted. The first cloud check can time out while its function starts.',
   );
 
   /** The filter reports a site once a minute, so a quick second visit reopens the earlier event. */

@@ -9,7 +9,8 @@ export function Heading({variant = 'heading', ...textProps}: TextProps): ReactEl
     <Text
       role="heading"
       variant={variant}
-      maxFontSizeMultiplier={MAX_HEADING_SCALE}
+      // A small heading must stay larger than the body text below it.
+      maxFontSizeMultiplier={variant === 'button' ? undefined : MAX_HEADING_SCALE}
       {...textProps}
     />
   );
