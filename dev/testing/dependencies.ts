@@ -1,5 +1,6 @@
 import type {SendMailOptions} from 'nodemailer';
 import {getDependencies, type Dependencies} from '../../functions/src/shared/dependencies';
+import {retryClosedTransactions} from './retryClosedTransactions';
 
 export interface TestDependencies extends Dependencies {
   clock: {now(): number; advance(durationMs: number): void};
@@ -12,6 +13,7 @@ export interface TestDependencies extends Dependencies {
  * told, and a mailer and task client that record what they are given.
  */
 export function createTestDependencies(): TestDependencies {
+  retryClosedTransactions(getDependencies().firestore);
   let now = Date.now();
   const sentMail: TestDependencies['sentMail'] = [];
   const enqueuedTasks: TestDependencies['enqueuedTasks'] = [];

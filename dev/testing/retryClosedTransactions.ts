@@ -1,0 +1,29 @@
+import type {Firestore} from 'firebase-admin/firestore';
+
+const EMULATOR_MESSAGE = 'Transaction is invalid or closed';
+const MAX_ATTEMPT_COUNT = 5;
+
+const adaptedInstances = new WeakSet<Firestore>();
+
+/**
+ * When a read times out on a lock, Firestore answers "transaction has expired", which the SDK
+ * retries. The emulator words it differently, so this restores the retry for tests of concurrency.
+ */
+export function retryClosedTransactions(firestore: Firestore): void {
+  if (adaptedInstances.has(firestore)) {
+    return;
+  }
+  adaptedInstances.add(firestore);
+  const runTransaction = firestore.runTransaction.bind(firestore);
+  firestore.runTransaction = async (update, options) => {
+    for (let attemptCount = 1; ; attemptCount++) {
+      try {
+        return await runTransaction(update, options);
+      } catch (error) {
+        if (!String(error).includes(EMULATOR_MESSAGE) || attemptCount === MAX_ATTEMPT_COUNT) {
+          throw error;
+        }
+      }
+    }
+  };
+}
