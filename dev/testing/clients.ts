@@ -12,6 +12,9 @@ import {connectFunctionsEmulator, getFunctions, httpsCallable} from 'firebase/fu
 import type {z} from 'zod';
 import {DEV_PORTS, DEV_PROJECT_ID} from '../ports';
 import {createTestUser, type TestUser, type TestUserOptions} from './users';
+import {retryAbortedCommits} from './retryAbortedCommits';
+
+globalThis.fetch = retryAbortedCommits(fetch);
 
 const HOST = '127.0.0.1';
 
