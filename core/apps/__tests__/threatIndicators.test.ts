@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {getRunParameters} from '../../../dev/testing/properties';
 import {parseThreatIndicators} from '../threatIndicators';
 
 const SHA_256 = 'ab'.repeat(32);
@@ -25,5 +26,5 @@ it('throws nothing but a SyntaxError', () => {
     }
   });
 
-  fc.assert(property, {seed: 1});
+  fc.assert(property, getRunParameters());
 });

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {getRunParameters} from '../../../dev/testing/properties';
 import {parseUrl} from '../../links/url';
 import {openBlocklist} from '../blocklist';
 import {BlocklistFormatError} from '../container';
@@ -6,7 +7,6 @@ import {applyDelta, createDelta} from '../delta';
 import {hashKey} from '../hash';
 import {BUILT_AT, createTestList} from './createTestList';
 
-const SEED = 20270110;
 const hostsArbitrary = fc.uniqueArray(
   fc.nat(300).map(number => `host${number}.test`),
   {maxLength: 200, size: 'max'},
@@ -41,7 +41,7 @@ describe('host lookup', () => {
           queriedHosts.filter(host => listedHosts.includes(host)),
         );
       }),
-      {seed: SEED, numRuns: 25},
+      getRunParameters(25),
     );
   });
 
@@ -200,7 +200,7 @@ describe('deltas', () => {
 
         expect(applyDelta(base, createDelta(base, target)).bytes).toEqual(target.bytes);
       }),
-      {seed: SEED, numRuns: 25},
+      getRunParameters(25),
     );
   });
 

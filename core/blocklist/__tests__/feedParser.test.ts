@@ -1,7 +1,6 @@
 import fc from 'fast-check';
+import {getRunParameters} from '../../../dev/testing/properties';
 import {FEED_FORMATS, FeedError, parseFeed} from '../feedParser';
-
-const SEED = 20270110;
 
 describe('parseFeed', () => {
   it.each([
@@ -87,7 +86,7 @@ describe('parseFeed', () => {
         }
         entries.forEach(entry => expect(entry).toMatch(/^[\w.-]+(\/[!-~]*)?$/));
       }),
-      {seed: SEED, numRuns: 2000},
+      getRunParameters(2000),
     );
   });
 
@@ -107,7 +106,7 @@ describe('parseFeed', () => {
           );
         }
       }),
-      {seed: SEED},
+      getRunParameters(),
     );
   });
 });

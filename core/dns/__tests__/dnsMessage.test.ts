@@ -1,10 +1,10 @@
 import {decode, TRUNCATED_RESPONSE} from '@dnsquery/dns-packet';
 import fc from 'fast-check';
+import {corruptBytes, getRunParameters} from '../../../dev/testing/properties';
 import {UPSTREAM_TIMEOUT_MS} from '../dnsFilter';
 import {createTestFilter} from './createTestFilter';
 import {encodeAnswer, encodeQuery} from './dnsMessages';
 
-const SEED = 20270110;
 const QUERY = encodeQuery('site.test');
 
 beforeEach(() => jest.useFakeTimers());
@@ -19,15 +19,6 @@ function createRecords(count) {
 }
 
 /** Overwrites some bytes of `message` and may truncate it. */
-function corrupt(message) {
-  const edits = fc.array(fc.tuple(fc.nat(message.length - 1), fc.nat(255)), {maxLength: 4});
-  return fc
-    .tuple(edits, fc.nat(2 * message.length))
-    .map(([changes, length]) =>
-      changes.reduce((bytes, [offset, byte]) => bytes.with(offset, byte), message).slice(0, length),
-    );
-}
-
 describe('upstream replies', () => {
   it('pass through byte for byte', async () => {
     const {filter} = createTestFilter();
@@ -128,11 +119,15 @@ describe('malformed messages', () => {
 
   it('never cause a fault, as a query or as a reply', async () => {
     const reply = encodeAnswer(QUERY, {targets: ['hop.test', 'bad.test']});
-    const queries = fc.oneof(fc.constant(QUERY), corrupt(QUERY), fc.uint8Array({maxLength: 600}));
+    const queries = fc.oneof(
+      fc.constant(QUERY),
+      corruptBytes(QUERY),
+      fc.uint8Array({maxLength: 600}),
+    );
     const {filter, queryUpstream, onError} = createTestFilter();
 
     await fc.assert(
-      fc.asyncProperty(queries, corrupt(reply), async (query, upstreamReply) => {
+      fc.asyncProperty(queries, corruptBytes(reply), async (query, upstreamReply) => {
         queryUpstream.mockResolvedValue(upstreamReply);
 
         const response = await filter.resolveQuery(query, 'udp');
@@ -140,7 +135,7 @@ describe('malformed messages', () => {
         expect(response?.length ?? 12).toBeGreaterThanOrEqual(12);
         expect(onError).not.toHaveBeenCalled();
       }),
-      {seed: SEED, numRuns: 3000},
+      getRunParameters(3000),
     );
   });
 });

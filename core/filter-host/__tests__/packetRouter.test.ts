@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {getRunParameters} from '../../../dev/testing/properties';
 import {CLIENT_FLOW} from '../../../tools/filter-host/dnsPackets';
 import {encodePacket, parsePacket, TCP_FLAGS} from '../ipPacket';
 import {createPacketRouter, MAX_PENDING_DATAGRAM_COUNT} from '../packetRouter';
@@ -65,7 +66,7 @@ describe('framing', () => {
           sumWords([...pseudoHeader, ...packet.slice(20)]),
         ]).toEqual([0, 0]);
       }),
-      {seed: 1},
+      getRunParameters(),
     );
   });
 
@@ -96,7 +97,7 @@ describe('framing', () => {
           route(changed.subarray(0, length));
         },
       ),
-      {seed: 1, numRuns: 5000},
+      getRunParameters(5000),
     );
     await settle();
 

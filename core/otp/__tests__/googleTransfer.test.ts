@@ -1,5 +1,6 @@
 import {base64} from '@scure/base';
 import fc from 'fast-check';
+import {getRunParameters} from '../../../dev/testing/properties';
 import {createTransferUri} from '../../../dev/sample-data/transferUri';
 import {collectBatch, getMissingBatchIndexes, parseTransferUri} from '../import/googleTransfer';
 import {ImportError} from '../import/importError';
@@ -68,7 +69,7 @@ it('throws only ImportError for arbitrary bytes', () => {
     }
   });
 
-  fc.assert(property, {seed: 2, numRuns: 2000});
+  fc.assert(property, getRunParameters(2000));
 });
 
 it('collects batches in any order and counts a repeated one once', () => {

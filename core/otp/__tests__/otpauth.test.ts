@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {getRunParameters} from '../../../dev/testing/properties';
 import {authAccountSchema} from '../../schemas/authAccount';
 import {parseOtpauthUri} from '../otpauth';
 import {createDraft, SECRET} from './fixtures';
@@ -72,5 +73,5 @@ it('yields a storable account for any label and issuer', () => {
     expect(authAccountSchema.parse({...draft, id: 'a', created_at: 0}).secret_enc).toBe(SECRET);
   });
 
-  fc.assert(property, {seed: 1});
+  fc.assert(property, getRunParameters());
 });

@@ -1,5 +1,6 @@
 import {base32} from '@scure/base';
 import fc from 'fast-check';
+import {getRunParameters} from '../../../dev/testing/properties';
 import {decodeSecret, normalizeSecret} from '../secret';
 import {SECRET} from './fixtures';
 
@@ -39,5 +40,5 @@ it('decodes the padded base32 of any bytes', () => {
     expect(decodeSecret(normalizeSecret(base32.encode(bytes)))).toEqual(bytes);
   });
 
-  fc.assert(property, {seed: 4648});
+  fc.assert(property, getRunParameters());
 });

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {getRunParameters} from '../../../../dev/testing/properties';
 import {ADDRESS_WORDS} from '../generateAddress';
 import {containsAddress} from '../mail/containsAddress';
 import {copyFields, splitMessage} from '../mail/rawMessage';
@@ -18,7 +19,7 @@ it('never copies a line break that could start another field', () => {
       const message = splitMessage(Buffer.from(pieces.join(''), 'latin1'));
       expect(copyFields(message, ['subject']).join()).not.toMatch(/\r(?!\n )|(?<!\r)\n/);
     }),
-    {seed: 1, numRuns: 500},
+    getRunParameters(500),
   );
 });
 

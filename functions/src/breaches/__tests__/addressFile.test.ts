@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {getRunParameters} from '../../../../dev/testing/properties';
 import {readAddresses} from '../addressFile';
 import {parseBreachMetadata} from '../breachMetadata';
 
@@ -42,7 +43,7 @@ describe('readAddresses', () => {
       expect(await collectAddresses([text.slice(0, index), text.slice(index)])).toEqual(EXPECTED);
     });
 
-    await fc.assert(property, {seed: 1});
+    await fc.assert(property, getRunParameters());
   });
 
   it('refuses an endless cell', async () => {
