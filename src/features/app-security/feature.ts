@@ -1,12 +1,12 @@
 import type {Feature} from '../../services/feature';
 import {watchCapability} from '../../services/watchCapability';
-import {AppFindingScreen} from './AppFindingScreen';
-import {AppSecurityScreen} from './AppSecurityScreen';
-import {CheckedAppsScreen} from './CheckedAppsScreen';
+import {AppFindingScreen} from './screens/AppFindingScreen';
+import {AppSecurityScreen} from './screens/AppSecurityScreen';
+import {CheckedAppsScreen} from './screens/CheckedAppsScreen';
 import {getAppScanner} from './appScanner';
 import {getScanResult, listFindings} from './findingStore';
-import {REMOTE_CONTROL_QUESTION} from './findingText';
-import {getAppSecuritySummary} from './summary';
+import {REMOTE_CONTROL_QUESTION} from './wording';
+import {getAppSecuritySummary} from './protection';
 
 declare global {
   interface AppRoutes {

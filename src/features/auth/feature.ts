@@ -1,7 +1,7 @@
 import type {Feature} from '../../services/feature';
-import {SignInCodeScreen} from './SignInCodeScreen';
+import {SignInCodeScreen} from './screens/SignInCodeScreen';
 import {checkSession, watchAccount} from './watchAccount';
-import {WelcomeScreen} from './WelcomeScreen';
+import {WelcomeScreen} from './screens/WelcomeScreen';
 
 declare global {
   interface AppRoutes {

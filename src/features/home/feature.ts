@@ -1,5 +1,5 @@
 import type {Feature} from '../../services/feature';
-import {HomeScreen} from './HomeScreen';
+import {HomeScreen} from './screens/HomeScreen';
 
 export const homeFeature: Feature = {
   screens: [{name: 'Home', component: HomeScreen}],

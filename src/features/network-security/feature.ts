@@ -2,10 +2,10 @@ import type {NetworkCheck} from '@porchlight/core/schemas/networkCheck';
 import type {Feature} from '../../services/feature';
 import {runDetached} from '../../services/log';
 import {watchCapability} from '../../services/watchCapability';
-import {NetworkSecurityScreen} from './NetworkSecurityScreen';
-import {PastNetworkScreen} from './PastNetworkScreen';
+import {NetworkSecurityScreen} from './screens/NetworkSecurityScreen';
+import {PastNetworkScreen} from './screens/PastNetworkScreen';
 import {getNetworkHistory, getNetworkMonitor} from './networkMonitor';
-import {getNetworkSummary} from './summary';
+import {getNetworkSummary} from './protection';
 import {getIsVpnConnected} from './vpn';
 
 declare global {

@@ -9,7 +9,7 @@ import type {Session} from '../../services/session';
 import {defineStoredValue} from '../../services/storage';
 import {openRoute} from '../../shared/navigation/openRoute';
 import {isFirstBlockOfDay, mergeBlockEvents} from './blockHistory';
-import {BLOCK_CATEGORIES} from './categories';
+import {BLOCK_CATEGORIES} from './wording';
 
 /** An older event happened while the app was closed, and its notification has told the user. */
 const MAX_LIVE_EVENT_AGE_MS = 5 * SECOND_MS;

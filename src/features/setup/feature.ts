@@ -1,6 +1,6 @@
 import type {Feature} from '../../services/feature';
-import {SetupCard} from './SetupCard';
-import {SetupScreen} from './SetupScreen';
+import {SetupCard} from './components/SetupCard';
+import {SetupScreen} from './screens/SetupScreen';
 
 declare global {
   interface AppRoutes {

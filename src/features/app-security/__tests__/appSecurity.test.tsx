@@ -12,7 +12,7 @@ import {listUnreadAlerts} from '../../../services/alerts';
 import {getAppScanner} from '../appScanner';
 import {appSecurityFeature} from '../feature';
 import {listFindings, setTrust} from '../findingStore';
-import {getAppSecuritySummary} from '../summary';
+import {getAppSecuritySummary} from '../protection';
 
 const ANYDESK = INSTALLABLE_APPS['Remote control'];
 

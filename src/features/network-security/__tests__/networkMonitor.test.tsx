@@ -13,7 +13,7 @@ import {getActionQueue} from '../../../services/actionQueue';
 import {listUnreadAlerts} from '../../../services/alerts';
 import {networkSecurityFeature} from '../feature';
 import {getNetworkMonitor} from '../networkMonitor';
-import {getNetworkSummary} from '../summary';
+import {getNetworkSummary} from '../protection';
 import {getIsVpnConnected} from '../vpn';
 
 /** The Wi-Fi is connected although the test services are offline. */

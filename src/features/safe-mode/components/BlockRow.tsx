@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {ListRow} from '../../../shared/components/ListRow';
 import {formatDayAndTime} from '../../../shared/format/time';
 import {openRoute} from '../../../shared/navigation/openRoute';
-import {BLOCK_CATEGORIES} from '../categories';
+import {BLOCK_CATEGORIES} from '../wording';
 
 export function BlockRow({event, nowMs}: {event: BlockEvent; nowMs: number}): ReactElement {
   const {name, icon, tone} = BLOCK_CATEGORIES[event.category];

@@ -7,7 +7,7 @@ import {Text} from '../../../shared/components/Text';
 import {useAsyncAction} from '../../../shared/hooks/useAsyncAction';
 import {useSession} from '../../../shared/hooks/useSession';
 import {HERO_COLORS} from '../../../shared/theme/palette';
-import {BLOCK_CATEGORIES} from '../categories';
+import {BLOCK_CATEGORIES} from '../wording';
 import {overrideBlock} from '../overrides';
 import {BlockLayout} from './BlockLayout';
 

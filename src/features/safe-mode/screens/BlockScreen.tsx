@@ -13,7 +13,7 @@ import {useNow} from '../../../shared/hooks/useNow';
 import {useSession} from '../../../shared/hooks/useSession';
 import type {ScreenProps} from '../../../shared/navigation/routes';
 import {getBlockEvents, importBlockEvents} from '../blockEvents';
-import {BLOCK_CATEGORIES} from '../categories';
+import {BLOCK_CATEGORIES} from '../wording';
 import {BlockedSite} from '../components/BlockedSite';
 import {BlockLayout} from '../components/BlockLayout';
 import {findOverride, removeOverrides} from '../overrides';

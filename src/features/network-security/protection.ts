@@ -1,0 +1,34 @@
+import {getActiveFinding} from '@porchlight/core/network/networkHistory';
+import type {ProtectionSummary} from '../../services/feature';
+import type {Session} from '../../services/session';
+import {getNetworkMonitor} from './networkMonitor';
+import {FINDING_MESSAGES} from './wording';
+import {CONNECT_VPN_ROUTE, getIsVpnConnected} from './vpn';
+
+export function getNetworkSummary(session: Session): ProtectionSummary | null {
+  const state = getNetworkMonitor(session).state.getState();
+  if (state.type === 'loading') {
+    return null;
+  }
+  const check = state.type === 'wifi' ? state.check : null;
+  const isVpnConnected = getIsVpnConnected(session).getState();
+  const finding = check && getActiveFinding(check, isVpnConnected);
+  if (finding) {
+    return {
+      isOn: true,
+      label: finding === 'open' ? 'Open Wi-Fi' : 'Risky Wi-Fi',
+      tone: 'warning',
+      concerns: [
+        {
+          level: 'attention',
+          reason: FINDING_MESSAGES[finding],
+          actionLabel: isVpnConnected ? 'See what to do' : 'Turn on VPN',
+          route: isVpnConnected ? {name: 'NetworkSecurity'} : CONNECT_VPN_ROUTE,
+        },
+      ],
+    };
+  }
+  return state.type === 'failed' || check?.security === 'unknown'
+    ? {isOn: false, label: 'Could not check', tone: 'neutral', concerns: []}
+    : {isOn: true, label: 'On', tone: 'success', concerns: []};
+}
