@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
+import {insertLineBreakPoints} from '../format/lineBreaks';
 import {TEXT_VARIANTS, type TextVariant} from '../theme/metrics';
 import type {Tone} from '../theme/palette';
 import {useTheme} from '../theme/theme';
@@ -19,15 +20,20 @@ export function Text({
   isCentered,
   maxFontSizeMultiplier,
   style,
+  children,
   ...textProps
 }: TextProps): ReactElement {
-  const {colors, fontMultiplier, textScale} = useTheme();
+  const {colors, fontMultiplier, textScale, maxWordLength} = useTheme();
   const {fontSize, lineHeight, fontWeight} = TEXT_VARIANTS[variant];
   const multiplier = maxFontSizeMultiplier
     ? Math.max(1, fontMultiplier * Math.min(1, maxFontSizeMultiplier / textScale))
     : fontMultiplier;
+  // The break points are invisible characters, which must be neither copied nor spoken.
+  const text = typeof children === 'string' && !textProps.selectable ? children : undefined;
+  const wrappableText = text && insertLineBreakPoints(text, maxWordLength);
   return (
     <NativeText
+      aria-label={wrappableText === text ? undefined : text}
       {...textProps}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
@@ -41,7 +47,8 @@ export function Text({
           maxWidth: '100%',
         },
         style,
-      ]}
-    />
+      ]}>
+      {wrappableText ?? children}
+    </NativeText>
   );
 }

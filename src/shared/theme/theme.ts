@@ -12,10 +12,14 @@ export interface Theme {
   textScale: number;
   /** True when text is so large for the screen that side-by-side layouts must stack. */
   isStacked: boolean;
+  /** About the longest word, in characters, that fits on a line of a list row. */
+  maxWordLength: number;
 }
 
 /** Below this width, measured in units of unscaled text, two columns of text do not fit. */
 const MIN_TWO_COLUMN_WIDTH = 280;
+/** The window width that one character of body text needs, with its share of margins and icons. */
+const WIDTH_PER_CHARACTER = 14;
 
 interface ThemeInputs {
   isDark: boolean;
@@ -38,6 +42,7 @@ export function createTheme({
     fontMultiplier,
     textScale,
     isStacked: windowWidth / textScale < MIN_TWO_COLUMN_WIDTH,
+    maxWordLength: windowWidth / textScale / WIDTH_PER_CHARACTER,
   };
 }
 
