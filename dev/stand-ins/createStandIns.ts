@@ -12,7 +12,6 @@ import {createMailConsentStandIn} from './mailConsent';
 import {createNotificationsStandIn} from './notifications';
 import {createScreenPrivacyStandIn} from './screenPrivacy';
 import {createSecureStoreStandIn} from './secureStore';
-import {createServerClockStandIn} from './serverClock';
 import {createSharedTextStandIn} from './sharedText';
 import {createTunnelStandIn} from './tunnel/tunnel';
 import {createWifiStandIn} from './wifi';
@@ -44,7 +43,7 @@ export const createStandIns = (
     notifications,
     screenPrivacy: createScreenPrivacyStandIn(),
     secureStore: createSecureStoreStandIn(storage),
-    serverClock: createServerClockStandIn(),
+    serverClock: createStore<{offsetMs: number | null}>(() => ({offsetMs: 0})),
     sharedText: createSharedTextStandIn(),
     tunnel: createTunnelStandIn({storage, connectivity, appState, notifications}),
     wifi: createWifiStandIn(storage, connectivity, () => deviceInfo.controls.getState().platform),

@@ -1,4 +1,4 @@
-export interface ServerClock {
-  /** Returns the phone's time minus the true time, or rejects if that cannot be measured. */
-  measureOffsetMs(): Promise<number>;
-}
+import type {ReadonlyStore} from '../services/store';
+
+/** `offsetMs` is the phone's time minus the server's, or null while unknown. Reading sends nothing. */
+export type ServerClock = ReadonlyStore<{offsetMs: number | null}>;

@@ -26,9 +26,9 @@ export function AuthenticatorSection({standIns, runtime}: PanelProps): ReactElem
       />
       <Choice
         label="Clock check reports"
-        value={useStore(serverClock.controls).offsetMs}
+        value={useStore(serverClock).offsetMs}
         options={{Correct: 0, '2 minutes fast': 120_000, 'No answer': null}}
-        onChange={offsetMs => serverClock.controls.setState({offsetMs})}
+        onChange={offsetMs => serverClock.setState({offsetMs})}
       />
       <Action
         label="Add 200 accounts"

@@ -31,13 +31,15 @@ export function createPhoneServices(
   installWebCrypto();
   const files = createPhoneFiles();
   const probeUrl = getFunctionUrl(settings, 'probe');
+  const appState = createPhoneAppState();
+  const connectivity = createPhoneConnectivity(probeUrl);
   return {
     appInventory: createPhoneAppInventory(),
-    appState: createPhoneAppState(),
+    appState,
     backend: createBackend(settings, getReactNativePersistence(AsyncStorage)),
     camera: createPhoneCamera(),
     clipboard: phoneClipboard,
-    connectivity: createPhoneConnectivity(probeUrl),
+    connectivity,
     createPushGateway: createFirestorePushGateway,
     crypto: globalThis.crypto,
     deviceInfo: phoneDeviceInfo,
@@ -50,7 +52,7 @@ export function createPhoneServices(
     notifications: phoneNotifications,
     screenPrivacy: createPhoneScreenPrivacy(),
     secureStore: createPhoneSecureStore(files.privateDirectory),
-    serverClock: createPhoneServerClock(probeUrl, Date.now),
+    serverClock: createPhoneServerClock(probeUrl, {appState, connectivity, getNowMs: Date.now}),
     sharedText: phoneSharedText,
     tunnel: createPhoneTunnel(),
     wifi: createPhoneWifi(probeUrl),

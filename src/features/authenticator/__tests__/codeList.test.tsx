@@ -113,7 +113,7 @@ it('blocks screenshots only while an authenticator screen shows', async () => {
 });
 
 it('warns when the clock is off', async () => {
-  await openCodes([SHOP], ({serverClock}) => serverClock.controls.setState({offsetMs: -120_000}));
+  await openCodes([SHOP], ({serverClock}) => serverClock.setState({offsetMs: -120_000}));
 
   expect(await screen.findByText('Your phone’s clock is 2 minutes slow')).toBeVisible();
 });

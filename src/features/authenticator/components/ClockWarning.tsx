@@ -1,8 +1,7 @@
 import {SECOND_MS} from '@porchlight/core/time';
-import {useFocusEffect} from '@react-navigation/native';
 import {formatDistanceStrict} from 'date-fns/formatDistanceStrict';
-import {useCallback, useState, type ReactElement} from 'react';
-import {runDetached} from '../../../services/log';
+import type {ReactElement} from 'react';
+import {useStore} from 'zustand';
 import {Notice} from '../../../shared/components/Notice';
 import {useServices} from '../../../shared/hooks/useRuntime';
 
@@ -11,15 +10,7 @@ const MAX_OFFSET_MS = 20 * SECOND_MS;
 
 /** Shows nothing while the offset is unknown, as when the phone is offline. */
 export function ClockWarning(): ReactElement | null {
-  const {serverClock} = useServices();
-  const [offsetMs, setOffsetMs] = useState<number | null>(null);
-
-  useFocusEffect(
-    useCallback(() => {
-      runDetached('clock_check_failed', serverClock.measureOffsetMs().then(setOffsetMs));
-    }, [serverClock]),
-  );
-
+  const {offsetMs} = useStore(useServices().serverClock);
   if (offsetMs === null || Math.abs(offsetMs) < MAX_OFFSET_MS) {
     return null;
   }
@@ -29,7 +20,7 @@ export function ClockWarning(): ReactElement | null {
       tone="danger"
       icon="clock-alert-outline"
       title={`Your phone’s clock is ${formatDistanceStrict(offsetMs, 0)} ${direction}`}
-      message="These codes may be refused. In your phone’s settings, open Date and time and turn on Set automatically."
+      message="These codes may not work. In your phone’s settings, open “Date and time” and turn on “Set automatically”."
     />
   );
 }
