@@ -18,10 +18,13 @@ export function startEchoServer(namespace, port) {
   namespace.start(['socat', `TCP-LISTEN:${port},fork,reuseaddr`, 'SYSTEM:echo $SOCAT_PEERADDR']);
 }
 
-/** Returns the address that an echo server saw, or null if the server is unreachable. */
+/**
+ * Returns the address that an echo server saw, or null if the server is unreachable. Returns ''
+ * if the route ends between the handshake and the reply, after the read timeout (`-T`).
+ */
 export function getVisibleIp(namespace, address, port = 8000) {
   return namespace
-    .run(`socat -u TCP:${address}:${port},connect-timeout=2 STDOUT`)
+    .run(`socat -u -T 10 TCP:${address}:${port},connect-timeout=2 STDOUT`)
     .catch(() => null);
 }
 
