@@ -4,7 +4,7 @@ const expoPreset = require('jest-expo/jest-preset');
 process.env.METADATA_SERVER_DETECTION = 'none';
 
 const ESM_PACKAGES =
-  '@noble|@scure|@exodus|htmlparser2|dom|entities|pbf|quick-lru|fast-check|pure-rand|@jitl';
+  '@noble|@scure|@exodus|htmlparser2|dom|entities|pbf|p-timeout|quick-lru|fast-check|pure-rand|@jitl';
 
 function createNodeProject(displayName, testMatch) {
   return {

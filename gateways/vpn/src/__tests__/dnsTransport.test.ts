@@ -1,6 +1,7 @@
 import {connect} from 'node:net';
 import {encodeAnswer, encodeQuery} from '@porchlight/core/dns/__tests__/dnsMessages';
 import fc from 'fast-check';
+import {getRunParameters} from '../../../../dev/testing/properties';
 import {startDnsServer} from '../dnsServer';
 import {frameMessage, readMessages} from '../dnsStream';
 import {queryResolver} from '../upstream';
@@ -27,7 +28,7 @@ it('reads the same messages however a TCP stream is split', async () => {
         expect(await collectMessages(chunks)).toEqual(messages);
       },
     ),
-    {seed: 20270110},
+    getRunParameters(),
   );
 });
 
