@@ -1,5 +1,5 @@
 import {concatBytes} from '@noble/hashes/utils.js';
-import {decode, encode} from 'utf8-codec';
+import {utf8} from '@scure/base';
 import {
   PEER_API_PORT,
   PEER_SYNC_PATH,
@@ -40,8 +40,8 @@ export async function syncWithGateway(
     timeoutMs: request.wait_seconds * SECOND_MS + RESPONSE_MARGIN_MS,
   };
 
-  const response = decode(
-    await host.exchangeTcp(target, concatBytes(encode(header + HEADER_END), body)),
+  const response = utf8.encode(
+    await host.exchangeTcp(target, concatBytes(utf8.decode(header + HEADER_END), body)),
   );
   const status = /^HTTP\/1\.[01] (\d{3})/.exec(response)?.[1];
   if (status !== '200')

@@ -1,10 +1,10 @@
-import {decode, encode} from 'utf8-codec';
+import {utf8} from '@scure/base';
 
-/** Bare engines have no TextEncoder or TextDecoder. */
+/** Bare engines have no TextEncoder or TextDecoder. `utf8.decode` converts text to bytes. */
 export function encodeJson(value: unknown): Uint8Array {
-  return encode(JSON.stringify(value));
+  return utf8.decode(JSON.stringify(value));
 }
 
 export function decodeJson(bytes: Uint8Array): unknown {
-  return JSON.parse(decode(bytes));
+  return JSON.parse(utf8.encode(bytes));
 }
