@@ -47,6 +47,9 @@ export function createHandshakeMonitor(): HandshakeMonitor {
       if (receivedBytes > 0) {
         hasConnected = true;
         unansweredMs = null;
+      } else if (isRestarted) {
+        // iOS stops WireGuard while offline. If it fails to resume, it sends nothing at all.
+        unansweredMs ??= 0;
       } else if (isOnline && unansweredMs !== null) {
         unansweredMs += elapsedMs;
       } else if (isOnline && sentBytes > MAX_KEEPALIVE_BYTES_PER_SAMPLE) {

@@ -172,6 +172,7 @@ export function createFakePhone() {
         statistics = {receivedBytes: 0, sentBytes: 0};
       },
       async readVpnStatistics() {
+        if (phone.peer === 'backend_stopped') return {receivedBytes: 0, sentBytes: 0};
         statistics = {
           sentBytes: statistics.sentBytes + (phone.peer === 'idle' ? 32 : 200),
           receivedBytes: statistics.receivedBytes + (phone.peer === 'answering' ? 800 : 0),

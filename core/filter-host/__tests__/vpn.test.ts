@@ -176,6 +176,18 @@ describe('a peer that does not answer', () => {
     expect(phone.modes).toHaveLength(1);
   });
 
+  it('is dropped when WireGuard stays stopped after the phone was offline', async () => {
+    await connect();
+    await phone.changeNetwork({id: null});
+    phone.peer = 'backend_stopped';
+    await advanceTime(MINUTE_MS);
+
+    await phone.changeNetwork({id: 'mobile'});
+    await advanceTime(35 * SECOND_MS);
+
+    expect(await readVpnStatus()).toEqual({state: 'off', cause: 'handshake_timeout'});
+  });
+
   it('is kept when the phone slept through the timeout', async () => {
     await connect();
     phone.peer = 'silent';
