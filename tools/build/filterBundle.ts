@@ -1,8 +1,8 @@
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
-import {build, type Plugin} from 'esbuild';
+import {build, type BuildOptions, type Plugin} from 'esbuild';
 
-const ENTRY_FILE = path.resolve(__dirname, '../../core/filter-host/main.ts');
+const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 
 /** esbuild drops Zod's unused exports, such as its locales, only from a namespace import. */
 const zodNamespaceImport: Plugin = {
@@ -16,23 +16,32 @@ const zodNamespaceImport: Plugin = {
   },
 };
 
+const BUILD_OPTIONS = {
+  absWorkingDir: ROOT_DIRECTORY,
+  entryPoints: ['core/filter-host/main.ts'],
+  bundle: true,
+  format: 'iife',
+  // `neutral` makes an import of a Node module an error.
+  platform: 'neutral',
+  mainFields: ['module', 'main'],
+  // Both engines support all of ES2020.
+  target: 'es2020',
+  minify: true,
+  // JavaScriptCore keeps ASCII source at one byte a character.
+  charset: 'ascii',
+  plugins: [zodNamespaceImport],
+  write: false,
+  logLevel: 'warning',
+} satisfies BuildOptions;
+
 /** Returns the script that the Android service and the iOS extension evaluate. */
 export async function buildFilterBundle(): Promise<string> {
-  const {outputFiles} = await build({
-    entryPoints: [ENTRY_FILE],
-    bundle: true,
-    format: 'iife',
-    // `neutral` makes an import of a Node module an error.
-    platform: 'neutral',
-    mainFields: ['module', 'main'],
-    // Both engines support all of ES2020.
-    target: 'es2020',
-    minify: true,
-    // JavaScriptCore keeps ASCII source at one byte a character.
-    charset: 'ascii',
-    plugins: [zodNamespaceImport],
-    write: false,
-    logLevel: 'warning',
-  });
+  const {outputFiles} = await build(BUILD_OPTIONS);
   return outputFiles.map(file => file.text).join('');
+}
+
+/** Returns the repository-relative path of each module that the script is built from. */
+export async function listFilterModules(): Promise<string[]> {
+  const {metafile} = await build({...BUILD_OPTIONS, metafile: true});
+  return Object.keys(metafile.inputs);
 }

@@ -1,13 +1,13 @@
 import type {Alias, AliasType} from '@porchlight/core/schemas/alias';
 import type {Feature, ProtectionSummary} from '../../services/feature';
 import type {AliasRequest} from './actions';
-import {AliasesScreen} from './AliasesScreen';
-import {AliasLabelScreen} from './AliasLabelScreen';
-import {AliasScreen} from './AliasScreen';
-import {ForwardingNumberScreen} from './ForwardingNumberScreen';
-import {NewAliasScreen} from './NewAliasScreen';
+import {AliasesScreen} from './screens/AliasesScreen';
+import {AliasLabelScreen} from './screens/AliasLabelScreen';
+import {AliasScreen} from './screens/AliasScreen';
+import {ForwardingNumberScreen} from './screens/ForwardingNumberScreen';
+import {NewAliasScreen} from './screens/NewAliasScreen';
 import {getAliasesQuery} from './queries';
-import {VerifyNumberScreen} from './VerifyNumberScreen';
+import {VerifyNumberScreen} from './screens/VerifyNumberScreen';
 
 declare global {
   interface AppRoutes {

@@ -1,9 +1,9 @@
 import type {Feature} from '../../services/feature';
-import {AddEmailScreen} from './AddEmailScreen';
-import {BreachMonitorScreen} from './BreachMonitorScreen';
-import {BreachScreen} from './BreachScreen';
+import {AddEmailScreen} from './screens/AddEmailScreen';
+import {BreachMonitorScreen} from './screens/BreachMonitorScreen';
+import {BreachScreen} from './screens/BreachScreen';
 import {breachProtection} from './protection';
-import {VerifyEmailScreen} from './VerifyEmailScreen';
+import {VerifyEmailScreen} from './screens/VerifyEmailScreen';
 
 declare global {
   interface AppRoutes {

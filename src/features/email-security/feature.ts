@@ -1,5 +1,5 @@
 import type {Feature} from '../../services/feature';
-import {getEmailSummary} from './protectionSummary';
+import {getEmailSummary} from './protection';
 import {ConnectMailboxScreen} from './screens/ConnectMailboxScreen';
 import {EmailSecurityScreen} from './screens/EmailSecurityScreen';
 import {FindingScreen} from './screens/FindingScreen';

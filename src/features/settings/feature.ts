@@ -1,13 +1,15 @@
 import type {Feature} from '../../services/feature';
-import {AboutScreen, LicenseScreen} from './AboutScreen';
-import {AccountScreen} from './AccountScreen';
-import {AppearanceScreen} from './AppearanceScreen';
-import {DeleteDataScreen} from './DeleteDataScreen';
 import type {License} from './licenses';
-import {NotificationsScreen} from './NotificationsScreen';
-import {PhonesScreen} from './PhonesScreen';
-import {PrivacyScreen} from './PrivacyScreen';
-import {SettingsScreen} from './SettingsScreen';
+import {AboutScreen} from './screens/AboutScreen';
+import {AccountScreen} from './screens/AccountScreen';
+import {AppearanceScreen} from './screens/AppearanceScreen';
+import {DeleteDataScreen} from './screens/DeleteDataScreen';
+import {LicenseScreen} from './screens/LicenseScreen';
+import {LicensesScreen} from './screens/LicensesScreen';
+import {NotificationsScreen} from './screens/NotificationsScreen';
+import {PhonesScreen} from './screens/PhonesScreen';
+import {PrivacyScreen} from './screens/PrivacyScreen';
+import {SettingsScreen} from './screens/SettingsScreen';
 
 declare global {
   interface AppRoutes {
@@ -18,6 +20,7 @@ declare global {
     Appearance: undefined;
     Privacy: undefined;
     About: undefined;
+    Licenses: undefined;
     License: License;
     DeleteData: undefined;
   }
@@ -32,6 +35,7 @@ export const settingsFeature: Feature = {
     {name: 'Appearance', component: AppearanceScreen},
     {name: 'Privacy', component: PrivacyScreen},
     {name: 'About', component: AboutScreen},
+    {name: 'Licenses', component: LicensesScreen},
     {name: 'License', component: LicenseScreen},
     {name: 'DeleteData', component: DeleteDataScreen},
   ],

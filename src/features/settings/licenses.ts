@@ -6,17 +6,17 @@ export interface License {
   text: string;
 }
 
-/** Native libraries and data, which no package.json lists. */
+/** Native libraries and data, which are no npm package of their own. */
 const OTHER_LICENSES: License[] = [
   {
     name: 'WireGuard',
-    license: 'Apache-2.0 (Android), MIT (iOS)',
-    text: 'Copyright WireGuard LLC. WireGuard is a registered trademark of Jason A. Donenfeld.',
+    license: 'Apache-2.0, MIT and BSD-3-Clause',
+    text: 'Copyright WireGuard LLC: the Android library (Apache-2.0), the iOS library (MIT) and wireguard-go (MIT), with libraries by the Go Authors (BSD-3-Clause). WireGuard is a registered trademark of Jason A. Donenfeld.',
   },
   {
     name: 'QuickJS',
-    license: 'MIT',
-    text: 'Copyright Fabrice Bellard and Charlie Gordon. On Android it runs through quickjs-wrapper by Harlon Wang (Apache-2.0).',
+    license: 'MIT and Apache-2.0',
+    text: 'Copyright Fabrice Bellard and Charlie Gordon (MIT). On Android it runs through quickjs-wrapper by Harlon Wang (Apache-2.0).',
   },
   {
     name: 'OpenSSL and other encryption code',
@@ -24,9 +24,14 @@ const OTHER_LICENSES: License[] = [
     text: 'OpenSSL (the OpenSSL Project Authors, Apache-2.0), ncrypto (Node.js, MIT), simdutf (the simdutf authors, MIT), BLAKE3 (CC0) and fastpbkdf2 (Joseph Birr-Pixton, CC0), as part of react-native-quick-crypto.',
   },
   {
-    name: 'Hermes, Kotlin and Android libraries',
-    license: 'MIT and Apache-2.0',
-    text: 'Hermes (Meta Platforms, MIT). On Android: Kotlin (JetBrains), AndroidX (the Android Open Source Project) and OkHttp (Square), all Apache-2.0.',
+    name: 'Libraries inside React Native',
+    license: 'MIT, Apache-2.0, BSD-3-Clause and BSL-1.0',
+    text: 'Hermes, Yoga and Fresco (Meta Platforms, MIT); Folly, SoLoader and fbjni (Meta Platforms, Apache-2.0); glog (Google) and double-conversion (the V8 project authors), both BSD-3-Clause; fmt and fast_float, both MIT; and Boost (the Boost Software License).',
+  },
+  {
+    name: 'Android libraries',
+    license: 'Apache-2.0, MIT and BSD-3-Clause',
+    text: 'Kotlin (JetBrains), AndroidX (the Android Open Source Project), Material Components and the Firebase SDK (Google), OkHttp and Okio (Square), Apache Commons IO and Codec, and ShortcutBadger (Leo Lin), all Apache-2.0; Brotli (the Brotli Authors, MIT); and Zstandard (BSD-3-Clause).',
   },
   {
     name: 'Google ML Kit and Play services',

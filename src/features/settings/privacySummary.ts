@@ -1,4 +1,4 @@
-import type {LineSectionProps} from './LineSection';
+import type {LineSectionProps} from './components/LineSection';
 
 /** docs/accounts.md names the code behind each statement. Change both with it. */
 export const PRIVACY_SECTIONS: LineSectionProps[] = [

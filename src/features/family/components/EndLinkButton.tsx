@@ -4,7 +4,7 @@ import {Button} from '../../../shared/components/Button';
 import {Dialog} from '../../../shared/components/Dialog';
 import {Notice} from '../../../shared/components/Notice';
 import {describeError} from '../../../shared/format/errors';
-import {useEndLink} from '../useEndLink';
+import {useEndLink} from '../hooks/useEndLink';
 
 export function EndLinkButton({link}: {link: FamilyLink}): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);

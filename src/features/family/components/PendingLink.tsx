@@ -12,7 +12,7 @@ import {StateView} from '../../../shared/components/StateView';
 import {Text} from '../../../shared/components/Text';
 import {useAsyncAction} from '../../../shared/hooks/useAsyncAction';
 import {useSession} from '../../../shared/hooks/useSession';
-import {useEndLink} from '../useEndLink';
+import {useEndLink} from '../hooks/useEndLink';
 import {describeFamilyError} from '../wording';
 import {CallerWarning} from './CallerWarning';
 import {SharingRules} from './SharingRules';

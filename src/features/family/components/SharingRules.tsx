@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {LineSection, type LineSectionProps} from '../../settings/LineSection';
+import {LineSection, type LineSectionProps} from '../../settings/components/LineSection';
 
 /** core/schemas/familyLink.ts and core/family/events.ts define what is shared. Change this with them. */
 const SECTIONS: LineSectionProps[] = [

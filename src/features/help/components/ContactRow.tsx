@@ -4,7 +4,7 @@ import {getContacts, type ContactRole} from '../../../services/contacts';
 import {ListRow} from '../../../shared/components/ListRow';
 import {useSession} from '../../../shared/hooks/useSession';
 import {useAppNavigation} from '../../../shared/navigation/routes';
-import {CONTACT_TEXTS} from '../contactTexts';
+import {CONTACT_TEXTS} from '../wording';
 
 /** Opens the form for one saved contact. */
 export function ContactRow({role}: {role: ContactRole}): ReactElement {

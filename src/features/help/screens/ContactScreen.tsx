@@ -7,7 +7,7 @@ import {Text} from '../../../shared/components/Text';
 import {runUserAction} from '../../../shared/hooks/useAsyncAction';
 import {useSession} from '../../../shared/hooks/useSession';
 import type {ScreenProps} from '../../../shared/navigation/routes';
-import {CONTACT_TEXTS} from '../contactTexts';
+import {CONTACT_TEXTS} from '../wording';
 
 export function ContactScreen({navigation, route}: ScreenProps<'Contact'>): ReactElement {
   const {role, shouldCall} = route.params;

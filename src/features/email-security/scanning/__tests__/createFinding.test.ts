@@ -1,5 +1,6 @@
 import {reportedFindingSchema} from '@porchlight/core/schemas/emailFinding';
 import fc from 'fast-check';
+import {getRunParameters} from '../../../../../dev/testing/properties';
 import {createFinding} from '../createFinding';
 
 function createFindingWithSubject(subject) {
@@ -31,6 +32,6 @@ it('creates a finding that the server accepts from any header text', () => {
       textArbitrary,
       text => reportedFindingSchema.safeParse(createFindingWithSubject(text)).success,
     ),
-    {seed: 6},
+    getRunParameters(),
   );
 });
