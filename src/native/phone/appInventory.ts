@@ -5,7 +5,8 @@ import type {AppInventory} from '../appInventory';
 
 declare class AppInventoryModule extends NativeModule<{onChange: () => void}> {
   listPackageNames(): Promise<unknown>;
-  readApps(packageNames: string[]): Promise<unknown>;
+  /** Resolves to a JSON array. */
+  readApps(packageNames: string[]): Promise<string>;
   readIconUri(packageName: string): Promise<unknown>;
   requestUninstall(packageName: string): Promise<void>;
   openAppSettings(packageName: string): Promise<void>;
@@ -21,7 +22,7 @@ export function createPhoneAppInventory(): AppInventory {
   return {
     listPackageNames: async () => z.array(z.string()).parse(await getModule().listPackageNames()),
     readApps: async packageNames =>
-      z.array(installedAppSchema).parse(await getModule().readApps(packageNames)),
+      z.array(installedAppSchema).parse(JSON.parse(await getModule().readApps(packageNames))),
     readIconUri: async packageName => z.string().parse(await getModule().readIconUri(packageName)),
     requestUninstall: packageName => getModule().requestUninstall(packageName),
     openAppSettings: packageName => getModule().openAppSettings(packageName),
