@@ -5,6 +5,9 @@
     <uses-permission android:name="android.permission.INTERNET" />
     <uses-permission android:name="android.permission.CAMERA" />
 
+    <!-- CAMERA would otherwise make autofocus a requirement. VisionCamera makes the camera itself optional. -->
+    <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
+
     <!-- Unused permissions of expo-file-system and expo-screen-capture. DETECT_SCREEN_CAPTURE must
          stay: expo-screen-capture registers a callback that requires it when the module loads. -->
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
