@@ -49,7 +49,8 @@ export function compareGateway(
 ): CheckOutcomes['gateway'] {
   const outcomes = baseline.gateways.map(known => compareGateways(gateway, known));
   const outcomesByPriority = ['same', 'same_address', 'changed'] as const;
-  return outcomesByPriority.find(outcome => outcomes.includes(outcome)) ?? 'unknown';
+  const outcome = outcomesByPriority.find(candidate => outcomes.includes(candidate)) ?? 'unknown';
+  return outcome === 'changed' && baseline.is_multi_site ? 'multi_site' : outcome;
 }
 
 /** Adds `gateway`, or completes the entry that it matches: its two addresses can arrive apart. */
@@ -67,7 +68,11 @@ export function extendBaseline(baseline: NetworkBaseline, check: NetworkCheck): 
   return {
     ...baseline,
     security: check.security === 'unknown' ? baseline.security : check.security,
-    gateways: addGateway(baseline.gateways, check.gateway),
+    // An unknown router of a multi-site SSID raises no warning, but nothing has vouched for it.
+    gateways:
+      check.outcomes.gateway === 'multi_site'
+        ? baseline.gateways
+        : addGateway(baseline.gateways, check.gateway),
     last_seen_at: check.at,
   };
 }

@@ -113,6 +113,7 @@ function acceptCheck(baselines: NetworkBaseline[], check: NetworkCheck): Network
     first_check_id: id,
     security,
     gateways: [],
+    is_multi_site: false,
     last_seen_at: at,
   };
   return [extendBaseline(baseline, check), ...baselines.filter(other => other !== baseline)];
@@ -178,6 +179,14 @@ export function acceptCurrentNetwork(history: NetworkHistory): NetworkHistory {
   return history.current
     ? {...history, baselines: acceptCheck(history.baselines, history.current)}
     : history;
+}
+
+/** Stops warning about other routers on the current SSID. Weaker security still warns. */
+export function markCurrentNetworkMultiSite(history: NetworkHistory): NetworkHistory {
+  const baselines = history.baselines.map(baseline =>
+    baseline.ssid === history.current?.ssid ? {...baseline, is_multi_site: true} : baseline,
+  );
+  return {...history, baselines};
 }
 
 /** Returns the most serious finding that the VPN does not remove. A sign-in page is outside the VPN. */

@@ -39,11 +39,14 @@ export const networkCheckSchema = z.object({
   gateway: gatewaySchema,
   /** The most serious first. */
   findings: z.array(networkFindingSchema),
-  /** `unknown`: the fact is unavailable. `same_address`: the IP address matches, but no MAC is known. */
+  /**
+   * `unknown`: the fact is unavailable. `same_address`: the IP address matches, but no MAC is known.
+   * `multi_site`: another router, on an SSID whose baseline has `is_multi_site`.
+   */
   outcomes: z.object({
     encryption: z.enum(['encrypted', 'open', 'wep', 'unknown']),
     captive_portal: z.enum(['absent', 'present', 'unknown']),
-    gateway: z.enum(['same', 'same_address', 'changed', 'first_visit', 'unknown']),
+    gateway: z.enum(['same', 'same_address', 'changed', 'multi_site', 'first_visit', 'unknown']),
     downgrade: z.enum(['same', 'weaker', 'first_visit', 'unknown']),
   }),
   is_alert_raised: z.boolean(),
@@ -58,6 +61,8 @@ export const networkBaselineSchema = z.object({
   first_check_id: idSchema,
   security: wifiSecuritySchema,
   gateways: z.array(gatewaySchema),
+  /** The user said that many sites share this SSID, as the shops of a chain do. */
+  is_multi_site: z.boolean().default(false),
   last_seen_at: timestampSchema,
 });
 export type NetworkBaseline = z.infer<typeof networkBaselineSchema>;

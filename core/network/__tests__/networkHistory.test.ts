@@ -5,6 +5,8 @@ import {
   acceptCurrentNetwork,
   EMPTY_NETWORK_HISTORY,
   getActiveFinding,
+  markCurrentNetworkMultiSite,
+  networkHistorySchema,
   recordNetwork,
 } from '../networkHistory';
 
@@ -79,6 +81,31 @@ it.each([OTHER_ROUTER, {}])('passes both routers once the user accepts the secon
   const {current} = record(accepted, {...HOME_WIFI, ...change});
 
   expect(current.outcomes.gateway).toBe('same');
+});
+
+describe('after the user marks an SSID as multi-site', () => {
+  const THIRD_ROUTER = {gateway: {ip_address: '10.9.0.1', mac_address: '00:00:5e:00:53:77'}};
+  const history = markCurrentNetworkMultiSite(visitHome({}, OTHER_ROUTER));
+
+  it.each([
+    [THIRD_ROUTER, []],
+    [{...THIRD_ROUTER, security: 'open'}, ['security_downgrade', 'open']],
+  ])('a visit with %j finds %j', (change, findings) => {
+    expect(record(history, {...HOME_WIFI, ...change}).current.findings).toEqual(findings);
+  });
+
+  it('does not pass an unknown router when it is checked twice', () => {
+    const facts = {...HOME_WIFI, ...THIRD_ROUTER};
+
+    expect(record(record(history, facts), facts).current.outcomes.gateway).toBe('multi_site');
+  });
+});
+
+it('reads a stored baseline without is_multi_site as a single site', () => {
+  const history = visitHome({});
+  delete history.baselines[0].is_multi_site;
+
+  expect(networkHistorySchema.parse(history).baselines[0].is_multi_site).toBe(false);
 });
 
 it.each([

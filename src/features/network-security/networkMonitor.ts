@@ -3,6 +3,7 @@ import {
   acceptCurrentNetwork,
   EMPTY_NETWORK_HISTORY,
   getActiveFinding,
+  markCurrentNetworkMultiSite,
   networkHistorySchema,
   recordNetwork,
 } from '@porchlight/core/network/networkHistory';
@@ -35,6 +36,8 @@ export interface NetworkMonitor {
   checkNetwork: () => Promise<void>;
   /** Accepts a changed router or security type as normal for the current SSID. */
   acceptChange: () => Promise<void>;
+  /** Accepts that the current SSID has a different router at each site. */
+  markMultiSite: () => Promise<void>;
 }
 
 export const getNetworkHistory = defineStoredValue({
@@ -100,6 +103,10 @@ export const getNetworkMonitor = memoizeByObject((session: Session): NetworkMoni
     checkNetwork,
     async acceptChange() {
       await history.update(acceptCurrentNetwork);
+      await checkNetwork();
+    },
+    async markMultiSite() {
+      await history.update(markCurrentNetworkMultiSite);
       await checkNetwork();
     },
   };

@@ -18,7 +18,7 @@ export interface CheckDescription {
 
 export const FINDING_MESSAGES: Record<NetworkFinding, string> = {
   security_downgrade: 'This Wi-Fi is less protected than before. It could be a fake copy.',
-  gateway_changed: 'This Wi-Fi has a different router than before. It could be a fake copy.',
+  gateway_changed: 'This Wi-Fi has a different router. It may be new, another branch, or a fake.',
   open: 'Open Wi-Fi. People nearby could see what you do.',
   wep: 'This Wi-Fi’s protection is old and easy to break.',
   captive_portal: 'This Wi-Fi wants you to sign in. Such pages can be fake.',
@@ -51,6 +51,7 @@ const CAPTIVE_PORTAL_RESULTS: Record<CheckOutcomes['captive_portal'], CheckResul
 const GATEWAY_RESULTS: Record<CheckOutcomes['gateway'], CheckResult> = {
   same: ['pass', 'The same as last time'],
   changed: ['warn', 'Not the one we saw before'],
+  multi_site: ['unknown', 'Each branch has its own'],
   same_address: ['unknown', 'Your phone hides which one it is'],
   first_visit: ['unknown', 'No earlier visit'],
   unknown: ['unknown', 'Your phone did not say'],

@@ -8,6 +8,7 @@ import {
   openTestSession,
   seedCachedQuery,
 } from '../../../__tests__/support/createTestServices';
+import {pressButton} from '../../../__tests__/support/pressButton';
 import {renderApp} from '../../../__tests__/support/renderApp';
 import {getActionQueue} from '../../../services/actionQueue';
 import {listUnreadAlerts} from '../../../services/alerts';
@@ -121,3 +122,15 @@ it('replaces "Unknown network" with the name once location is allowed', async ()
 
   expect(await screen.findByText('Maple House')).toBeOnTheScreen();
 });
+
+it.each(['I’m at another branch', 'The router is new'])(
+  'clears the router warning with "%s"',
+  async label => {
+    const {services} = await visitNetworks('Home', 'Home, other router');
+    await renderApp({services, route: {name: 'NetworkSecurity'}});
+
+    await pressButton(label);
+
+    expect(await screen.findByText('No problems found.')).toBeOnTheScreen();
+  },
+);

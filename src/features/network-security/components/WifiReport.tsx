@@ -11,6 +11,7 @@ import {useAsyncAction} from '../../../shared/hooks/useAsyncAction';
 import {useSession} from '../../../shared/hooks/useSession';
 import {openRoute} from '../../../shared/navigation/openRoute';
 import {CheckList} from './CheckList';
+import {NetworkChangeCard} from './NetworkChangeCard';
 import {getNetworkMonitor} from '../networkMonitor';
 import {FINDING_MESSAGES, getNetworkName} from '../wording';
 import {CONNECT_VPN_ROUTE, getIsVpnConnected} from '../vpn';
@@ -59,7 +60,6 @@ interface WifiReportProps {
 export function WifiReport({check, locationAccess}: WifiReportProps): ReactElement {
   const session = useSession();
   const monitor = getNetworkMonitor(session);
-  const acceptChange = useAsyncAction(monitor.acceptChange);
   const requestLocation = useAsyncAction(async () => {
     await session.services.wifi.requestLocationAccess();
     await monitor.checkNetwork();
@@ -74,6 +74,7 @@ export function WifiReport({check, locationAccess}: WifiReportProps): ReactEleme
   return (
     <>
       <WifiHero check={check} />
+      {differsFromBaseline(check) && <NetworkChangeCard check={check} />}
       {check.findings.includes('captive_portal') && (
         <Notice message="The VPN can only connect after you finish the Wi-Fi’s sign-in page." />
       )}
@@ -86,14 +87,6 @@ export function WifiReport({check, locationAccess}: WifiReportProps): ReactEleme
         />
       )}
       <CheckList check={check} />
-      {differsFromBaseline(check) && (
-        <Notice
-          icon="router-wireless"
-          title="Did you get a new router?"
-          message="If you know why this Wi-Fi changed, we can remember it as it is now."
-          action={{label: 'I expected this change', variant: 'outlined', onPress: acceptChange.run}}
-        />
-      )}
     </>
   );
 }
