@@ -4,9 +4,9 @@ import {AppFindingScreen} from './screens/AppFindingScreen';
 import {AppSecurityScreen} from './screens/AppSecurityScreen';
 import {CheckedAppsScreen} from './screens/CheckedAppsScreen';
 import {getAppScanner} from './appScanner';
-import {getScanResult, listFindings} from './findingStore';
+import {listFindings} from './findingStore';
 import {REMOTE_CONTROL_QUESTION} from './wording';
-import {getAppSecuritySummary} from './protection';
+import {appSecurityProtection} from './protection';
 
 declare global {
   interface AppRoutes {
@@ -23,13 +23,7 @@ export const appSecurityFeature: Feature = {
     {name: 'AppFinding', component: AppFindingScreen},
     {name: 'CheckedApps', component: CheckedAppsScreen},
   ],
-  protection: {
-    title: 'App Security',
-    icon: 'apps',
-    route: {name: 'AppSecurity'},
-    getStores: session => [getScanResult(session), getAppScanner(session).lastScan],
-    getSummary: getAppSecuritySummary,
-  },
+  protection: appSecurityProtection,
   alerts: {
     source: 'app',
     label: 'App Security',

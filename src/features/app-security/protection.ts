@@ -1,5 +1,5 @@
 import type {AppFinding} from '@porchlight/core/schemas/appFinding';
-import type {Concern, ProtectionSummary} from '../../services/feature';
+import type {Concern, ProtectionModule, ProtectionSummary} from '../../services/feature';
 import type {Session} from '../../services/session';
 import {formatCount} from '../../shared/format/count';
 import {getAppScanner} from './appScanner';
@@ -29,3 +29,11 @@ export function getAppSecuritySummary(session: Session): ProtectionSummary | nul
   }
   return result && {isOn: true, label: 'On', tone: 'success', concerns: []};
 }
+
+export const appSecurityProtection: ProtectionModule = {
+  title: 'App Security',
+  icon: 'apps',
+  route: {name: 'AppSecurity'},
+  getStores: session => [getScanResult(session), getAppScanner(session).lastScan],
+  getSummary: getAppSecuritySummary,
+};

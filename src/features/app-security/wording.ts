@@ -20,7 +20,7 @@ function getReasonTexts(brandName: string | null): Record<AppReason, [IconName, 
     unofficial_copy: ['drama-masks', `It may be an altered copy of the ${brand} app`],
     reads_sms: ['message-text', 'It asks to read your texts, including codes from your bank'],
     accessibility: ['gesture-tap', 'It asks to read your screen and tap buttons for you'],
-    device_admin: ['lock', 'It can lock this phone and resist being removed'],
+    device_admin: ['lock', 'It can lock this phone and is hard to remove'],
     hidden: ['eye-off', 'It has no icon, so it is easy to miss'],
     installs_apps: ['download', 'It asks to install other apps'],
     notification_access: ['bell-ring', 'It can read all your notifications'],
@@ -33,4 +33,23 @@ function getReasonTexts(brandName: string | null): Record<AppReason, [IconName, 
 export function describeReasons({reasons, brand_name: brandName}: AppFinding): IconLine[] {
   const texts = getReasonTexts(brandName);
   return reasons.map(reason => ({icon: texts[reason][0], text: texts[reason][1]}));
+}
+
+const CALL_BANK_STEP = 'If you bank on this phone, call your bank. Use the number on your card.';
+/** Removing stalkerware tells the person who installed it, so this step comes first. */
+const STALKERWARE_STEP =
+  'Could someone close to you be watching this phone? They may notice if you remove it, so get help first.';
+
+export function listAdvice({risk, reasons, is_system: isSystem}: AppFinding): string[] {
+  const removeStep = isSystem ? 'Turn the app off.' : 'Uninstall the app.';
+  if (reasons.includes('remote_control')) {
+    return ['Hang up. Do not read out any code from the app.', removeStep, CALL_BANK_STEP];
+  }
+  if (risk === 'high') {
+    return [...(reasons.includes('hidden') ? [STALKERWARE_STEP] : []), removeStep, CALL_BANK_STEP];
+  }
+  return [
+    'If you don’t know it or don’t use it, uninstall it.',
+    'If you chose it yourself and know who makes it, you can trust it.',
+  ];
 }

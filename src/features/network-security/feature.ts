@@ -5,7 +5,7 @@ import {watchCapability} from '../../services/watchCapability';
 import {NetworkSecurityScreen} from './screens/NetworkSecurityScreen';
 import {PastNetworkScreen} from './screens/PastNetworkScreen';
 import {getNetworkHistory, getNetworkMonitor} from './networkMonitor';
-import {getNetworkSummary} from './protection';
+import {networkSecurityProtection} from './protection';
 import {getIsVpnConnected} from './vpn';
 
 declare global {
@@ -20,13 +20,7 @@ export const networkSecurityFeature: Feature = {
     {name: 'NetworkSecurity', component: NetworkSecurityScreen},
     {name: 'PastNetwork', component: PastNetworkScreen},
   ],
-  protection: {
-    title: 'Network Security',
-    icon: 'wifi',
-    route: {name: 'NetworkSecurity'},
-    getStores: session => [getNetworkMonitor(session).state, getIsVpnConnected(session)],
-    getSummary: getNetworkSummary,
-  },
+  protection: networkSecurityProtection,
   alerts: {
     source: 'network',
     label: 'Network Security',

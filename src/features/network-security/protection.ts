@@ -1,5 +1,5 @@
 import {getActiveFinding} from '@porchlight/core/network/networkHistory';
-import type {ProtectionSummary} from '../../services/feature';
+import type {ProtectionModule, ProtectionSummary} from '../../services/feature';
 import type {Session} from '../../services/session';
 import {getNetworkMonitor} from './networkMonitor';
 import {FINDING_MESSAGES} from './wording';
@@ -29,6 +29,14 @@ export function getNetworkSummary(session: Session): ProtectionSummary | null {
     };
   }
   return state.type === 'failed' || check?.security === 'unknown'
-    ? {isOn: false, label: 'Could not check', tone: 'neutral', concerns: []}
+    ? {isOn: false, label: 'Couldn’t check', tone: 'neutral', concerns: []}
     : {isOn: true, label: 'On', tone: 'success', concerns: []};
 }
+
+export const networkSecurityProtection: ProtectionModule = {
+  title: 'Network Security',
+  icon: 'wifi',
+  route: {name: 'NetworkSecurity'},
+  getStores: session => [getNetworkMonitor(session).state, getIsVpnConnected(session)],
+  getSummary: getNetworkSummary,
+};

@@ -6,7 +6,7 @@ import type {
 } from '@porchlight/core/schemas/networkCheck';
 import type {IconName} from '../../shared/components/Icon';
 
-export type CheckStatus = 'pass' | 'warn' | 'unknown';
+type CheckStatus = 'pass' | 'warn' | 'unknown';
 type CheckResult = [status: CheckStatus, detail: string];
 
 export interface CheckDescription {
@@ -21,7 +21,7 @@ export const FINDING_MESSAGES: Record<NetworkFinding, string> = {
   gateway_changed: 'This Wi-Fi has a different router. It may be new, another branch, or a fake.',
   open: 'Open Wi-Fi. People nearby could see what you do.',
   wep: 'This Wi-Fi’s protection is old and easy to break.',
-  captive_portal: 'This Wi-Fi wants you to sign in. Such pages can be fake.',
+  captive_portal: 'This Wi-Fi wants you to sign in. That page could be fake.',
 };
 
 const SECURITY_DETAILS: Record<WifiSecurity, string> = {
@@ -32,7 +32,7 @@ const SECURITY_DETAILS: Record<WifiSecurity, string> = {
   wpa_unknown: 'Protected (WPA)',
   wpa2: 'Protected (WPA2)',
   wpa3: 'Protected (WPA3)',
-  unknown: 'Your phone did not say',
+  unknown: 'Your phone doesn’t say',
 };
 
 const ENCRYPTION_STATUSES: Record<CheckOutcomes['encryption'], CheckStatus> = {
@@ -44,7 +44,7 @@ const ENCRYPTION_STATUSES: Record<CheckOutcomes['encryption'], CheckStatus> = {
 
 const CAPTIVE_PORTAL_RESULTS: Record<CheckOutcomes['captive_portal'], CheckResult> = {
   absent: ['pass', 'None found'],
-  present: ['warn', 'Never type your email or bank password into it'],
+  present: ['warn', 'Never give it your email or bank password'],
   unknown: ['unknown', 'No answer from the internet'],
 };
 
@@ -53,15 +53,15 @@ const GATEWAY_RESULTS: Record<CheckOutcomes['gateway'], CheckResult> = {
   changed: ['warn', 'Not the one we saw before'],
   multi_site: ['unknown', 'Each branch has its own'],
   same_address: ['unknown', 'Your phone hides which one it is'],
-  first_visit: ['unknown', 'No earlier visit'],
-  unknown: ['unknown', 'Your phone did not say'],
+  first_visit: ['unknown', 'This is your first visit'],
+  unknown: ['unknown', 'Your phone doesn’t say'],
 };
 
 const DOWNGRADE_RESULTS: Record<CheckOutcomes['downgrade'], CheckResult> = {
   same: ['pass', 'As strong as last time'],
   weaker: ['warn', 'Weaker than last time'],
-  first_visit: ['unknown', 'No earlier visit'],
-  unknown: ['unknown', 'Your phone did not say'],
+  first_visit: ['unknown', 'This is your first visit'],
+  unknown: ['unknown', 'Your phone doesn’t say'],
 };
 
 export function getNetworkName({ssid}: NetworkCheck): string {

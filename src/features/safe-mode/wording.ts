@@ -55,3 +55,12 @@ export const BLOCK_CATEGORIES: Record<BlockCategory, CategoryPresentation> = {
     alertKind: null,
   },
 };
+
+export const DISCLOSURE_LINES = [
+  {
+    icon: 'cellphone-lock',
+    text: 'Safe Mode uses your phone’s VPN feature to see which websites your apps ask for.',
+  },
+  {icon: 'eye-off', text: 'It checks them on this phone. We never learn which websites you visit.'},
+  {icon: 'gesture-tap', text: 'When your phone asks, choose OK or Allow.'},
+] as const;

@@ -18,7 +18,7 @@ export const STEP_TEXTS: Record<SetupStep, StepText> = {
     name: 'Whose phone',
     icon: 'cellphone',
     title: 'Whose phone is this?',
-    message: 'Set-up takes a few minutes. You can skip any step, or stop and come back.',
+    message: 'This takes a few minutes. You can skip any step.',
   },
   safe_mode: {
     name: 'Safe Mode',
@@ -31,7 +31,7 @@ export const STEP_TEXTS: Record<SetupStep, StepText> = {
     name: 'Notifications',
     icon: 'bell-ring',
     title: 'Get warnings right away',
-    message: 'Porchlight tells you when it stops something, even while the app is closed.',
+    message: 'We tell you about a danger even while the app is closed.',
     done: {title: 'Notifications are on', message: 'We tell you only when something matters.'},
   },
   mailbox: {
@@ -52,6 +52,6 @@ export const STEP_TEXTS: Record<SetupStep, StepText> = {
     name: 'Someone to trust',
     icon: 'account-heart',
     title: 'Choose someone you trust',
-    message: 'Scams work best when you are alone. One call to someone else can end them.',
+    message: 'One call to someone you know can stop a scam.',
   },
 };

@@ -67,7 +67,7 @@ export function Button({
   accessibilityLabel,
   style,
 }: ButtonProps): ReactElement {
-  const {colors} = useTheme();
+  const {colors, isStacked, isNarrow} = useTheme();
   const colorsByVariant = hero ? getHeroButtonColors(hero) : getButtonColors(colors, tone);
   const {text, background, border} = colorsByVariant[variant];
   const iconSize = isCompact ? 20 : 22;
@@ -80,11 +80,13 @@ export function Button({
       containerStyle={[style, isDisabled && styles.disabled]}
       style={[
         styles.button,
+        isNarrow && styles.narrow,
         isCompact && styles.compact,
         {backgroundColor: background, borderColor: border, borderWidth: border ? 1 : 0},
       ]}>
       {isLoading && <ActivityIndicator aria-hidden size={iconSize} color={text} />}
-      {icon && !isLoading && <Icon name={icon} size={iconSize} color={text} />}
+      {/* Large text needs the icon's room. */}
+      {icon && !isLoading && !isStacked && <Icon name={icon} size={iconSize} color={text} />}
       <Text variant={isCompact ? 'secondaryStrong' : 'button'} color={text} isCentered>
         {label}
       </Text>
@@ -110,5 +112,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     gap: SPACING.xs + 2,
   },
+  narrow: {paddingHorizontal: SPACING.md},
   disabled: {opacity: 0.45},
 });

@@ -5,7 +5,12 @@ import type {Tone} from '../theme/palette';
 import {createStylesHook, useTheme} from '../theme/theme';
 import {Text} from './Text';
 
-export function Chip({label, tone = 'neutral'}: {label: string; tone?: Tone}): ReactElement {
+export interface ChipProps {
+  label: string;
+  tone?: Tone;
+}
+
+export function Chip({label, tone = 'neutral'}: ChipProps): ReactElement {
   const styles = useStyles();
   const {colors} = useTheme();
   const {container} = colors.tones[tone];
@@ -26,7 +31,8 @@ export function ChipList({children}: PropsWithChildren): ReactElement {
 const useStyles = createStylesHook(() => ({
   chip: {
     maxWidth: '100%',
-    borderRadius: RADIUS.full,
+    // Not `full`, whose corners would cut into a label that wraps.
+    borderRadius: RADIUS.hero,
     borderWidth: 1,
     paddingHorizontal: SPACING.md - 1,
     paddingVertical: SPACING.xs - 1,

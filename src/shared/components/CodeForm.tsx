@@ -86,7 +86,7 @@ export function CodeForm({
       <Notice
         tone="warning"
         icon="phone-cancel"
-        message="Never tell this code to anyone. Porchlight will never call or text you to ask for it."
+        message="Never tell anyone this code. We will never call or text to ask for it."
       />
     </>
   );

@@ -16,7 +16,7 @@ export function CrashScreen({resetErrorBoundary}: FallbackProps): ReactElement {
           icon="lamp"
           tone="warning"
           title="Something went wrong"
-          message="This screen could not be shown. Nothing you saved has been lost."
+          message="We couldn’t show this screen. Nothing you saved is lost."
           action={{label: 'Try again', onPress: resetErrorBoundary}}
         />
       </Screen>

@@ -1,5 +1,5 @@
 import type {PropsWithChildren, ReactElement} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, useWindowDimensions, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -38,14 +38,16 @@ export function Dialog({
   children,
 }: PropsWithChildren<DialogProps>): ReactElement {
   const styles = useStyles();
-  const {colors} = useTheme();
+  const {colors, isShort} = useTheme();
+  const {width, height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   return (
     <Modal
       isVisible={isVisible}
       aria-label={title}
-
+      deviceWidth={width}
+      deviceHeight={height}
       statusBarTranslucent
       backdropColor={colors.scrim}
       backdropOpacity={0.6}
@@ -64,7 +66,7 @@ export function Dialog({
             {marginTop: insets.top + SPACING.md, marginBottom: insets.bottom + SPACING.md},
           ]}>
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-            <IconWell icon={icon} tone={tone} />
+            {!isShort && <IconWell icon={icon} tone={tone} />}
             <Heading>{title}</Heading>
             {message && <Text>{message}</Text>}
             {children}

@@ -3,12 +3,15 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {RADIUS, SPACING} from '../theme/metrics';
 import {HERO_COLORS, type HeroKind} from '../theme/palette';
-import {createStylesHook} from '../theme/theme';
+import {createStylesHook, useTheme} from '../theme/theme';
 import {Button, type ButtonProps} from './Button';
 import {Halo} from './Halo';
 import {Heading} from './Heading';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
+
+/** A longer title, such as the name of a network, is set smaller. */
+const MAX_LARGE_TITLE_LENGTH = 14;
 
 interface HeroSurfaceProps {
   kind: HeroKind;
@@ -40,22 +43,33 @@ interface HeroProps {
 }
 
 /** The large status at the top of a screen: what is true, then one action. */
-export function Hero({kind, icon, title, message, action}: HeroProps): ReactElement {
+export function Hero({
+  kind,
+  icon,
+  title,
+  message,
+  action,
+  children,
+}: PropsWithChildren<HeroProps>): ReactElement {
   const styles = useStyles();
+  const haloSize = useTheme().isNarrow ? 60 : 88;
   const {text, highlight} = HERO_COLORS[kind];
   return (
     <HeroSurface kind={kind}>
       <View style={styles.summary}>
-        <Halo size={88} color={highlight}>
-          <Icon name={icon} size={44} color={text} />
+        <Halo size={haloSize} color={highlight}>
+          <Icon name={icon} size={haloSize / 2} color={text} />
         </Halo>
         <View aria-live="polite" style={styles.text}>
-          <Heading variant="title" color={text}>
+          <Heading
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+            color={text}>
             {title}
           </Heading>
           <Text color={text}>{message}</Text>
         </View>
       </View>
+      {children}
       {action && <Button hero={kind} {...action} />}
     </HeroSurface>
   );

@@ -4,6 +4,7 @@ import {TouchableRipple} from 'react-native-paper';
 import {MAIN_BUTTON_HEIGHT, SPACING} from '../theme/metrics';
 import type {Tone} from '../theme/palette';
 import {createStylesHook, useTheme} from '../theme/theme';
+import {Chip, type ChipProps} from './Chip';
 import {Icon, type IconName} from './Icon';
 import {IconWell} from './IconWell';
 import {Text} from './Text';
@@ -12,12 +13,16 @@ export interface ListRowProps extends AccessibilityProps {
   title: string;
   /** One line, or several. */
   subtitle?: string | string[];
+  /** Sets the subtitle in a colour and a heavier weight. */
+  subtitleTone?: Tone;
   icon?: IconName;
   tone?: Tone;
   /** Replaces the icon. */
   leading?: ReactNode;
   /** Replaces the chevron that a pressable row has. */
   trailing?: ReactNode;
+  /** A status. It stands in for the chevron, or below the text on a narrow screen. */
+  chip?: ChipProps;
   /** Sets the title in regular weight, as on an alert that was read. */
   isMuted?: boolean;
   onPress?: () => void;
@@ -26,28 +31,39 @@ export interface ListRowProps extends AccessibilityProps {
 export function ListRow({
   title,
   subtitle = [],
+  subtitleTone,
   icon,
   tone,
   leading = icon && <IconWell icon={icon} tone={tone} />,
   trailing,
+  chip,
   isMuted,
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const styles = useStyles();
-  const {isStacked} = useTheme();
+  const {isStacked, isNarrow} = useTheme();
   const subtitleLines = [subtitle].flat();
   const text = (
     <View style={styles.text}>
       <Text variant={isMuted ? 'body' : 'strong'}>{title}</Text>
       {subtitleLines.map(line => (
-        <Text key={line} variant="secondary">
+        <Text
+          key={line}
+          variant={subtitleTone ? 'secondaryStrong' : 'secondary'}
+          tone={subtitleTone}>
           {line}
         </Text>
       ))}
+      {chip && isNarrow && (
+        <View style={styles.chip}>
+          <Chip {...chip} />
+        </View>
+      )}
     </View>
   );
-  const accessory = trailing ?? (onPress && <Icon name="chevron-right" />);
+  const trailingChip = chip && !isNarrow ? <Chip {...chip} /> : undefined;
+  const accessory = trailing ?? trailingChip ?? (onPress && <Icon name="chevron-right" />);
   const content =
     isStacked && leading ? (
       <View style={styles.stack}>
@@ -68,7 +84,7 @@ export function ListRow({
   return onPress ? (
     <TouchableRipple
       role="button"
-      aria-label={[title, ...subtitleLines].join(', ')}
+      aria-label={[title, ...subtitleLines].concat(chip?.label ?? []).join(', ')}
       {...accessibilityProps}
       onPress={() => onPress()}>
       {content}
@@ -89,7 +105,13 @@ const useStyles = createStylesHook(() => ({
     gap: SPACING.md,
   },
   stack: {...PADDING, gap: SPACING.sm},
-  stackHeader: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
+  stackHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+  },
   fill: {flex: 1},
+  chip: {alignItems: 'flex-start', marginTop: SPACING.xs},
   text: {alignSelf: 'stretch'},
 }));

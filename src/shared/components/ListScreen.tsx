@@ -49,9 +49,16 @@ export function ListScreen<Item>({
         maintainVisibleContentPosition={{disabled: true}}
         refreshControl={useRefreshControl(onRefresh)}
         ItemSeparatorComponent={hasItemGap ? ItemGap : undefined}
-        ListHeaderComponent={<View style={styles.header}>{listHeader}</View>}
+        ListHeaderComponent={
+          <View style={[styles.header, !listHeader && styles.emptyHeader]}>{listHeader}</View>
+        }
         ListEmptyComponent={<>{placeholder}</>}
-        ListFooterComponent={<View style={styles.footer}>{listFooter}</View>}
+        ListFooterComponent={
+          <View
+            style={[styles.footer, items.length === 0 && !placeholder && styles.emptyListFooter]}>
+            {listFooter}
+          </View>
+        }
       />
     </ScreenFrame>
   );
@@ -60,6 +67,8 @@ export function ListScreen<Item>({
 const styles = StyleSheet.create({
   content: {flexGrow: 1, paddingHorizontal: SPACING.lg},
   header: {gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md},
+  emptyHeader: {paddingBottom: 0},
   footer: {gap: SPACING.md, paddingVertical: SPACING.md},
+  emptyListFooter: {paddingTop: 0},
   itemGap: {height: SPACING.md},
 });

@@ -55,13 +55,13 @@ function Viewfinder({onScan, instruction}: QrScannerProps): ReactElement {
   }
   return (
     <>
-      <Text isCentered>{instruction}</Text>
       <View accessible role="img" aria-label="Camera view" style={styles.viewfinder}>
         <ErrorBoundary fallback={null} onError={handleError}>
           {isActive && <camera.QrPreview onScan={handleScan} onError={handleError} />}
         </ErrorBoundary>
         <View style={styles.target} />
       </View>
+      <Text isCentered>{instruction}</Text>
     </>
   );
 }
@@ -97,14 +97,14 @@ export function QrScanner(props: QrScannerProps): ReactElement {
       icon="camera-off-outline"
       tone="warning"
       title="The camera is turned off for Porchlight"
-      message="Open your phone’s settings and allow Porchlight to use the camera."
+      message="Allow it in your phone’s settings, then come back."
       action={{label: 'Open settings', onPress: requestAccess.run}}
     />
   ) : (
     <StateView
       icon="camera-outline"
       title="Porchlight needs the camera"
-      message="It is only used to read the QR code. No picture is saved or sent."
+      message="It only reads the QR code. No picture is saved or sent."
       action={{label: 'Allow camera', onPress: requestAccess.run, isLoading: isFirstRequestPending}}
     />
   );

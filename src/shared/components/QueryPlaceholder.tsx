@@ -26,7 +26,7 @@ export function QueryPlaceholder({status, subject, onRetry}: QueryPlaceholderPro
       title={`We couldn’t load ${subject}`}
       message={
         isOnline
-          ? 'Porchlight can’t be reached right now.'
+          ? 'We can’t reach Porchlight right now.'
           : 'This phone is not connected to the internet.'
       }
       action={{label: 'Retry', onPress: retry.run, isLoading: retry.isPending}}

@@ -56,5 +56,11 @@ export function useRefreshControl(
 
 const useStyles = createStylesHook(({colors}) => ({
   frame: {flex: 1, backgroundColor: colors.background},
-  footer: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.sm},
+  footer: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    gap: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));

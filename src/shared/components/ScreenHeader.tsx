@@ -8,6 +8,9 @@ import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
+/** The bar does not scroll away, so a title that wraps would take room from every screenful. */
+const MAX_BAR_TITLE_SCALE = 1.3;
+
 /** The bar of a pushed screen. It stays in view so that Back is always within reach. */
 export function BackHeader({title, action}: {title: string; action?: ReactNode}): ReactElement {
   const navigation = useAppNavigation();
@@ -17,7 +20,9 @@ export function BackHeader({title, action}: {title: string; action?: ReactNode})
       <Touchable label="Back" onPress={() => navigation.goBack()} style={styles.backButton}>
         <Icon name="arrow-left" size={28} color={colors.text} />
       </Touchable>
-      <Heading style={styles.title}>{title}</Heading>
+      <Heading maxFontSizeMultiplier={MAX_BAR_TITLE_SCALE} style={styles.title}>
+        {title}
+      </Heading>
       {action}
     </View>
   );
@@ -58,12 +63,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  title: {flex: 1},
-  tabHeader: {paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm},
+  title: {flex: 1, paddingVertical: SPACING.sm},
+  tabHeader: {paddingHorizontal: SPACING.xs, paddingTop: SPACING.xs},
   tabTitleRow: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,

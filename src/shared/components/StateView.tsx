@@ -1,8 +1,8 @@
 import type {PropsWithChildren, ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {SPACING} from '../theme/metrics';
 import type {Tone} from '../theme/palette';
-import {useTheme} from '../theme/theme';
+import {createStylesHook, useTheme} from '../theme/theme';
 import {Button, type ButtonProps} from './Button';
 import {Halo} from './Halo';
 import {Heading} from './Heading';
@@ -29,8 +29,10 @@ export function StateView({
   isCompact,
   children,
 }: PropsWithChildren<StateViewProps>): ReactElement {
-  const {colors} = useTheme();
-  const haloSize = isCompact ? 88 : 140;
+  const styles = useStyles();
+  const {colors, isShort} = useTheme();
+  const regularHaloSize = isCompact ? 88 : 140;
+  const haloSize = isShort ? 72 : regularHaloSize;
   return (
     <View style={[styles.state, !isCompact && styles.fullState]}>
       <Halo size={haloSize} color={colors.tones[tone].container}>
@@ -50,9 +52,14 @@ export function StateView({
   );
 }
 
-const styles = StyleSheet.create({
-  state: {alignItems: 'center', justifyContent: 'center', gap: SPACING.lg, padding: SPACING.md},
-  fullState: {flexGrow: 1, paddingVertical: SPACING.xxl},
+const useStyles = createStylesHook(({isShort}) => ({
+  state: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: isShort ? SPACING.md : SPACING.lg,
+    padding: isShort ? SPACING.xs : SPACING.md,
+  },
+  fullState: {flexGrow: 1, paddingVertical: isShort ? SPACING.xs : SPACING.xxl},
   text: {alignSelf: 'stretch', gap: SPACING.sm},
   action: {minWidth: 220, maxWidth: '100%'},
-});
+}));

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
-import {RADIUS, SPACING} from '../theme/metrics';
+import {RADIUS, SPACING, TEXT_VARIANTS} from '../theme/metrics';
 import type {Tone} from '../theme/palette';
 import {createStylesHook} from '../theme/theme';
 import {Icon, type IconName} from './Icon';
@@ -10,7 +10,7 @@ function MarkedLine({marker, text}: {marker: ReactNode; text: string}): ReactEle
   const styles = useStyles();
   return (
     <View style={styles.line}>
-      {marker}
+      <View style={styles.marker}>{marker}</View>
       <Text style={styles.text}>{text}</Text>
     </View>
   );
@@ -65,14 +65,14 @@ export function IconLines({
   );
 }
 
-const useStyles = createStylesHook(({colors}) => ({
+const useStyles = createStylesHook(({colors, textScale}) => ({
   list: {gap: SPACING.md},
   line: {flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md},
+  marker: {height: TEXT_VARIANTS.body.lineHeight * textScale, justifyContent: 'center'},
   text: {flex: 1},
   number: {
     width: 28,
     height: 28,
-    marginTop: -2,
     borderRadius: RADIUS.full,
     alignItems: 'center',
     justifyContent: 'center',

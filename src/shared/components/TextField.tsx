@@ -11,6 +11,9 @@ import {MAIN_BUTTON_HEIGHT, RADIUS, SPACING, TEXT_VARIANTS} from '../theme/metri
 import {createStylesHook, useTheme} from '../theme/theme';
 import {Text} from './Text';
 
+/** Six spaced digits must fit on a 320 pt screen. */
+const MAX_CODE_MULTIPLIER = 1.4;
+
 export interface TextFieldProps extends Omit<
   TextInputProps,
   'selectionColor' | 'cursorColor' | 'style'
@@ -34,7 +37,9 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const {colors} = useTheme();
+  const {colors, isStacked} = useTheme();
+  // A one-line field would cut off a label in large text.
+  const isPlaceholder = isLabelInside && (inputProps.multiline === true || !isStacked);
   useEffect(() => {
     // iOS has no live regions.
     if (error && Platform.OS === 'ios') {
@@ -43,7 +48,7 @@ export function TextField({
   }, [error]);
   return (
     <View style={styles.field}>
-      {!isLabelInside && (
+      {!isPlaceholder && (
         <Text aria-hidden variant="secondaryStrong" style={styles.caption}>
           {label}
         </Text>
@@ -51,7 +56,7 @@ export function TextField({
       <TextInput
         mode="outlined"
         aria-label={label}
-        placeholder={isLabelInside ? label : undefined}
+        placeholder={isPlaceholder ? label : undefined}
         placeholderTextColor={colors.secondaryText}
         error={Boolean(error)}
         outlineStyle={styles.outline}
@@ -89,6 +94,10 @@ const useStyles = createStylesHook(({colors, fontMultiplier}) => ({
     backgroundColor: colors.surface,
   },
   multiline: {paddingTop: SPACING.md, paddingBottom: SPACING.md, minHeight: 96},
-  codeInput: {fontSize: TEXT_VARIANTS.title.fontSize, fontWeight: '800', textAlign: 'center'},
+  codeInput: {
+    fontSize: TEXT_VARIANTS.title.fontSize * Math.min(fontMultiplier, MAX_CODE_MULTIPLIER),
+    fontWeight: '800',
+    textAlign: 'center',
+  },
   codeContent: {letterSpacing: 6},
 }));

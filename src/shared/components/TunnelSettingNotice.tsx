@@ -7,8 +7,7 @@ import {Notice} from './Notice';
 const SETTING_PROBLEMS = {
   other_app_always_on: {
     title: 'Another VPN app is in the way',
-    message:
-      'It is set to stay on. In your phone’s VPN settings, turn off “Always-on VPN” for that app, then come back.',
+    message: 'In your phone’s VPN settings, turn off “Always-on VPN” for that app.',
     page: 'vpn',
   },
   lockdown: {

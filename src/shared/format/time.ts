@@ -4,9 +4,9 @@ import {format} from 'date-fns/format';
 import {formatDistanceStrict} from 'date-fns/formatDistanceStrict';
 import {isSameYear} from 'date-fns/isSameYear';
 
-/** "9:12 am" */
+/** "9:12 am", with a no-break space */
 export function formatClockTime(timeMs: number): string {
-  return format(timeMs, 'h:mm aaa');
+  return format(timeMs, 'h:mm\u00A0aaa');
 }
 
 /** "Today", "Yesterday", "14 March" or "14 March 2025" */

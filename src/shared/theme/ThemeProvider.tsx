@@ -10,7 +10,7 @@ import {createTheme, ThemeContext} from './theme';
 export function ThemeProvider({children}: PropsWithChildren): ReactElement {
   const {color_scheme, text_scale} = useStore(getAppearance(useRuntime()));
   const systemColorScheme = useColorScheme();
-  const {fontScale, width} = useWindowDimensions();
+  const {fontScale, width, height} = useWindowDimensions();
   const isDark = (color_scheme === 'system' ? systemColorScheme : color_scheme) === 'dark';
   const theme = useMemo(
     () =>
@@ -19,8 +19,9 @@ export function ThemeProvider({children}: PropsWithChildren): ReactElement {
         minTextScale: text_scale,
         systemFontScale: fontScale,
         windowWidth: width,
+        windowHeight: height,
       }),
-    [isDark, text_scale, fontScale, width],
+    [isDark, text_scale, fontScale, width, height],
   );
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
 

@@ -12,12 +12,18 @@ export interface Theme {
   textScale: number;
   /** True when text is so large for the screen that side-by-side layouts must stack. */
   isStacked: boolean;
+  /** True when a row has little width for its text, so that what stands beside the text shrinks. */
+  isNarrow: boolean;
+  /** True when a screen has little height for its text, so that illustrations shrink. */
+  isShort: boolean;
   /** About the longest word, in characters, that fits on a line of a list row. */
   maxWordLength: number;
 }
 
-/** Below this width, measured in units of unscaled text, two columns of text do not fit. */
+// These sizes are in units of unscaled text: the window's size divided by `textScale`.
 const MIN_TWO_COLUMN_WIDTH = 280;
+const MIN_REGULAR_WIDTH = 350;
+const MIN_REGULAR_HEIGHT = 700;
 /** The window width that one character of body text needs, with its share of margins and icons. */
 const WIDTH_PER_CHARACTER = 14;
 
@@ -26,6 +32,7 @@ interface ThemeInputs {
   minTextScale: number;
   systemFontScale: number;
   windowWidth: number;
+  windowHeight: number;
 }
 
 export function createTheme({
@@ -33,16 +40,21 @@ export function createTheme({
   minTextScale,
   systemFontScale,
   windowWidth,
+  windowHeight,
 }: ThemeInputs): Theme {
   const fontMultiplier = Math.max(1, minTextScale / systemFontScale);
   const textScale = fontMultiplier * systemFontScale;
+  const width = windowWidth / textScale;
+  const isStacked = width < MIN_TWO_COLUMN_WIDTH;
   return {
     isDark,
     colors: isDark ? DARK_PALETTE : LIGHT_PALETTE,
     fontMultiplier,
     textScale,
-    isStacked: windowWidth / textScale < MIN_TWO_COLUMN_WIDTH,
-    maxWordLength: windowWidth / textScale / WIDTH_PER_CHARACTER,
+    isStacked,
+    isNarrow: width < MIN_REGULAR_WIDTH,
+    isShort: isStacked || windowHeight / textScale < MIN_REGULAR_HEIGHT,
+    maxWordLength: width / WIDTH_PER_CHARACTER,
   };
 }
 
@@ -51,6 +63,7 @@ export const DEFAULT_THEME_INPUTS: ThemeInputs = {
   minTextScale: 1,
   systemFontScale: 1,
   windowWidth: Infinity,
+  windowHeight: Infinity,
 };
 
 export const ThemeContext = createContext(createTheme(DEFAULT_THEME_INPUTS));

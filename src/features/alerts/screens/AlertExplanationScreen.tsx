@@ -27,8 +27,8 @@ export function AlertExplanationScreen({
         title={alert.title}
         message={
           deviceName
-            ? `This happened on ${deviceName}. The details are private to that phone, so open Porchlight there to see them.`
-            : 'The details are no longer here. They were removed, or are more than 30 days old.'
+            ? `This happened on ${deviceName}. Open Porchlight there to see more.`
+            : 'The details were removed, or are over 30 days old.'
         }
         action={{label: 'OK', onPress: () => navigation.goBack()}}>
         <Text variant="secondary" isCentered>

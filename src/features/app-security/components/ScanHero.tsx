@@ -1,34 +1,36 @@
 import {MINUTE_MS} from '@porchlight/core/time';
 import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {ProgressBar} from 'react-native-paper';
 import {useStore} from 'zustand';
 import {Button} from '../../../shared/components/Button';
-import {Card} from '../../../shared/components/Card';
 import {Hero} from '../../../shared/components/Hero';
 import {formatCount} from '../../../shared/format/count';
 import {formatTimeAgo} from '../../../shared/format/time';
 import {useNow} from '../../../shared/hooks/useNow';
 import {useSession} from '../../../shared/hooks/useSession';
 import {RADIUS, SPACING} from '../../../shared/theme/metrics';
-import {createStylesHook} from '../../../shared/theme/theme';
+import {HERO_COLORS} from '../../../shared/theme/palette';
 import {getAppScanner} from '../appScanner';
 import {getScanResult, needsAttention} from '../findingStore';
 
 function ScanProgress(): ReactElement {
-  const styles = useStyles();
   const progress = useStore(getAppScanner(useSession()).progress);
   return (
-    <>
-      <Hero
-        kind="vpn"
-        icon="magnify"
-        title="Scanning…"
-        message={`${Math.round(progress * 100)}% of your apps checked.`}
-      />
-      <Card>
-        <ProgressBar aria-label="Scan progress" progress={progress} style={styles.progressBar} />
-      </Card>
-    </>
+    <Hero
+      kind="vpn"
+      icon="magnify"
+      title="Scanning…"
+      message={`${Math.round(progress * 100)}% of your apps checked.`}>
+      <View>
+        <ProgressBar
+          aria-label="Scan progress"
+          progress={progress}
+          color={HERO_COLORS.vpn.text}
+          style={styles.progressBar}
+        />
+      </View>
+    </Hero>
   );
 }
 
@@ -50,7 +52,7 @@ export function ScanHero({isScanRequested, onScan}: ScanHeroProps): ReactElement
         kind="attention"
         icon="alert"
         title="Scan failed"
-        message="Your phone did not show us its apps. If this keeps happening, restart it."
+        message="We couldn’t see your apps. If it happens again, restart your phone."
         action={{label: 'Retry', onPress: onScan}}
       />
     );
@@ -82,6 +84,10 @@ export function ScanHero({isScanRequested, onScan}: ScanHeroProps): ReactElement
   );
 }
 
-const useStyles = createStylesHook(({colors}) => ({
-  progressBar: {height: SPACING.md, borderRadius: RADIUS.full, backgroundColor: colors.border},
-}));
+const styles = StyleSheet.create({
+  progressBar: {
+    height: SPACING.md,
+    borderRadius: RADIUS.full,
+    backgroundColor: HERO_COLORS.vpn.shade,
+  },
+});

@@ -1,4 +1,3 @@
-import type {AppFinding} from '@porchlight/core/schemas/appFinding';
 import {useEffect, type ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {runDetached} from '../../../services/log';
@@ -18,26 +17,7 @@ import {FindingCard} from '../components/FindingCard';
 import {RemoveButton} from '../components/RemoveButton';
 import {TrustButton} from '../components/TrustButton';
 import {getScanResult, markFindingRead} from '../findingStore';
-import {REMOTE_CONTROL_QUESTION} from '../wording';
-
-const CALL_BANK_STEP = 'If you bank on this phone, call your bank. Use the number on your card.';
-/** Removing stalkerware tells the person who installed it, so this step comes first. */
-const STALKERWARE_STEP =
-  'If someone close to you may be watching this phone, they could notice its removal. Get help first.';
-
-function listAdvice({risk, reasons, is_system: isSystem}: AppFinding): string[] {
-  const removeStep = isSystem ? 'Turn the app off.' : 'Uninstall the app.';
-  if (reasons.includes('remote_control')) {
-    return ['Hang up. Do not read out any code from the app.', removeStep, CALL_BANK_STEP];
-  }
-  if (risk === 'high') {
-    return [...(reasons.includes('hidden') ? [STALKERWARE_STEP] : []), removeStep, CALL_BANK_STEP];
-  }
-  return [
-    'If you do not remember installing it, or no longer use it, uninstall it.',
-    'If you chose it yourself and know who makes it, you can trust it.',
-  ];
-}
+import {listAdvice, REMOTE_CONTROL_QUESTION} from '../wording';
 
 export function AppFindingScreen({navigation, route}: ScreenProps<'AppFinding'>): ReactElement {
   const {findingId} = route.params;
@@ -54,7 +34,7 @@ export function AppFindingScreen({navigation, route}: ScreenProps<'AppFinding'>)
           icon="check-circle"
           tone="success"
           title="That risk is gone"
-          message="The app was removed, or no longer has risky access. If a stranger had you install it, call your bank on the number on your card."
+          message="Did a stranger tell you to install the app? Then call your bank, using the number on your card."
           action={{label: 'Done', onPress: () => navigation.goBack()}}
         />
       </Screen>
@@ -75,7 +55,7 @@ export function AppFindingScreen({navigation, route}: ScreenProps<'AppFinding'>)
         <RemoveButton finding={finding} />
       </FindingCard>
       {finding.trust ? (
-        <Notice title="You trust this app" message="We will warn you if it gains a new risk." />
+        <Notice title="You trust this app" message="We’ll warn you if it gets riskier." />
       ) : (
         <>
           <SectionLabel>What to do</SectionLabel>

@@ -79,7 +79,7 @@ export function AppSecurityScreen({navigation}: ScreenProps<'AppSecurity'>): Rea
       />
       <FindingRows label="Apps you trust" findings={findings.filter(({trust}) => trust)} />
       {!hasThreatList && (
-        <Notice message="Our list of known harmful apps has not downloaded yet. The other checks work without it." />
+        <Notice message="Our list of harmful apps hasn’t downloaded yet. The other checks still work." />
       )}
       <SectionLabel>Always watching</SectionLabel>
       <ListGroup>
@@ -91,7 +91,7 @@ export function AppSecurityScreen({navigation}: ScreenProps<'AppSecurity'>): Rea
           onPress={() => navigation.navigate('CheckedApps')}
         />
       </ListGroup>
-      <NotificationPermissionNotice message="Without notifications we cannot warn you when a risky app is installed." />
+      <NotificationPermissionNotice message="Without them, we can’t warn you about a risky new app." />
     </Screen>
   );
 }

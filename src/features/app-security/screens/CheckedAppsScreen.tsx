@@ -9,9 +9,10 @@ import {ListScreen} from '../../../shared/components/ListScreen';
 import {QueryPlaceholder} from '../../../shared/components/QueryPlaceholder';
 import {useSession} from '../../../shared/hooks/useSession';
 import type {ScreenProps} from '../../../shared/navigation/routes';
+import type {Tone} from '../../../shared/theme/palette';
 import {AppIcon} from '../components/AppIcon';
 import {getAppScanner} from '../appScanner';
-import {getScanResult} from '../findingStore';
+import {getScanResult, needsAttention} from '../findingStore';
 import {RISK_STYLES} from '../wording';
 
 function compareApps(first: InstalledApp, second: InstalledApp): number {
@@ -20,6 +21,10 @@ function compareApps(first: InstalledApp, second: InstalledApp): number {
 
 function describeFinding({risk, trust}: AppFinding): string {
   return trust ? 'You trust this app' : RISK_STYLES[risk].label;
+}
+
+function getFindingTone(finding: AppFinding | undefined): Tone | undefined {
+  return finding && needsAttention(finding) ? RISK_STYLES[finding.risk].tone : undefined;
 }
 
 function describeUnflaggedApp({isEnabled, isSystem}: InstalledApp): string {
@@ -56,6 +61,7 @@ export function CheckedAppsScreen({navigation}: ScreenProps<'CheckedApps'>): Rea
             <ListRow
               title={getDisplayName(app)}
               subtitle={finding ? describeFinding(finding) : describeUnflaggedApp(app)}
+              subtitleTone={getFindingTone(finding)}
               leading={<AppIcon packageName={app.packageName} />}
               onPress={
                 finding && (() => navigation.navigate('AppFinding', {findingId: finding.id}))

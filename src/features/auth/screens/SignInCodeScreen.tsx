@@ -37,7 +37,7 @@ export function SignInCodeScreen({route}: ScreenProps<'SignInCode'>): ReactEleme
         isCompact
         icon="email-fast"
         title="Check your email"
-        message={`We sent a code to ${email}. It works for 10 minutes.`}
+        message={`We sent a code to ${email}. Not there? Look in Junk or Spam.`}
       />
       <CodeForm
         submitLabel="Sign in"

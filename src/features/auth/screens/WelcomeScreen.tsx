@@ -1,6 +1,6 @@
 import {requestCodeCallable} from '@porchlight/core/api/auth';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {getErrorDetails} from '../../../services/backendErrors';
 import {EmailForm} from '../../../shared/components/EmailForm';
 import {FadeIn} from '../../../shared/components/FadeIn';
@@ -14,7 +14,7 @@ import {Text} from '../../../shared/components/Text';
 import {useServices} from '../../../shared/hooks/useRuntime';
 import type {ScreenProps} from '../../../shared/navigation/routes';
 import {SPACING} from '../../../shared/theme/metrics';
-import {useTheme} from '../../../shared/theme/theme';
+import {createStylesHook, useTheme} from '../../../shared/theme/theme';
 
 const BENEFITS = [
   {
@@ -39,7 +39,9 @@ const BENEFITS = [
 
 export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>): ReactElement {
   const {backend} = useServices();
-  const {colors} = useTheme();
+  const styles = useStyles();
+  const {colors, isShort} = useTheme();
+  const haloSize = isShort ? 96 : 176;
 
   /** Returns the seconds until another code may be requested. */
   async function requestCode(email: string): Promise<number> {
@@ -62,8 +64,8 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>): ReactElemen
   return (
     <Screen>
       <View style={styles.brand}>
-        <Halo size={176} color={colors.tones.primary.container}>
-          <Logo size={104} />
+        <Halo size={haloSize} color={colors.tones.primary.container}>
+          <Logo size={0.6 * haloSize} />
         </Halo>
         <Heading variant="display" maxFontSizeMultiplier={1.3} isCentered style={styles.name}>
           Porchlight
@@ -92,10 +94,15 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({
-  brand: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: SPACING.xl},
-  name: {marginTop: SPACING.md},
+const useStyles = createStylesHook(({isShort, isStacked}) => ({
+  brand: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: isShort ? SPACING.sm : SPACING.xl,
+  },
+  name: {marginTop: isShort ? SPACING.xs : SPACING.md},
   benefits: {gap: SPACING.md, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.md},
-  benefit: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  benefit: {flexDirection: 'row', alignItems: isStacked ? 'flex-start' : 'center', gap: SPACING.md},
   benefitText: {flex: 1},
-});
+}));

@@ -90,7 +90,7 @@ it('does not show a failed check as On', async () => {
 
   await expect(getNetworkMonitor(session).checkNetwork()).rejects.toThrow();
 
-  expect(getNetworkSummary(session).label).toBe('Could not check');
+  expect(getNetworkSummary(session).label).toBe('Couldn’t check');
 });
 
 it('ends the alert when the VPN connects', async () => {

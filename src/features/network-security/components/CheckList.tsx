@@ -1,41 +1,43 @@
 import type {NetworkCheck} from '@porchlight/core/schemas/networkCheck';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../../shared/components/Chip';
 import {ListGroup} from '../../../shared/components/ListGroup';
 import {ListRow} from '../../../shared/components/ListRow';
 import {SectionLabel} from '../../../shared/components/SectionLabel';
-import type {Tone} from '../../../shared/theme/palette';
-import {describeChecks, type CheckStatus} from '../wording';
+import {describeChecks, type CheckDescription} from '../wording';
 
-const STATUS_STYLES: Record<CheckStatus, {label: string; tone: Tone}> = {
+const STATUS_CHIPS = {
   pass: {label: 'Pass', tone: 'success'},
   warn: {label: 'Warn', tone: 'warning'},
-  unknown: {label: 'Could not check', tone: 'neutral'},
-};
+} as const;
+
+function CheckRow({title, icon, status, detail}: CheckDescription): ReactElement {
+  if (status === 'unknown') {
+    return (
+      <ListRow title={title} subtitle={['Could not check', detail]} icon={icon} tone="neutral" />
+    );
+  }
+  const chip = STATUS_CHIPS[status];
+  return (
+    <ListRow
+      title={title}
+      subtitle={detail}
+      icon={icon}
+      tone={chip.tone}
+      trailing={<Chip {...chip} />}
+    />
+  );
+}
 
 export function CheckList({check}: {check: NetworkCheck}): ReactElement {
   return (
     <>
       <SectionLabel>Checks</SectionLabel>
       <ListGroup>
-        {describeChecks(check).map(({title, icon, status, detail}) => (
-          <ListRow
-            key={title}
-            title={title}
-            subtitle={detail}
-            icon={icon}
-            tone={STATUS_STYLES[status].tone}
-            trailing={
-              <View style={styles.status}>
-                <Chip {...STATUS_STYLES[status]} />
-              </View>
-            }
-          />
+        {describeChecks(check).map(description => (
+          <CheckRow key={description.title} {...description} />
         ))}
       </ListGroup>
     </>
   );
 }
-
-const styles = StyleSheet.create({status: {flexShrink: 1}});

@@ -45,7 +45,7 @@ function WifiHero({check}: {check: NetworkCheck}): ReactElement {
   if (check.security === 'unknown' || check.outcomes.captive_portal === 'unknown') {
     const message =
       check.security === 'unknown'
-        ? 'We cannot tell if this Wi-Fi is protected.'
+        ? 'We can’t tell if this Wi-Fi is protected.'
         : 'We could not reach the internet to finish checking.';
     return <Hero kind="inactive" icon="wifi" title={title} message={message} />;
   }
@@ -76,13 +76,13 @@ export function WifiReport({check, locationAccess}: WifiReportProps): ReactEleme
       <WifiHero check={check} />
       {differsFromBaseline(check) && <NetworkChangeCard check={check} />}
       {check.findings.includes('captive_portal') && (
-        <Notice message="The VPN can only connect after you finish the Wi-Fi’s sign-in page." />
+        <Notice message="Sign in to this Wi-Fi first. Then the VPN can connect." />
       )}
       {check.ssid === null && locationAccess !== 'granted' && (
         <Notice
           icon="map-marker"
           title="See this Wi-Fi’s name"
-          message="Your phone shares it only if you allow precise location. We use it to spot fake copies, and never read where you are."
+          message="The name helps us spot fakes. Your phone shares it only if you allow precise location. We never look at where you are."
           action={{label: LOCATION_ACTION_LABELS[locationAccess], onPress: requestLocation.run}}
         />
       )}

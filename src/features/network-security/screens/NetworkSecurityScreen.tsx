@@ -14,19 +14,19 @@ const STATES_WITHOUT_WIFI = {
     icon: 'signal',
     tone: 'success',
     title: 'You are on mobile data',
-    message: 'There is no Wi-Fi to check. We will check the next one that you join.',
+    message: 'We’ll check the next Wi-Fi you join.',
   },
   other: {
     icon: 'ethernet',
     tone: 'primary',
     title: 'You are not on Wi-Fi',
-    message: 'This phone is online by cable or Bluetooth, which we cannot check.',
+    message: 'We can’t check a cable or Bluetooth connection.',
   },
   none: {
     icon: 'wifi-off',
     tone: 'neutral',
     title: 'You are offline',
-    message: 'We will check your Wi-Fi as soon as you join one.',
+    message: 'We’ll check the next Wi-Fi you join.',
   },
   failed: {
     icon: 'wifi-alert',

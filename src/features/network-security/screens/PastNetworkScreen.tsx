@@ -18,7 +18,7 @@ export function PastNetworkScreen({route}: ScreenProps<'PastNetwork'>): ReactEle
         kind="inactive"
         icon="history"
         title={getNetworkName(check)}
-        message={`That connection has ended. We last checked it ${formatTimeAgo(check.at, nowMs)}.`}
+        message={`You have left this Wi-Fi. We last checked it ${formatTimeAgo(check.at, nowMs)}.`}
       />
       <CheckList check={check} />
     </Screen>

@@ -27,6 +27,13 @@ async function renderWithSafeModeOn() {
   return result;
 }
 
+async function showBlock(session, event) {
+  await act(async () => {
+    await recordBlockEvents(session, [event]);
+    openRoute({name: 'Block', params: {eventId: event.id}});
+  });
+}
+
 const listQueuedAlerts = session =>
   getActionQueue(session)
     .pendingActions.getState()
@@ -59,7 +66,7 @@ it.each([
 it('says that a browser’s own secure DNS goes around Safe Mode', async () => {
   await renderApp({route: {name: 'SafeMode'}});
 
-  expect(await screen.findByText(/“secure DNS” provider goes around Safe Mode/)).toBeVisible();
+  expect(await screen.findByText(/“secure DNS” setting on automatic/)).toBeVisible();
 });
 
 it('raises one alert when the system revokes the tunnel', async () => {
@@ -107,28 +114,18 @@ it('makes no server record of an adult block or its override', async () => {
 
 it('lets a screen reader user proceed by confirming after 3 seconds', async () => {
   const {session} = await renderWithSafeModeOn();
-  await act(async () => {
-    await recordBlockEvents(session, [createEvent()]);
-    openRoute({name: 'Block', params: {eventId: 'event-1'}});
-  });
+  await showBlock(session, createEvent());
   jest.useFakeTimers();
 
   fireEvent(screen.getByRole('button', {name: 'Proceed anyway'}), 'accessibilityAction');
-  const confirmButton = () => screen.getByRole('button', {name: 'Yes, proceed anyway'});
-  expect(confirmButton()).toBeDisabled();
+  const getConfirmButton = () => screen.getByRole('button', {name: 'Yes, proceed anyway'});
+  expect(getConfirmButton()).toBeDisabled();
   await act(async () => jest.advanceTimersByTime(3000));
   jest.useRealTimers();
-  await userEvent.press(confirmButton());
+  await userEvent.press(getConfirmButton());
 
   await waitFor(() => expect(getBlockEvents(session).getState()[0].action).toBe('overridden'));
 });
-
-async function showBlock(session, event) {
-  await act(async () => {
-    await recordBlockEvents(session, [event]);
-    openRoute({name: 'Block', params: {eventId: event.id}});
-  });
-}
 
 it('asks for confirmation on a VoiceOver double tap', async () => {
   const {session} = await renderWithSafeModeOn();

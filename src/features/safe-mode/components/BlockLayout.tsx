@@ -30,7 +30,7 @@ export function BlockLayout({
   children,
 }: PropsWithChildren<BlockLayoutProps>): ReactElement {
   const insets = useSafeAreaInsets();
-  const haloSize = useTheme().isStacked ? 72 : 140;
+  const haloSize = useTheme().isShort ? 72 : 140;
   const {text, buttonText, highlight, shade} = HERO_COLORS[hero];
   return (
     <HeroSurface

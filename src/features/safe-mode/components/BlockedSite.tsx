@@ -46,9 +46,7 @@ export function BlockedSite({
       categoryName={name}
       title={getTitle(event)}
       message={
-        isUnlisted
-          ? 'Nobody has reported it yet, but its address looks like those that scammers use.'
-          : explanation
+        isUnlisted ? 'Nobody has reported it yet, but its address looks like a scam.' : explanation
       }
       domain={event.domain}>
       <Button hero={hero} label="Go back" onPress={onClose} />

@@ -38,7 +38,7 @@ function ProblemNotice({
       <Notice
         tone="warning"
         title="Safe Mode has a problem"
-        message="Your internet works, but websites are not being checked. It will try again by itself in a few minutes."
+        message="Websites are not being checked. We’ll try again in a few minutes."
       />
     );
   }

@@ -10,6 +10,7 @@ import {SwitchRow} from '../../../shared/components/SwitchRow';
 import {runUserAction} from '../../../shared/hooks/useAsyncAction';
 import {useDisclosure} from '../../../shared/hooks/useDisclosure';
 import {useSession} from '../../../shared/hooks/useSession';
+import {DISCLOSURE_LINES} from '../wording';
 import {SafeModeNotices} from './SafeModeNotices';
 import {TurnOffDialog} from './TurnOffDialog';
 
@@ -40,15 +41,6 @@ const SWITCH_APPEARANCES = {
     tone: 'warning',
   },
 } as const satisfies Record<SafeModeView['state'], object>;
-
-export const DISCLOSURE_LINES = [
-  {
-    icon: 'cellphone-lock',
-    text: 'Safe Mode uses your phone’s VPN feature to see which websites your apps ask for.',
-  },
-  {icon: 'eye-off', text: 'It checks them on this phone. We never learn which websites you visit.'},
-  {icon: 'gesture-tap', text: 'When your phone asks, choose OK or Allow.'},
-] as const;
 
 interface SafeModeSwitchesProps {
   shouldTurnOn?: boolean;

@@ -26,12 +26,12 @@ export function AllowedSitesScreen({navigation}: ScreenProps<'AllowedSites'>): R
         <StateView
           icon="lock-check-outline"
           title="No allowed websites"
-          message="If you ever open a blocked website anyway, you can undo it here."
+          message="If you open a blocked website anyway, you can undo it here."
           action={{label: 'Back to Safe Mode', onPress: () => navigation.goBack()}}
         />
       ) : (
         <>
-          <Text variant="secondary">Safe Mode would block these, but you chose to open them.</Text>
+          <Text variant="secondary">You chose to open these blocked websites.</Text>
           <ListGroup>
             {overrides.map(({domain, expires_at: expiresAt}) => (
               <ListRow

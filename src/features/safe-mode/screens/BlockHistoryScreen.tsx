@@ -7,10 +7,11 @@ import {StateView} from '../../../shared/components/StateView';
 import {Text} from '../../../shared/components/Text';
 import {useNow} from '../../../shared/hooks/useNow';
 import {useSession} from '../../../shared/hooks/useSession';
+import type {ScreenProps} from '../../../shared/navigation/routes';
 import {getBlockEvents} from '../blockEvents';
 import {BlockRow} from '../components/BlockRow';
 
-export function BlockHistoryScreen(): ReactElement {
+export function BlockHistoryScreen({navigation}: ScreenProps<'BlockHistory'>): ReactElement {
   const events = useStore(getBlockEvents(useSession()));
   const nowMs = useNow(MINUTE_MS);
   return (
@@ -30,7 +31,8 @@ export function BlockHistoryScreen(): ReactElement {
         <StateView
           icon="shield-check-outline"
           title="Nothing blocked"
-          message="Websites that Safe Mode stops will be listed here."
+          message="Websites that Safe Mode stops appear here."
+          action={{label: 'Back to Safe Mode', onPress: () => navigation.goBack()}}
         />
       }
     />

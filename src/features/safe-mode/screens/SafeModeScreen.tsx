@@ -34,6 +34,10 @@ export function SafeModeScreen({navigation, route}: ScreenProps<'SafeMode'>): Re
   const days = useMemo(() => countBlocksByDay(events, nowMs), [events, nowMs]);
   const allowedCount = listActiveOverrides(intent.overrides, nowMs).length;
   const uncheckedCount = status?.unchecked_count ?? 0;
+  const turnOnAction = {
+    label: 'Turn it on',
+    onPress: () => navigation.setParams({shouldTurnOn: true}),
+  };
 
   return (
     <Screen title="Safe Mode" onRefresh={() => synchronizeTunnel(session)}>
@@ -51,11 +55,8 @@ export function SafeModeScreen({navigation, route}: ScreenProps<'SafeMode'>): Re
             isCompact
             icon="shield-check-outline"
             title="Nothing blocked yet"
-            message={
-              isSwitchedOn(safeMode)
-                ? 'Websites that Safe Mode stops will be listed here.'
-                : 'Turn on Safe Mode above to stop scam websites.'
-            }
+            message="Websites that Safe Mode stops appear here."
+            action={isSwitchedOn(safeMode) ? undefined : turnOnAction}
           />
         </Card>
       ) : (
@@ -84,12 +85,11 @@ export function SafeModeScreen({navigation, route}: ScreenProps<'SafeMode'>): Re
       </ListGroup>
       {uncheckedCount > 0 && (
         <Text variant="secondary">
-          {`${formatCount(uncheckedCount, 'website')} opened unchecked, because our online check took too long. The list on this phone still applied.`}
+          {`${formatCount(uncheckedCount, 'website')} opened unchecked because our online check was slow. We used only the list on this phone.`}
         </Text>
       )}
       <Text variant="secondary">
-        A browser set to use its own “secure DNS” provider goes around Safe Mode. Leave that setting
-        on automatic.
+        Leave your browser’s “secure DNS” setting on automatic, or it may go around Safe Mode.
       </Text>
     </Screen>
   );

@@ -26,7 +26,7 @@ export function CheckScanScreen({navigation}: ScreenProps<'CheckScan'>): ReactEl
       {notice && <Notice {...notice} />}
       <QrScanner
         onScan={handleScan}
-        instruction="Point the camera at the QR code. Porchlight checks it without opening it."
+        instruction="Point the camera at the QR code. We check it without opening it."
       />
     </Screen>
   );

@@ -23,7 +23,7 @@ const WAYS_TO_CHECK: readonly IconLine[] = [
   {icon: 'share-variant-outline', text: 'Or choose Share in the other app, then Porchlight.'},
   {
     icon: 'qrcode-scan',
-    text: 'For a QR code on a letter, a sign or a parking meter, tap Scan QR code.',
+    text: 'For a square code on a letter or a sign, tap Scan QR code.',
   },
 ];
 

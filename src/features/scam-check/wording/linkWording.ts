@@ -109,6 +109,6 @@ export function describeLinkReason(reason: LinkReason): IconLine {
         text: 'The website’s name uses words that scammers like, to sound official.',
       };
     case 'suspicious_pattern':
-      return {icon: 'magnify-scan', text: 'The address resembles ones used in other scams.'};
+      return {icon: 'magnify-scan', text: 'The address looks like those of other scams.'};
   }
 }

@@ -151,7 +151,7 @@ export const MESSAGE_REASON_LINES: Record<MessageReason, IconLine> = {
   },
   disguised_spelling: {
     icon: 'format-letter-matches',
-    text: 'Its spelling is disguised to slip past filters.',
+    text: 'It uses odd spelling to get past scam filters.',
   },
-  scam_wording: {icon: 'text-search', text: 'Its wording resembles known scams.'},
+  scam_wording: {icon: 'text-search', text: 'It reads like other scams we know.'},
 };

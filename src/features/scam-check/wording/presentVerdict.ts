@@ -42,9 +42,8 @@ export const RISK_APPEARANCE: Record<
 };
 
 const CAVEATS: Record<NonNullable<ListGap>, string> = {
-  local_list: 'The list of known dangerous sites is not on this phone yet, so it was not checked.',
-  cloud:
-    'Today’s newest warnings could not be reached. This check used only what is on your phone.',
+  local_list: 'Our list of dangerous sites hasn’t downloaded yet, so we checked without it.',
+  cloud: 'We couldn’t get today’s newest warnings, so we checked without them.',
 };
 
 const LOW_RISK_WORDING = {
@@ -53,9 +52,9 @@ const LOW_RISK_WORDING = {
     'go on only if you expected it and know who sent it. Don’t give a password, a code or card details.',
 };
 const NO_RISK_WORDING = {
-  name: 'No signs of a scam were found',
+  name: 'We found no signs of a scam',
   advice:
-    'stay alert, as new scams appear every day. If anyone asks for money, a password or a code, stop and ask someone you trust.',
+    'stay alert. If anyone asks for money, a password or a code, stop and ask someone you trust.',
 };
 
 function getKindWording({risk, message, links}: CheckResult): {name: string; advice: string} {

@@ -5,7 +5,7 @@ const REFUSAL_MESSAGES: Record<Refusal, string> = {
   empty: 'Type or paste something to check first.',
   empty_clipboard:
     'There is nothing to paste. Press and hold the message, choose Copy, then come back.',
-  too_long: 'That is too long to check (over 100 KB). Copy just the part that worries you.',
+  too_long: 'That is too long to check. Copy just the part that worries you.',
   no_link: 'That doesn’t look like a link. A link looks like example.com.',
   phone_number: 'A phone number alone can’t be checked. Paste the whole message that came with it.',
 };

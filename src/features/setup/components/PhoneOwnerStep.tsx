@@ -26,12 +26,12 @@ const ACCOUNT_LINES = [
   {
     icon: 'link-variant',
     tone: 'success',
-    text: 'With two linked accounts, those stay private, and you still hear when they may need you.',
+    text: 'With two, those stay private. The last step links you as their helper.',
   },
   {
     icon: 'logout',
     tone: 'neutral',
-    text: 'Signing out stops protection here until someone signs in. Any family helpers are told.',
+    text: 'Signing out stops protection until someone signs in. Helpers are told.',
   },
 ] as const;
 
@@ -72,7 +72,7 @@ export function PhoneOwnerStep(): ReactElement {
         isVisible={isExplaining}
         icon="account-multiple"
         title="We recommend two accounts"
-        message={`This phone is signed in as ${email}. If that is your relative, keep it. If it is you, use their address instead. The last step links you.`}
+        message={`This phone uses ${email}. If that is your address, use theirs instead.`}
         actions={[
           {label: 'Sign out and use theirs', onPress: signOut.run, isLoading: signOut.isPending},
           {label: 'Keep this account', variant: 'outlined', onPress: keepAccount},

@@ -19,7 +19,7 @@ import {breachProtection} from '../../breach-monitor/protection';
 import {describeBreachError} from '../../breach-monitor/wording';
 import {getProtectionStore} from '../../home/protectionStore';
 import {SafeModeNotices} from '../../safe-mode/components/SafeModeNotices';
-import {DISCLOSURE_LINES} from '../../safe-mode/components/SafeModeSwitches';
+import {DISCLOSURE_LINES} from '../../safe-mode/wording';
 import {StepLayout} from './StepLayout';
 import {useSetup} from '../hooks/useSetup';
 

@@ -19,7 +19,7 @@ export function SetupCard(): ReactElement | null {
     <ListGroup>
       <ListRow
         title={isStarted ? 'Continue set-up' : 'Set up this phone'}
-        subtitle={isStarted ? position : `${SETUP_STEPS.length} short steps, one at a time`}
+        subtitle={isStarted ? position : `${SETUP_STEPS.length} short steps`}
         icon="format-list-checks"
         onPress={() => navigation.navigate('Setup')}
       />

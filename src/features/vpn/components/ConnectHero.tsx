@@ -21,14 +21,14 @@ function describeState(vpn: VpnView): {title: string; message: string} {
     case 'off':
       return {
         title: 'Not connected',
-        message: 'Tap to keep your connection private, on public Wi-Fi too.',
+        message: 'Connect to stay private, even on public Wi-Fi.',
       };
     case 'connecting':
-      return {title: 'Connecting', message: 'This takes a moment. Tap to cancel.'};
+      return {title: 'Connecting', message: 'This takes a moment.'};
     case 'connected':
-      return {title: 'Connected', message: 'Your connection is private. Tap to disconnect.'};
+      return {title: 'Connected', message: 'Your connection is private.'};
     case 'reconnecting':
-      return {title: 'Reconnecting', message: 'The connection dropped. Tap to disconnect.'};
+      return {title: 'Reconnecting', message: 'The connection dropped. We’re trying again.'};
     case 'paused':
       return {title: 'Paused', message: `It turns back on at ${formatClockTime(vpn.until)}.`};
   }
@@ -45,18 +45,22 @@ export function ConnectHero({vpn, onConnect, onDisconnect}: ConnectHeroProps): R
   const {text, highlight, gradient} = HERO_COLORS[kind];
   const {title, message} = describeState(vpn);
   const isOn = isSwitchedOn(vpn);
+  const label = isOn ? 'Disconnect' : 'Connect';
   return (
     <HeroSurface kind={kind} style={styles.surface}>
       <Halo size={184} color={highlight}>
         <Touchable
-          label={isOn ? 'Disconnect' : 'Connect'}
+          label={label}
           onPress={isOn ? onDisconnect : onConnect}
           style={[styles.button, {backgroundColor: text}]}>
           {vpn.state === 'connecting' || vpn.state === 'reconnecting' ? (
-            <ActivityIndicator aria-hidden size={52} color={gradient[0]} />
+            <ActivityIndicator aria-hidden size={44} color={gradient[0]} />
           ) : (
-            <Icon name="power" size={68} color={gradient[0]} />
+            <Icon name="power" size={56} color={gradient[0]} />
           )}
+          <Text variant="secondaryStrong" color={gradient[1]} maxFontSizeMultiplier={1.2}>
+            {label}
+          </Text>
         </Touchable>
       </Halo>
       <View aria-live="polite" style={styles.text}>
@@ -79,6 +83,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.full,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingBottom: SPACING.sm,
   },
   text: {alignSelf: 'stretch', gap: SPACING.xs},
 });

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import type {VpnView} from '../../../services/tunnel/tunnelView';
 import {Card} from '../../../shared/components/Card';
-import {Columns} from '../../../shared/components/Columns';
 import {Text} from '../../../shared/components/Text';
 import {SPACING} from '../../../shared/theme/metrics';
 import {formatByteCount} from '../formatByteCount';
@@ -15,18 +15,24 @@ function Figure({label, value}: {label: string; value: string}): ReactElement {
   );
 }
 
-interface SessionDetailsProps {
-  visibleIp: string | null;
-  byteCount: number;
-}
-
-export function SessionDetails({visibleIp, byteCount}: SessionDetailsProps): ReactElement {
+export function SessionDetails({vpn}: {vpn: VpnView}): ReactElement | null {
+  const hasSession = vpn.state === 'connected' || vpn.state === 'reconnecting';
+  if (!hasSession && vpn.state !== 'off') {
+    return null;
+  }
   return (
-    <Columns gap={SPACING.md}>
-      <Figure label="Visible IP address" value={visibleIp ?? 'Checking'} />
-      <Figure label="Used this session" value={formatByteCount(byteCount)} />
-    </Columns>
+    <View style={styles.figures}>
+      <Figure
+        label="Visible IP address"
+        value={hasSession ? (vpn.visible_ip ?? 'Checking') : 'Not hidden'}
+      />
+      <Figure label="Used this session" value={formatByteCount(hasSession ? vpn.byte_count : 0)} />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({card: {flexGrow: 1, gap: 0, padding: SPACING.md + 2}});
+const styles = StyleSheet.create({
+  // The cards wrap rather than shrink, so that an address stays on one line.
+  figures: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md},
+  card: {flexGrow: 1, maxWidth: '100%', gap: 0, padding: SPACING.md + 2},
+});

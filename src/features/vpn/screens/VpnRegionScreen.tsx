@@ -53,7 +53,7 @@ export function VpnRegionScreen({navigation}: ScreenProps<'VpnRegion'>): ReactEl
       {regions && regions.length > 0 && (
         <>
           <Text variant="secondary">
-            Websites will think you are in this place. The nearest one is the fastest.
+            Websites will think you are here. The nearest place is fastest.
           </Text>
           <RadioGroup
             label="Location"

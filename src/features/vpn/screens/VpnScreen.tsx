@@ -26,11 +26,11 @@ const PAUSE_MINUTES = 5;
 const DISCLOSURE_LINES = [
   {
     icon: 'lock',
-    text: 'Everything your phone sends goes through our server, so people on the same Wi-Fi can’t read it.',
+    text: 'Your internet goes through our server, so others on the Wi-Fi can’t read it.',
   },
   {
     icon: 'eye-outline',
-    text: 'Our server can see your IP address and which websites you visit, but not what you do on secure ones. It keeps no history.',
+    text: 'Our server sees your IP address and which websites you visit, but not what you do on secure ones. It keeps no history.',
   },
   {icon: 'gesture-tap', text: 'If your phone asks for permission, choose OK or Allow.'},
 ] as const;
@@ -84,9 +84,7 @@ export function VpnScreen({navigation, route}: ScreenProps<'Vpn'>): ReactElement
           onPress={() => navigation.navigate('VpnRegion')}
         />
       </ListGroup>
-      {(vpn.state === 'connected' || vpn.state === 'reconnecting') && (
-        <SessionDetails visibleIp={vpn.visible_ip} byteCount={vpn.byte_count} />
-      )}
+      <SessionDetails vpn={vpn} />
       {vpn.state === 'connected' && safeMode.state === 'filtering' && (
         <Notice tone="success" icon="shield-check" title="Safe Mode is working inside the VPN" />
       )}
@@ -101,8 +99,8 @@ export function VpnScreen({navigation, route}: ScreenProps<'Vpn'>): ReactElement
         )}
         {session.device.platform === 'android' && (
           <SwitchRow
-            title="Leave Android Auto out"
-            subtitle="Lets your phone connect to your car"
+            title="Allow Android Auto"
+            subtitle="Your car skips the VPN"
             icon="car"
             isOn={intent.is_android_auto_excluded}
             onChange={isExcluded => dispatch({type: 'android_auto_changed', isExcluded})}
