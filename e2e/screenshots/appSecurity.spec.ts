@@ -21,7 +21,9 @@ test('app security findings', async ({phone}) => {
   }
   await phone.signIn();
   await phone.getTile('App Security').click();
-  await captureScreen(phone, 'app-security-findings', {height: 2500});
+  await expect(phone.getHeading('4 risky apps')).toBeVisible();
+  await expect(phone.getText('A dangerous app was found')).toBeHidden();
+  await captureScreen(phone, 'app-security-findings');
   await phone.getButton('Uninstall Sync Service').click();
   await captureScreen(phone, 'app-security-device-admin');
   await phone.getButton('Cancel').click();

@@ -9,10 +9,24 @@ import {turnOnSafeMode} from '../support/safeMode';
 test('sign-in', async ({phone}) => {
   await expect(phone.getButton('Email me a code')).toBeVisible();
   await captureScreen(phone, 'sign-in-welcome');
-  await phone.requestCode(createUniqueEmail());
+  await phone.getField('Your email address').fill('margaret');
+  await phone.getButton('Email me a code').click();
+  await expect(phone.getText('Enter a whole email address')).toBeVisible();
+  await captureScreen(phone, 'sign-in-invalid-email');
+  await phone.requestCode(`margaret.featherstonehaugh.${createUniqueEmail()}`);
   await phone.submitCode('000000');
   await expect(phone.getText('Code incorrect')).toBeVisible();
   await captureScreen(phone, 'sign-in-code-incorrect');
+  for (const expectedText of [
+    '3 tries left',
+    '2 tries left',
+    '1 try left',
+    'Too many wrong codes',
+  ]) {
+    await phone.submitCode('000000');
+    await expect(phone.getText(expectedText)).toBeVisible();
+  }
+  await captureScreen(phone, 'sign-in-locked');
 });
 
 test('alerts', async ({phone}) => {
@@ -45,4 +59,13 @@ test('Home', async ({phone}) => {
   await phone.restartApp();
   await expect(phone.getHeading('At risk')).toBeVisible();
   await captureScreen(phone, 'home-at-risk');
+  await phone.getButton('See what to do').click();
+  await expect(phone.getButton('OK')).toBeVisible();
+  await captureScreen(phone, 'alerts-item-gone');
+});
+
+test('Home on iOS', async ({phone}) => {
+  await phone.switchSystem('iOS');
+  await phone.signIn();
+  await captureScreen(phone, 'home-ios', {height: 1250});
 });

@@ -38,3 +38,18 @@ test('a screen fails to render', async ({page}) => {
   await expect(phone.getHeading('Something went wrong')).toBeVisible();
   await captureScreen(phone, 'crash');
 });
+
+test('the server does not answer', async ({page}) => {
+  const phone = await openPhone(page);
+  await page.route('**/requestCode', route => route.abort(), {times: 1});
+  await phone.getField('Your email address').fill('margaret@mail.example');
+  await phone.getButton('Email me a code').click();
+  await expect(phone.getText('We couldn’t reach Porchlight')).toBeVisible();
+  await captureScreen(phone, 'sign-in-unreachable');
+  await phone.signIn();
+  await page.route('**/listVpnRegions', route => route.abort());
+  await phone.getTile('VPN').click();
+  await phone.getButton(/^Change location/).click();
+  await expect(phone.getHeading('We couldn’t load the locations')).toBeVisible();
+  await captureScreen(phone, 'vpn-locations-failed');
+});

@@ -3,6 +3,7 @@ import {expect, test} from '../support/fixtures';
 
 const NETWORKS = {
   pass: 'Home, other access point',
+  'other-router': 'Home, other router',
   open: 'Open cafe',
   portal: 'Hotel sign-in page',
   wep: 'WEP',

@@ -2,6 +2,9 @@ import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {holdButton, visitWebsite} from '../support/safeMode';
 
+const ADULT_DOMAIN = 'adult-site.example';
+const LONG_DOMAIN = 'signin.accounts.wellsfargo.com.verify-secure-login.test';
+
 test('Safe Mode on a new account', async ({phone}) => {
   await phone.signIn();
   await expect(phone.getHeading('Attention')).toBeVisible();
@@ -16,7 +19,7 @@ test('Safe Mode on a new account', async ({phone}) => {
   await captureScreen(phone, 'safe-mode-disclosure');
   await phone.getButton('Continue').click();
   await expect(phone.getText('Safe Mode needs permission to filter connections')).toBeVisible();
-  await captureScreen(phone, 'safe-mode-denied', {height: 1250});
+  await captureScreen(phone, 'safe-mode-denied');
   await phone.selectControl('VPN permission', 'Allow');
   await phone.getButton('Retry').click();
   await expect(phone.getText('Notifications are off')).toBeVisible();
@@ -24,6 +27,12 @@ test('Safe Mode on a new account', async ({phone}) => {
   await phone.selectControl('Strict Private DNS', 'On');
   await expect(phone.getText('Safe Mode is not working')).toBeVisible();
   await captureScreen(phone, 'safe-mode-bypassed');
+  await phone.selectControl('Strict Private DNS', 'Off');
+  await phone.pressControl('Revoke permission');
+  await expect(phone.getText('Safe Mode was turned off')).toBeVisible();
+  await captureScreen(phone, 'safe-mode-revoked');
+  await phone.getButton(/^Websites you allowed/).click();
+  await captureScreen(phone, 'safe-mode-allowed-sites-empty');
 });
 
 test('Safe Mode in use', async ({phone}) => {
@@ -44,11 +53,25 @@ test('Safe Mode in use', async ({phone}) => {
   await expect(phone.getButton('Always allow')).toBeVisible();
   await captureScreen(phone, 'block-unlisted');
   await phone.getButton('Go back').click();
+  await phone.app.getByRole('switch', {name: 'Adult & illegal content'}).click();
+  await visitWebsite(phone, ADULT_DOMAIN);
+  await expect(phone.getHeading('This website is blocked')).toBeVisible();
+  await captureScreen(phone, 'block-adult');
+  await phone.getButton('Go back').click();
+  await visitWebsite(phone, LONG_DOMAIN);
+  await expect(phone.getButton('Always allow')).toBeVisible();
+  await captureScreen(phone, 'block-long-domain');
+  await phone.getButton('Go back').click();
   await phone.getButton(/^Websites you allowed/).click();
   await captureScreen(phone, 'safe-mode-allowed-sites');
   await phone.getButton('Back').click();
   await phone.getButton('See the last 30 days').click();
   await captureScreen(phone, 'safe-mode-history');
+  await phone.getButton('Back').click();
+  await phone.getField('Check a link').fill('northbank-verify.example');
+  await phone.getButton('Check').click();
+  await expect(phone.getHeading('This looks like a scam')).toBeVisible();
+  await captureScreen(phone, 'safe-mode-link-verdict');
 });
 
 test('VPN', async ({phone}) => {

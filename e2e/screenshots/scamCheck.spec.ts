@@ -22,7 +22,7 @@ test('check verdicts', async ({phone}) => {
     'https://netflix-shows-and-films-for-the-whole-family.example/watch bit.ly/3xYz usps.com',
   );
   await expect(phone.getHeading('This may be a scam')).toBeVisible();
-  await captureScreen(phone, 'check-several-links', {height: 1100});
+  await captureScreen(phone, 'check-several-links');
   await phone.pressControl('Real bank alert');
   await expect(phone.getHeading('No known danger')).toBeVisible();
   await captureScreen(phone, 'check-no-danger');
@@ -44,6 +44,11 @@ test('check input', async ({phone}) => {
   await phone.pressControl('Show to the camera');
   await expect(phone.getText('This code sends cryptocurrency')).toBeVisible();
   await captureScreen(phone, 'check-scan');
+  await phone.getButton('Back').click();
+  await phone.selectControl('Camera permission prompt', 'Deny for good');
+  await phone.getButton('Scan QR code').click();
+  await expect(phone.getButton('Open settings')).toBeVisible();
+  await captureScreen(phone, 'check-camera-denied');
 });
 
 // The failure is logged, which the `phone` fixture forbids.
