@@ -12,7 +12,7 @@ export const ENVELOPE_HEADER = 'x-smtp-envelope';
 /** Cloud Functions accepts at most 32 MB in a request. */
 export const MAX_MESSAGE_BYTES = 25 * 1024 * 1024;
 
-export const mailEnvelopeSchema = z.strictObject({
+const mailEnvelopeSchema = z.strictObject({
   command: z.enum(['RCPT', 'DATA']),
   /** The same for both commands of one SMTP transaction. */
   transaction_id: z.string(),
@@ -23,6 +23,19 @@ export const mailEnvelopeSchema = z.strictObject({
   recipient: z.string(),
 });
 export type MailEnvelope = z.infer<typeof mailEnvelopeSchema>;
+
+/** The value of ENVELOPE_HEADER. */
+export const envelopeHeaderSchema = z.codec(z.string(), mailEnvelopeSchema, {
+  encode: envelope => encodeURIComponent(JSON.stringify(envelope)),
+  decode(text, context) {
+    try {
+      return JSON.parse(decodeURIComponent(text)) as MailEnvelope;
+    } catch {
+      context.issues.push({code: 'custom', input: text, message: 'Expected percent-encoded JSON'});
+      return z.NEVER;
+    }
+  },
+});
 
 /** The response body, which the gateway passes to the SMTP client. */
 export const smtpReplySchema = z.object({code: z.int().min(200).max(599), text: z.string()});

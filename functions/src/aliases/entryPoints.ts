@@ -6,7 +6,7 @@ import {
 } from '@porchlight/core/api/aliases';
 import {
   ENVELOPE_HEADER,
-  mailEnvelopeSchema,
+  envelopeHeaderSchema,
   MAX_MESSAGE_BYTES,
 } from '@porchlight/core/api/mailGateway';
 import {createCallable} from '../shared/callables';
@@ -40,8 +40,7 @@ export const receiveAliasSms = createHttpEndpoint(kannelGuard, handleKannelReque
 export const receiveAliasMail = createHttpEndpoint(
   createGatewayGuard(() => aliasMailSettings.get().MAIL_GATEWAY_SECRET),
   async (dependencies, request, response) => {
-    const envelopeJson = decodeURIComponent(request.get(ENVELOPE_HEADER) ?? 'null');
-    const envelope = parseRequest(mailEnvelopeSchema, JSON.parse(envelopeJson));
+    const envelope = parseRequest(envelopeHeaderSchema, request.get(ENVELOPE_HEADER));
     const {receiveMail} = await import('./mail/receiveMail');
     const mailDependencies = {...dependencies, resolveDns: createDnsResolver()};
     response.json(await receiveMail(mailDependencies, envelope, request.rawBody));

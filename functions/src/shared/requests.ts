@@ -1,4 +1,4 @@
-import {isIPv6} from 'node:net';
+import {getClientNetwork} from '@porchlight/core/api/clientNetwork';
 import type {Request} from 'firebase-functions/https';
 import {z} from 'zod';
 import {RequestError} from './errors';
@@ -40,23 +40,11 @@ export function getBearerToken(request: Request): string | undefined {
   return request.get('authorization')?.match(/^Bearer (\S+)$/i)?.[1];
 }
 
-const IPV6_GROUP_COUNT = 8;
-
-/** One subscriber holds a whole /64, and could otherwise use a new address for every request. */
-function getIpv6Network(address: string): string {
-  const [head = [], tail = []] = address.split('::').map(part => (part ? part.split(':') : []));
-  const zeros = Array<string>(IPV6_GROUP_COUNT - head.length - tail.length).fill('0');
-  const groups = [...head, ...zeros, ...tail].slice(0, IPV6_GROUP_COUNT / 2);
-  return `${groups.map(group => Number.parseInt(group, 16).toString(16)).join(':')}::/64`;
-}
-
 /**
  * Returns the caller's IPv4 address or IPv6 network. Google's front end appends the peer's address
  * to X-Forwarded-For; the caller controls the rest.
  */
 export function getIpAddress(request: Request): string {
   const forwardedAddress = request.get('x-forwarded-for')?.split(',').at(-1)?.trim();
-  const address = forwardedAddress || (request.socket.remoteAddress ?? 'unknown');
-  // An address with dots is an IPv4 address in IPv6 notation.
-  return isIPv6(address) && !address.includes('.') ? getIpv6Network(address) : address;
+  return getClientNetwork(forwardedAddress || (request.socket.remoteAddress ?? 'unknown'));
 }

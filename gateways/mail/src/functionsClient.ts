@@ -1,5 +1,6 @@
 import {
   ENVELOPE_HEADER,
+  envelopeHeaderSchema,
   MAIL_GATEWAY_FUNCTION,
   smtpReplySchema,
 } from '@porchlight/core/api/mailGateway';
@@ -17,7 +18,7 @@ export function createFunctionsClient(functionsUrl: string, secret: string): Mai
       headers: {
         Authorization: `Bearer ${secret}`,
         'Content-Type': 'application/octet-stream',
-        [ENVELOPE_HEADER]: encodeURIComponent(JSON.stringify(envelope)),
+        [ENVELOPE_HEADER]: envelopeHeaderSchema.encode(envelope),
       },
       body: messageBytes,
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),

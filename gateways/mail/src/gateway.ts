@@ -8,6 +8,7 @@ import {
 } from '@porchlight/core/api/mailGateway';
 import {MINUTE_MS, SECOND_MS} from '@porchlight/core/time';
 import {SMTPServer, type SMTPServerDataStream, type SMTPServerSession} from 'smtp-server';
+import {createConnectionLimit} from './connectionLimit';
 
 const MAX_CONNECTIONS = 250;
 const SOCKET_TIMEOUT_MS = 5 * MINUTE_MS;
@@ -112,6 +113,7 @@ export async function startMailGateway(options: GatewayOptions): Promise<MailGat
 
   const server = new SMTPServer({
     ...tls,
+    ...createConnectionLimit(),
     name: hostname,
     size: MAX_MESSAGE_BYTES,
     disabledCommands: tls ? ['AUTH'] : ['AUTH', 'STARTTLS'],

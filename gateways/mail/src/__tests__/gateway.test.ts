@@ -1,8 +1,11 @@
 import {execFileSync} from 'node:child_process';
+import {once} from 'node:events';
+import {connect} from 'node:net';
 import {MAX_MESSAGE_BYTES} from '@porchlight/core/api/mailGateway';
 import {createTransport} from 'nodemailer';
 import {sendToGateway} from '../../../../dev/aliases/senders';
 import {parseConfig} from '../config';
+import {MAX_CONNECTIONS_PER_CLIENT} from '../connectionLimit';
 import {startMailGateway} from '../gateway';
 
 const ACCEPTED = {code: 250, text: 'Accepted'};
@@ -65,6 +68,34 @@ it('asks the client to send a second recipient separately', async () => {
 
   expect(result.accepted).toEqual([MESSAGE.to]);
   expect(result.rejectedErrors).toMatchObject([{responseCode: 452}]);
+});
+
+describe('a client at its connection limit', () => {
+  let sockets;
+
+  async function readGreeting() {
+    const socket = connect({host: '127.0.0.1', port: gateway.port});
+    sockets.push(socket);
+    return String(await once(socket, 'data'));
+  }
+
+  beforeEach(async () => {
+    sockets = [];
+    await startGateway(async () => ACCEPTED);
+    await Promise.all(Array.from({length: MAX_CONNECTIONS_PER_CLIENT}, () => readGreeting()));
+  });
+
+  afterEach(() => sockets.forEach(socket => socket.destroy()));
+
+  it('is told to retry later', async () => {
+    expect(await readGreeting()).toMatch(/^421 /);
+  });
+
+  it('is admitted again after it closes a connection', async () => {
+    await once(sockets[0].end('QUIT\r\n'), 'close');
+
+    expect(await readGreeting()).toMatch(/^220 /);
+  });
 });
 
 it('refuses a message over the size limit without handing it over', async () => {
