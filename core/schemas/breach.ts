@@ -16,7 +16,7 @@ export const monitoredEmailSchema = z.object({
   checked_breach_count: z.int(),
   /** The corpus breaches that already have a card. */
   known_breach_ids: z.array(idSchema),
-  /** Breaches whose mail the SMTP server refused; the next check sends it. */
+  /** Breaches whose mail could be neither sent nor queued; the next check sends it. */
   unmailed_breach_ids: z.array(idSchema),
 });
 export type MonitoredEmail = z.infer<typeof monitoredEmailSchema>;

@@ -3,8 +3,11 @@ import {z} from 'zod';
 /** A Firestore document id that is safe to interpolate into a path. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/);
 
+/** The latest time that a `Date` can hold. firestore.rules has the same limit. */
+const MAX_TIMESTAMP_MS = 8.64e15;
+
 /** Milliseconds since the Unix epoch: one representation in Firestore, callables and the cache. */
-export const timestampSchema = z.int().nonnegative();
+export const timestampSchema = z.int().nonnegative().max(MAX_TIMESTAMP_MS);
 
 const MAX_EMAIL_ADDRESS_LENGTH = 254;
 const IGNORED_CHARACTERS = /[\s\u200B-\u200D\u2060]/g;

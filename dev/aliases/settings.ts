@@ -4,6 +4,7 @@ export const FUNCTIONS_URL = `http://127.0.0.1:${DEV_PORTS.functions}/${DEV_PROJ
 
 export const ALIAS_SETTINGS = {
   MAIL_GATEWAY_SECRET: 'development-mail-gateway-secret-not-for-production',
+  POSTMASTER_ADDRESS: 'operator@mail.example',
   DKIM_SELECTOR: 'dev',
   DNS_SERVER: `127.0.0.1:${DEV_PORTS.dns}`,
   KANNEL_URL: `http://127.0.0.1:${DEV_PORTS.devServer}/cgi-bin/sendsms?username=dev&password=dev`,

@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {DEVICE_ALERTS, type DeviceAlertKind} from '@porchlight/core/schemas/alert';
 import {DAY_MS, HOUR_MS} from '@porchlight/core/time';
-import {startSession} from '../../functions/src/auth/startSession';
 import {writeAlert, getAlertReference} from '../../functions/src/shared/alerts';
 import type {Dependencies} from '../../functions/src/shared/dependencies';
 import {getUserCollection, getUserReference} from '../../functions/src/shared/documents';
+import {signInWithoutCode} from '../sample-data/accounts';
 import type {DevFeature, SampleAccount} from './devFeature';
 
 const ACCOUNT_AGE_MS = 94 * DAY_MS;
@@ -23,7 +23,7 @@ async function seedSampleAccount(
 ): Promise<void> {
   const {firestore, clock} = dependencies;
   const now = clock.now();
-  await startSession(dependencies, email, SECOND_PHONE);
+  await signInWithoutCode(dependencies, email, SECOND_PHONE);
   await firestore.runTransaction(transaction => {
     transaction.update(getUserReference(firestore, userId), {created_at: now - ACCOUNT_AGE_MS});
     transaction.update(getUserCollection(firestore, userId, 'devices').doc(SECOND_PHONE.id), {

@@ -2,7 +2,6 @@ import {generateKeyPairSync, randomUUID} from 'node:crypto';
 import {DAY_MS} from '@porchlight/core/time';
 import {addAlias} from '../../functions/src/aliases/createAlias';
 import {getAliasReference} from '../../functions/src/aliases/documents';
-import {saveForwardingNumber} from '../../functions/src/aliases/sms/forwardingNumber';
 import {addPoolNumbers} from '../../functions/src/aliases/sms/numberPool';
 import {changeAlias} from '../../functions/src/aliases/updateAlias';
 import type {Dependencies} from '../../functions/src/shared/dependencies';
@@ -12,6 +11,7 @@ import {startDnsServer} from '../aliases/dnsServer';
 import {createAliasRouter} from '../aliases/router';
 import {ALIAS_SETTINGS, createFictionalNumber, FUNCTIONS_URL} from '../aliases/settings';
 import {DEV_PORTS} from '../ports';
+import {saveNumberWithoutCode} from '../sample-data/accounts';
 import type {DevFeature, SampleAccount, Service} from './devFeature';
 
 const POOL_AREA_CODES = [202, 503];
@@ -68,7 +68,7 @@ async function seedSampleAccount(
   account: SampleAccount,
 ): Promise<void> {
   const {firestore, clock} = dependencies;
-  await saveForwardingNumber(dependencies, account.userId, SAMPLE_FORWARDING_NUMBER);
+  await saveNumberWithoutCode(dependencies, account.userId, SAMPLE_FORWARDING_NUMBER);
   for (const {type, label, state, ageDays, ...counters} of SAMPLE_ALIASES) {
     const {alias} = await addAlias(dependencies, account, {alias_id: randomUUID(), type, label});
     await changeAlias(dependencies, account, {alias_id: alias.id, state});

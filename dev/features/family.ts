@@ -7,7 +7,6 @@ import {DAY_MS, HOUR_MS} from '@porchlight/core/time';
 import {Router} from 'express';
 import {z} from 'zod';
 import {endSession} from '../../functions/src/auth/endSession';
-import {startSession} from '../../functions/src/auth/startSession';
 import {enqueueContactChecks} from '../../functions/src/family/contactCheck';
 import {getStatusReports, readLinks, writeLink} from '../../functions/src/family/documents';
 import {acceptInvitation, createInvitation} from '../../functions/src/family/invitations';
@@ -17,6 +16,7 @@ import {writeAlert} from '../../functions/src/shared/alerts';
 import type {Dependencies} from '../../functions/src/shared/dependencies';
 import {deleteDocuments, getUserCollection} from '../../functions/src/shared/documents';
 import type {Caller} from '../../functions/src/shared/sessions';
+import {signInWithoutCode} from '../sample-data/accounts';
 import {RELATIVE_ACTIONS, type RelativeAction} from '../sample-data/family';
 import type {DevFeature, SampleAccount} from './devFeature';
 
@@ -50,7 +50,7 @@ async function updatePhone(
 /** Signs a protected phone in to the account of `email`. */
 async function signInMember(dependencies: Dependencies, email: string): Promise<SampleAccount> {
   const {firestore, clock} = dependencies;
-  const {userId} = await startSession(dependencies, email, PHONE);
+  const {userId} = await signInWithoutCode(dependencies, email, PHONE);
   const member = {userId, deviceId: PHONE.id, email};
   await getStatusReports(firestore, userId).doc(PHONE.id).set(PROTECTED_REPORT);
   const fields = {safe_mode_on: true, last_contact_at: clock.now() - 2 * HOUR_MS};

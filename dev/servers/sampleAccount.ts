@@ -7,10 +7,10 @@ import {
   getAccountIndexReference,
 } from '../../functions/src/account/accountIndex';
 import {eraseAccount, markAccountDeleted} from '../../functions/src/account/deletion';
-import {startSession} from '../../functions/src/auth/startSession';
 import type {Dependencies} from '../../functions/src/shared/dependencies';
 import {parseDocument} from '../../functions/src/shared/documents';
 import {DEV_FEATURES} from '../features';
+import {signInWithoutCode} from '../sample-data/accounts';
 
 const requestSchema = z.object({
   device: deviceIdentitySchema,
@@ -32,7 +32,7 @@ export function createSampleAccountRouter(dependencies: Dependencies): Router {
   return Router().post('/sample-account', async (request, response) => {
     const {device, email} = requestSchema.parse(request.body);
     await eraseAccountOf(dependencies, email);
-    const {userId, customToken} = await startSession(dependencies, email, device);
+    const {userId, customToken} = await signInWithoutCode(dependencies, email, device);
     for (const feature of DEV_FEATURES) {
       await feature.seedSampleAccount?.(dependencies, {userId, deviceId: device.id, email});
     }

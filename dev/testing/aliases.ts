@@ -2,11 +2,11 @@ import {randomUUID} from 'node:crypto';
 import {aliasSchema, type Alias, type AliasType} from '@porchlight/core/schemas/alias';
 import {addAlias} from '../../functions/src/aliases/createAlias';
 import {getAliasReference} from '../../functions/src/aliases/documents';
-import {saveForwardingNumber} from '../../functions/src/aliases/sms/forwardingNumber';
 import {getDependencies} from '../../functions/src/shared/dependencies';
 import {parseDocument} from '../../functions/src/shared/documents';
 import type {Caller} from '../../functions/src/shared/sessions';
 import type {ReceivedSms} from '../aliases/settings';
+import {saveNumberWithoutCode} from '../sample-data/accounts';
 import {DEV_SERVER_URL} from './mail';
 import {createTestUser, type TestUser} from './users';
 import {waitUntil} from './waitUntil';
@@ -21,7 +21,7 @@ export async function createTestAlias(
 
 export async function createUserWithNumber(number: string, country = 'US'): Promise<TestUser> {
   const user = await createTestUser();
-  await saveForwardingNumber(getDependencies(), user.userId, {number, country});
+  await saveNumberWithoutCode(getDependencies(), user.userId, {number, country});
   return user;
 }
 

@@ -1,6 +1,9 @@
+import {randomUUID} from 'node:crypto';
+import {getFirestore, type Firestore} from 'firebase-admin/firestore';
 import type {SendMailOptions} from 'nodemailer';
 import {getDependencies, type Dependencies} from '../../functions/src/shared/dependencies';
 import {retryClosedTransactions} from './retryClosedTransactions';
+import {serializeTransactions} from './serializeTransactions';
 
 export interface TestDependencies extends Dependencies {
   clock: {now(): number; advance(durationMs: number): void};
@@ -8,12 +11,27 @@ export interface TestDependencies extends Dependencies {
   enqueuedTasks: {queueName: string; payload: unknown}[];
 }
 
+const adaptedInstances = new WeakSet<Firestore>();
+
+/**
+ * Gives the calling test file an empty database, in which no trigger runs and no other process takes
+ * a lock. Clients and deployed functions cannot see it.
+ */
+export function isolateDatabase(): void {
+  getDependencies().firestore = getFirestore(`test-${randomUUID()}`);
+}
+
 /**
  * For calling handlers in process: the emulators' Firestore and Auth, a clock that moves only when
  * told, and a mailer and task client that record what they are given.
  */
 export function createTestDependencies(): TestDependencies {
-  retryClosedTransactions(getDependencies().firestore);
+  const {firestore} = getDependencies();
+  if (!adaptedInstances.has(firestore)) {
+    adaptedInstances.add(firestore);
+    retryClosedTransactions(firestore);
+    serializeTransactions(firestore);
+  }
   let now = Date.now();
   const sentMail: TestDependencies['sentMail'] = [];
   const enqueuedTasks: TestDependencies['enqueuedTasks'] = [];

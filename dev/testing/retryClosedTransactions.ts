@@ -3,17 +3,11 @@ import type {Firestore} from 'firebase-admin/firestore';
 const EMULATOR_MESSAGE = 'Transaction is invalid or closed';
 const MAX_ATTEMPT_COUNT = 5;
 
-const adaptedInstances = new WeakSet<Firestore>();
-
 /**
  * When a read times out on a lock, Firestore answers "transaction has expired", which the SDK
- * retries. The emulator words it differently, so this restores the retry for tests of concurrency.
+ * retries. The emulator words it differently, so this restores the retry for conflicts with a trigger.
  */
 export function retryClosedTransactions(firestore: Firestore): void {
-  if (adaptedInstances.has(firestore)) {
-    return;
-  }
-  adaptedInstances.add(firestore);
   const runTransaction = firestore.runTransaction.bind(firestore);
   firestore.runTransaction = async (update, options) => {
     for (let attemptCount = 1; ; attemptCount++) {

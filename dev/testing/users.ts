@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import type {DeviceIdentity} from '@porchlight/core/schemas/device';
-import {startSession} from '../../functions/src/auth/startSession';
 import {getDependencies} from '../../functions/src/shared/dependencies';
 import type {Caller} from '../../functions/src/shared/sessions';
+import {signInWithoutCode} from '../sample-data/accounts';
 
 export interface TestUser extends Caller {
   email: string;
@@ -29,6 +29,6 @@ export async function createTestUser({
   email = createUniqueEmail(),
   device = createDeviceIdentity(),
 }: TestUserOptions = {}): Promise<TestUser> {
-  const {userId, customToken} = await startSession(getDependencies(), email, device);
+  const {userId, customToken} = await signInWithoutCode(getDependencies(), email, device);
   return {userId, deviceId: device.id, email, customToken};
 }

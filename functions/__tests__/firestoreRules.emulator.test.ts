@@ -1,4 +1,5 @@
 import {DEVICE_ALERTS} from '@porchlight/core/schemas/alert';
+import {deviceSchema, MAX_DEVICE_NAME_LENGTH} from '@porchlight/core/schemas/device';
 import {
   collection,
   collectionGroup,
@@ -40,7 +41,18 @@ const FAMILY_LINK = {
 
 /** For each collection that the owner reads: a document, and a change that the owner may make. */
 const OWNER_COLLECTIONS = [
-  {name: 'devices', data: DEVICE, change: {safe_mode_on: true}},
+  {
+    name: 'devices',
+    data: DEVICE,
+    change: {
+      name: 'Pixel',
+      push_token: 'token',
+      safe_mode_on: true,
+      adult_filter_on: true,
+      vpn_region: 'uk',
+      last_contact_at: 2,
+    },
+  },
   {name: 'alerts', data: {read: false, title: 'Title'}, change: {read: true}},
   {
     name: 'mailboxes',
@@ -147,6 +159,19 @@ describe('the owner', () => {
     change => expectDenied(updateDoc(doc(owner.firestore, 'users', owner.userId), change)),
   );
 
+  it('cannot delete the user', () =>
+    expectDenied(deleteDoc(doc(owner.firestore, 'users', owner.userId))));
+
+  // A device that the server cannot read would stop the summary that a helper sees.
+  it('cannot store a device name that deviceSchema refuses', async () => {
+    const name = '📱'.repeat(MAX_DEVICE_NAME_LENGTH);
+    const reference = getOwnerDocument(`devices/${owner.deviceId}`);
+
+    await Promise.allSettled([updateDoc(reference, {name})]);
+
+    expect(deviceSchema.safeParse((await getDoc(reference)).data()).error).toBeUndefined();
+  });
+
   it.each(OWNER_COLLECTIONS)('lists $name', async ({name}) => {
     const {docs} = await getDocs(collection(owner.firestore, 'users', owner.userId, name));
 
@@ -175,10 +200,17 @@ describe('the owner', () => {
     ['devices', {name: 'x'.repeat(81)}],
     ['devices', {safe_mode_on: 'yes'}],
     ['devices', {last_contact_at: 1.5}],
+    ['devices', {last_contact_at: -1}],
+    ['devices', {last_contact_at: 9e15}],
+    ['devices', {adult_filter_on: 'yes'}],
+    ['devices', {push_token: ''}],
+    ['devices', {push_token: 5}],
+    ['devices', {vpn_region: 'uk/leases'}],
     ['devices', {extra: true}],
     ['alerts', {title: 'Other'}],
     ['alerts', {read: 1}],
     ['mailboxes', {status: 'other'}],
+    ['mailboxes', {last_scanned_at: 'now'}],
     ['mailboxes', {address: 'other@mail.example'}],
     ['email_findings', {user_verdict: 'other'}],
     ['email_findings', {risk: 'low'}],
@@ -192,7 +224,14 @@ describe('the owner', () => {
     expectDenied(updateDoc(getOwnerDocument(`${name}/item`), change)),
   );
 
-  it.each(['sessions', 'idempotency_keys'])('has no access to their own %s', name => {
+  it.each([
+    'sessions',
+    'idempotency_keys',
+    'alias_contacts',
+    'alias_settings',
+    'alias_slots',
+    'family_reports',
+  ])('has no access to their own %s', name => {
     const document = getOwnerDocument(`${name}/${owner.deviceId}`);
     return expectDenied(getDoc(document), setDoc(document, {session_id: 'chosen'}));
   });
@@ -205,6 +244,16 @@ describe('the owner', () => {
     'deletion_jobs',
     'breach_catalog',
     'breached_addresses',
+    'alias_routes',
+    'alias_numbers',
+    'family_invitations',
+    'app_threat_lists',
+    'vpn_regions',
+    'vpn_regions/uk/leases',
+    'blocklist',
+    'blocklist/feeds/statuses',
+    'blocklist_files',
+    'blocklist_files/file/chunks',
     'any_other_collection',
   ])('has no access to the collection %s', name => {
     const documents = collection(owner.firestore, name);
@@ -236,8 +285,13 @@ describe('an alert that a phone creates', () => {
     {device_id: null},
     {user_id: 'another-user'},
     {id: 'another-id'},
+    {read: 'no'},
+    {at: 'now'},
     {domain: 'bad.test'},
   ])('is refused with %j', overrides =>
     expectDenied(setDoc(getOwnerDocument('alerts/new'), createAlert(owner, 'new', overrides))),
   );
+
+  it('is refused under an id that could hold a domain', () =>
+    expectDenied(setDoc(getOwnerDocument('alerts/bad.test'), createAlert(owner, 'bad.test'))));
 });

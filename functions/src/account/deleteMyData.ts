@@ -6,8 +6,9 @@ import type {Dependencies} from '../shared/dependencies';
 import {readPages} from '../shared/documents';
 import {getErrorCode} from '../shared/errors';
 import type {MailContent} from '../shared/mailTemplate';
+import {sendNotice} from '../shared/notices';
 import type {Caller} from '../shared/sessions';
-import {getActiveUser, sendNotice} from '../shared/users';
+import {getActiveUser} from '../shared/users';
 import {getDeletionJobs, markAccountDeleted, stopAccount} from './deletion';
 
 /** Longer than any function runs, so that no request in flight writes after the erasure. */

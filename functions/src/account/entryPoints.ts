@@ -1,6 +1,7 @@
 import {deleteMyDataCallable, exportMyDataCallable} from '@porchlight/core/api/account';
 import {createScheduledFunction, createTaskFunction} from '../shared/backgroundFunctions';
 import {createCallable} from '../shared/callables';
+import {noticeQueue, sendQueuedNotice} from '../shared/notices';
 import {enqueueErasures, erasureQueue, requestDeletion} from './deleteMyData';
 import {eraseAccount} from './deletion';
 import {exportAccount} from './exportMyData';
@@ -19,3 +20,9 @@ export const eraseDeletedAccount = createTaskFunction(
   (dependencies, {user_id}) => eraseAccount(dependencies, user_id),
   {timeoutSeconds: 540},
 );
+
+export const resendNotice = createTaskFunction(noticeQueue, sendQueuedNotice, {
+  // About a day of attempts.
+  retryConfig: {maxAttempts: 30, minBackoffSeconds: 30, maxBackoffSeconds: 3600},
+  rateLimits: {maxConcurrentDispatches: 20},
+});

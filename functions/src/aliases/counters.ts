@@ -5,7 +5,7 @@ import {writeAlert, type AlertIdentity} from '../shared/alerts';
 import type {Dependencies} from '../shared/dependencies';
 import {parseDocument} from '../shared/documents';
 import {getErrorCode} from '../shared/errors';
-import {applyOnce} from '../shared/idempotency';
+import {applyOnce, commitOnce, type IdempotencyKey} from '../shared/idempotency';
 import {computeKeyedHash} from '../shared/keyedHash';
 import {getAliasReference} from './documents';
 
@@ -17,38 +17,61 @@ export interface AliasMessage {
   key: string;
 }
 
+function getStepKey(step: string, {alias, key}: AliasMessage): IdempotencyKey {
+  return {userId: alias.user_id, key: computeKeyedHash('alias_message', alias.id, step, key)};
+}
+
 /** Runs `action` unless it has already succeeded for this `step` of this message. */
 export async function applyOncePerMessage(
   dependencies: Dependencies,
   step: string,
-  {alias, key}: AliasMessage,
+  message: AliasMessage,
   action: () => Promise<void>,
 ): Promise<void> {
-  const recordKey = computeKeyedHash('alias_message', alias.id, step, key);
-  await applyOnce(dependencies, {userId: alias.user_id, key: recordKey}, async () => {
+  await applyOnce(dependencies, getStepKey(step, message), async () => {
     await action();
     return {};
   });
 }
 
-/** A failure is logged and not thrown: the retry that it would cause would deliver a second copy. */
-export async function addToCounter(
-  {firestore}: Dependencies,
-  alias: Alias,
+function addToCounterOnce(
+  dependencies: Dependencies,
+  step: string,
+  message: AliasMessage,
   counter: 'forwarded_count' | 'blocked_count',
-  amount = 1,
+  amount: number,
 ): Promise<void> {
+  const reference = getAliasReference(dependencies.firestore, message.alias);
+  return commitOnce(dependencies, getStepKey(step, message), transaction => {
+    transaction.update(reference, {[counter]: FieldValue.increment(amount)});
+  });
+}
+
+export function countBlocked(dependencies: Dependencies, message: AliasMessage): Promise<void> {
+  return addToCounterOnce(dependencies, 'block', message, 'blocked_count', 1);
+}
+
+export function countDeliveredSms(
+  dependencies: Dependencies,
+  message: AliasMessage,
+): Promise<void> {
+  return addToCounterOnce(dependencies, 'report', message, 'forwarded_count', 1);
+}
+
+/** A failure is logged and not thrown: the retry that it would cause would deliver a second copy. */
+export async function countForwardedMail({firestore}: Dependencies, alias: Alias): Promise<void> {
   try {
-    await getAliasReference(firestore, alias).update({[counter]: FieldValue.increment(amount)});
+    await getAliasReference(firestore, alias).update({forwarded_count: FieldValue.increment(1)});
   } catch (error) {
     logger.warn('alias_count_failed', {aliasId: alias.id, code: getErrorCode(error)});
   }
 }
 
-export function countBlocked(dependencies: Dependencies, message: AliasMessage): Promise<void> {
-  return applyOncePerMessage(dependencies, 'block', message, () =>
-    addToCounter(dependencies, message.alias, 'blocked_count'),
-  );
+/** The bounced message was counted as forwarded when the outbound server accepted it. */
+export async function countBounce(dependencies: Dependencies, bounce: AliasMessage): Promise<void> {
+  await countFailure(dependencies, bounce);
+  const amount = bounce.alias.forwarded_count > 0 ? -1 : 0;
+  await addToCounterOnce(dependencies, 'bounce', bounce, 'forwarded_count', amount);
 }
 
 export function getFailureAlertIdentity({user_id, id}: Alias): AlertIdentity {
@@ -59,22 +82,20 @@ export function getFailureAlertIdentity({user_id, id}: Alias): AlertIdentity {
 export function countFailure(dependencies: Dependencies, message: AliasMessage): Promise<void> {
   const {firestore, clock} = dependencies;
   const reference = getAliasReference(firestore, message.alias);
-  return applyOncePerMessage(dependencies, 'failure', message, () =>
-    firestore.runTransaction(async transaction => {
-      const alias = parseDocument(await transaction.get(reference), aliasSchema);
-      if (!alias) {
-        return;
-      }
-      const failedCount = getRecentFailureCount(alias, clock.now()) + 1;
-      transaction.update(reference, {failed_count: failedCount, last_failed_at: clock.now()});
-      if (failedCount === FAILURE_COUNT_FOR_ALERT) {
-        writeAlert(dependencies, transaction, {
-          ...getFailureAlertIdentity(alias),
-          severity: 'warn',
-          title: `${alias.type === 'email' ? 'Emails' : 'Texts'} to an alias are not reaching you`,
-          ref_id: alias.id,
-        });
-      }
-    }),
-  );
+  return commitOnce(dependencies, getStepKey('failure', message), async transaction => {
+    const alias = parseDocument(await transaction.get(reference), aliasSchema);
+    if (!alias) {
+      return;
+    }
+    const failedCount = getRecentFailureCount(alias, clock.now()) + 1;
+    transaction.update(reference, {failed_count: failedCount, last_failed_at: clock.now()});
+    if (failedCount === FAILURE_COUNT_FOR_ALERT) {
+      writeAlert(dependencies, transaction, {
+        ...getFailureAlertIdentity(alias),
+        severity: 'warn',
+        title: `${alias.type === 'email' ? 'Emails' : 'Texts'} to an alias are not reaching you`,
+        ref_id: alias.id,
+      });
+    }
+  });
 }

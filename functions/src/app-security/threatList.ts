@@ -4,9 +4,9 @@ import {
   EMPTY_APP_THREAT_LIST,
   type AppThreatList,
 } from '@porchlight/core/schemas/appThreatList';
-import {createHash} from 'node:crypto';
 import type {Dependencies} from '../shared/dependencies';
 import {parseDocument} from '../shared/documents';
+import {computeSha256} from '../shared/keyedHash';
 
 /** The document id is the format version. */
 const DOCUMENT_PATH = 'app_threat_lists/v1';
@@ -32,6 +32,6 @@ export async function replaceThreatList(
         `received ${entryCount} entries in ${json.length} bytes`,
     );
   }
-  const version = createHash('sha256').update(json).digest('hex');
+  const version = computeSha256(json);
   await firestore.doc(DOCUMENT_PATH).set({version, ...indicators} satisfies AppThreatList);
 }

@@ -3,18 +3,15 @@ import {
   signOutDeviceCallable,
   verifyCodeCallable,
 } from '@porchlight/core/api/auth';
+import {createTaskFunction} from '../shared/backgroundFunctions';
 import {createCallable, createPublicCallable} from '../shared/callables';
-import {endSession} from './endSession';
 import {sendSignInCode, signInWithCode} from './signIn';
+import {requestSignOut, resumeSignOut, signOutQueue} from './signOut';
 
 export const requestCode = createPublicCallable(requestCodeCallable, sendSignInCode);
 
 export const verifyCode = createPublicCallable(verifyCodeCallable, signInWithCode);
 
-export const signOutDevice = createCallable(
-  signOutDeviceCallable,
-  async (dependencies, {userId}, request) => {
-    await endSession(dependencies, {userId, deviceId: request.device_id});
-    return {};
-  },
-);
+export const signOutDevice = createCallable(signOutDeviceCallable, requestSignOut);
+
+export const finishSignOut = createTaskFunction(signOutQueue, resumeSignOut);

@@ -5,9 +5,9 @@ import {assertNotAliasAddress} from '../shared/aliasDomain';
 import type {AnonymousCaller} from '../shared/callables';
 import type {Dependencies} from '../shared/dependencies';
 import {renderMail} from '../shared/mailTemplate';
+import {sendNotice} from '../shared/notices';
 import {consumeRateLimit} from '../shared/rateLimit';
 import {defineSettings} from '../shared/settings';
-import {sendNotice} from '../shared/users';
 import {redeemVerificationCode, sendVerificationCode} from '../shared/verificationCodes';
 import {createNewDeviceMail, createSignInCodeMail} from './mails';
 import {startSession} from './startSession';
@@ -42,8 +42,12 @@ export async function signInWithCode(
   {email, code, device}: {email: string; code: string; device: DeviceIdentity},
 ): Promise<{custom_token: string}> {
   await consumeIpLimit(dependencies, caller);
-  await redeemVerificationCode(dependencies, {purpose: CODE_PURPOSE, subject: email}, code);
-  const {userId, customToken, isAdditionalDevice} = await startSession(dependencies, email, device);
+  const {userId, customToken, isAdditionalDevice} = await redeemVerificationCode(
+    dependencies,
+    {purpose: CODE_PURPOSE, subject: email},
+    code,
+    transaction => startSession(dependencies, transaction, email, device),
+  );
   if (isAdditionalDevice) {
     await sendNotice(dependencies, {id: userId, email}, createNewDeviceMail(device));
   }

@@ -5,7 +5,7 @@ import type {Transaction} from 'firebase-admin/firestore';
 import {accountIndexSchema, getAccountIndexReference} from '../account/accountIndex';
 import type {Dependencies} from '../shared/dependencies';
 import {getUserCollection, getUserReference, parseDocument} from '../shared/documents';
-import {getSessionCollection, type SessionClaims} from '../shared/sessions';
+import {getSessionReference, type SessionClaims} from '../shared/sessions';
 
 export interface StartedSession {
   userId: string;
@@ -34,6 +34,7 @@ function createAccount(
 /** Signs `identity` in to the account of the verified `email`, creating whichever is missing. */
 export async function startSession(
   dependencies: Dependencies,
+  transaction: Transaction,
   email: string,
   identity: DeviceIdentity,
 ): Promise<StartedSession> {
@@ -42,32 +43,29 @@ export async function startSession(
   const getDeviceReference = (userId: string) =>
     getUserCollection(firestore, userId, 'devices').doc(identity.id);
 
-  const session = await firestore.runTransaction(async transaction => {
-    const indexSnapshot = await transaction.get(getAccountIndexReference(firestore, email));
-    const existingUserId = parseDocument(indexSnapshot, accountIndexSchema)?.user_id;
-    const isKnownDevice =
-      existingUserId !== undefined &&
-      (await transaction.get(getDeviceReference(existingUserId))).exists;
+  const indexSnapshot = await transaction.get(getAccountIndexReference(firestore, email));
+  const existingUserId = parseDocument(indexSnapshot, accountIndexSchema)?.user_id;
+  const isKnownDevice =
+    existingUserId !== undefined &&
+    (await transaction.get(getDeviceReference(existingUserId))).exists;
 
-    const userId = existingUserId ?? createAccount(dependencies, transaction, email);
-    if (isKnownDevice) {
-      transaction.update(getDeviceReference(userId), {...identity, last_contact_at: clock.now()});
-    } else {
-      const device: Device = {
-        ...identity,
-        user_id: userId,
-        push_token: null,
-        safe_mode_on: false,
-        adult_filter_on: false,
-        vpn_region: null,
-        last_contact_at: clock.now(),
-      };
-      transaction.create(getDeviceReference(userId), device);
-    }
-    transaction.set(getSessionCollection(firestore, userId).doc(identity.id), claims);
-    return {userId, isAdditionalDevice: existingUserId !== undefined && !isKnownDevice};
-  });
-
+  const userId = existingUserId ?? createAccount(dependencies, transaction, email);
+  if (isKnownDevice) {
+    transaction.update(getDeviceReference(userId), {...identity, last_contact_at: clock.now()});
+  } else {
+    const device: Device = {
+      ...identity,
+      user_id: userId,
+      push_token: null,
+      safe_mode_on: false,
+      adult_filter_on: false,
+      vpn_region: null,
+      last_contact_at: clock.now(),
+    };
+    transaction.create(getDeviceReference(userId), device);
+  }
+  transaction.set(getSessionReference(firestore, {userId, deviceId: identity.id}), claims);
   // Firebase Authentication creates its user when the phone first exchanges a token for this uid.
-  return {...session, customToken: await auth.createCustomToken(session.userId, claims)};
+  const customToken = await auth.createCustomToken(userId, claims);
+  return {userId, customToken, isAdditionalDevice: existingUserId !== undefined && !isKnownDevice};
 }

@@ -2,11 +2,9 @@ import {openBlocklist} from '@porchlight/core/blocklist/blocklist';
 import {createDelta} from '@porchlight/core/blocklist/delta';
 import {HOUR_MS} from '@porchlight/core/time';
 import type {Response} from 'express';
-import {GrpcStatus} from 'firebase-admin/firestore';
 import type {Request} from 'firebase-functions/https';
 import type {Dependencies} from '../shared/dependencies';
-import {getUserCollection} from '../shared/documents';
-import {getErrorCode} from '../shared/errors';
+import {getUserCollection, updateIfPresent} from '../shared/documents';
 import {consumeRateLimit} from '../shared/rateLimit';
 import type {Caller} from '../shared/sessions';
 import {identifyDevice} from './clients';
@@ -50,9 +48,7 @@ function getBody(
 /** A phone that has signed out has no document, and must not get one back. */
 async function recordContact({firestore, clock}: Dependencies, device: Caller): Promise<void> {
   const reference = getUserCollection(firestore, device.userId, 'devices').doc(device.deviceId);
-  await reference.update({last_contact_at: clock.now()}).catch((error: unknown) => {
-    if (getErrorCode(error) !== String(GrpcStatus.NOT_FOUND)) throw error;
-  });
+  await updateIfPresent(reference, {last_contact_at: clock.now()});
 }
 
 export async function sendBlocklist(

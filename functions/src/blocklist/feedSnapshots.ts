@@ -7,8 +7,9 @@ import * as logger from 'firebase-functions/logger';
 import {z} from 'zod';
 import type {Dependencies} from '../shared/dependencies';
 import {parseDocument} from '../shared/documents';
+import {computeSha256} from '../shared/keyedHash';
 import type {Feed} from './feeds';
-import {hashContent, readFile, writeFile} from './files';
+import {readFile, writeFile} from './files';
 
 export const MAX_FEED_BYTES = 200_000_000;
 const FEED_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -39,7 +40,7 @@ function getStatusPath(feed: Feed): string {
 }
 
 export async function getFeedStatus({firestore}: Dependencies, feed: Feed): Promise<FeedStatus> {
-  const sourceHash = hashContent(`${feed.format} ${feed.url}`);
+  const sourceHash = computeSha256(`${feed.format} ${feed.url}`);
   const status = parseDocument(await firestore.doc(getStatusPath(feed)).get(), feedStatusSchema);
   return status?.source_hash === sourceHash
     ? status

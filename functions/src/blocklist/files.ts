@@ -1,7 +1,7 @@
-import {createHash} from 'node:crypto';
 import {HOUR_MS} from '@porchlight/core/time';
 import {z} from 'zod';
 import type {Dependencies} from '../shared/dependencies';
+import {computeSha256} from '../shared/keyedHash';
 
 /** Immutable files in Firestore, whose documents hold at most 1 MiB. An id is the content's hash. */
 const FILES_COLLECTION = 'blocklist_files';
@@ -11,16 +11,12 @@ const UNREFERENCED_FILE_LIFETIME_MS = 2 * HOUR_MS;
 
 const chunkSchema = z.object({bytes: z.instanceof(Buffer)});
 
-export function hashContent(content: Uint8Array | string): string {
-  return createHash('sha256').update(content).digest('hex');
-}
-
 /** Returns the file's id. */
 export async function writeFile(
   {firestore, clock}: Dependencies,
   bytes: Uint8Array,
 ): Promise<string> {
-  const reference = firestore.collection(FILES_COLLECTION).doc(hashContent(bytes));
+  const reference = firestore.collection(FILES_COLLECTION).doc(computeSha256(bytes));
   await reference.set({written_at: clock.now()});
   const chunks = reference.collection('chunks');
   const storedIds = new Set((await chunks.select().get()).docs.map(snapshot => snapshot.id));
@@ -39,7 +35,7 @@ export async function readFile({firestore}: Dependencies, fileId: string): Promi
     .collection('chunks')
     .get();
   const bytes = Buffer.concat(docs.map(snapshot => chunkSchema.parse(snapshot.data()).bytes));
-  if (hashContent(bytes) !== fileId) throw new Error(`The file ${fileId} is missing or corrupt`);
+  if (computeSha256(bytes) !== fileId) throw new Error(`The file ${fileId} is missing or corrupt`);
   return bytes;
 }
 

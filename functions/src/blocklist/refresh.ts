@@ -4,9 +4,10 @@ import {createCatalog, type Catalog, type FeedContent} from '@porchlight/core/bl
 import {buildCloudIndex} from '@porchlight/core/blocklist/cloudIndex';
 import {DAY_MS, MINUTE_MS} from '@porchlight/core/time';
 import type {Dependencies} from '../shared/dependencies';
+import {computeSha256} from '../shared/keyedHash';
 import {getFeeds, type Feed} from './feeds';
 import {readSnapshotEntries, refreshFeed, type FeedSnapshot} from './feedSnapshots';
-import {deleteUnreferencedFiles, hashContent, readFile, writeFile} from './files';
+import {deleteUnreferencedFiles, readFile, writeFile} from './files';
 import {isPopularDomain} from './popularDomains';
 import {getRelease, saveRelease, type Release} from './release';
 
@@ -54,7 +55,7 @@ async function buildRelease(
 ): Promise<Release> {
   const now = dependencies.clock.now();
   const isListCurrent = previous && !forceBuild && now - previous.list.built_at < BUILD_INTERVAL_MS;
-  const catalogHash = hashContent(
+  const catalogHash = computeSha256(
     sources.map(({category, snapshot}) => category + snapshot.file_id).join(),
   );
   if (isListCurrent && previous.catalog_hash === catalogHash) return previous;

@@ -3,30 +3,15 @@ import {
   type Breach,
   type MonitoredEmail,
 } from '@porchlight/core/schemas/breach';
-import {FieldValue, GrpcStatus, type Transaction} from 'firebase-admin/firestore';
+import {FieldValue, type Transaction} from 'firebase-admin/firestore';
 import {writeAlert} from '../shared/alerts';
 import type {Dependencies} from '../shared/dependencies';
-import {parseDocument} from '../shared/documents';
-import {getErrorCode} from '../shared/errors';
-import {getActiveUser, sendNotice} from '../shared/users';
+import {parseDocument, updateIfPresent} from '../shared/documents';
+import {sendNotice} from '../shared/notices';
+import {getActiveUser} from '../shared/users';
 import {getBreachCards, getMonitoredEmails} from './collections';
 import type {CatalogEntry, Corpus} from './corpus';
 import {createBreachMail} from './mails';
-
-/** Updates the address's document, unless the user has removed it meanwhile. */
-async function updateIfPresent(
-  {firestore}: Dependencies,
-  email: MonitoredEmail,
-  fields: Record<string, unknown>,
-): Promise<void> {
-  try {
-    await getMonitoredEmails(firestore, email.user_id).doc(email.id).update(fields);
-  } catch (error) {
-    if (getErrorCode(error) !== String(GrpcStatus.NOT_FOUND)) {
-      throw error;
-    }
-  }
-}
 
 function writeCardAndAlert(
   dependencies: Dependencies,
@@ -84,7 +69,7 @@ async function reportBreaches(
   const {user, addedCount, breachesToMail} = report;
   if (!(await sendNotice(dependencies, user, createBreachMail(email.address, breachesToMail)))) {
     const unmailedIds = FieldValue.arrayUnion(...breachesToMail.map(({id}) => id));
-    await updateIfPresent(dependencies, email, {unmailed_breach_ids: unmailedIds});
+    await updateIfPresent(reference, {unmailed_breach_ids: unmailedIds});
   }
   return addedCount;
 }
@@ -103,7 +88,7 @@ export async function checkAddress(
   const newCount =
     candidates.length > 0 ? await reportBreaches(dependencies, email, candidates) : 0;
   // Written last, so that the app never shows a finished check before its cards.
-  await updateIfPresent(dependencies, email, {
+  await updateIfPresent(getMonitoredEmails(dependencies.firestore, email.user_id).doc(email.id), {
     last_checked_at: dependencies.clock.now(),
     checked_breach_count: corpus.breachCount,
   });

@@ -120,8 +120,9 @@ export async function verifyAddress(
   }
   // A repeat after a lost response succeeds, although its code is used up.
   if (!email.verified) {
-    await redeemVerificationCode(dependencies, getCodeTarget(userId, address), code);
-    await reference.update({verified: true});
+    await redeemVerificationCode(dependencies, getCodeTarget(userId, address), code, transaction =>
+      transaction.update(reference, {verified: true}),
+    );
     await runFirstCheck(dependencies, email);
   }
   return {};

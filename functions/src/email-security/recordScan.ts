@@ -13,9 +13,10 @@ import {writeAlert, type NewAlert} from '../shared/alerts';
 import type {Dependencies} from '../shared/dependencies';
 import {parseDocument} from '../shared/documents';
 import {RequestError} from '../shared/errors';
+import {sendNotice} from '../shared/notices';
 import {consumeRateLimit, type RateLimit} from '../shared/rateLimit';
 import type {Caller} from '../shared/sessions';
-import {getActiveUser, sendNotice} from '../shared/users';
+import {getActiveUser} from '../shared/users';
 import {
   createExpiryAlert,
   createFindingAlert,
@@ -113,7 +114,7 @@ export async function recordScan(
     await consumeRateLimit(dependencies, REPORT_RATE_LIMIT, userId);
   }
 
-  const {findings, isNoticeDue} = await firestore.runTransaction(async transaction => {
+  const {findings, noticeRecipient} = await firestore.runTransaction(async transaction => {
     const now = clock.now();
     const mailbox = await readOwnMailbox(dependencies, transaction, caller, report.mailbox_id);
     const {storedFindings, newFindings} = await partitionFindings(
@@ -127,6 +128,9 @@ export async function recordScan(
     const isNoticeDue =
       alerts.some(alert => alert.severity === 'critical' && alert.ref_id !== mailbox.id) &&
       now - mailbox.last_notice_at >= MIN_NOTICE_INTERVAL_MS;
+    const noticeRecipient = isNoticeDue
+      ? await getActiveUser(dependencies, userId, transaction)
+      : null;
 
     const expiresAt = Timestamp.fromMillis(now + FINDING_RETENTION_DAYS * DAY_MS);
     for (const finding of newFindings) {
@@ -144,12 +148,11 @@ export async function recordScan(
     if (Object.keys(changes).length > 0) {
       transaction.update(getMailboxes(firestore, userId).doc(mailbox.id), changes);
     }
-    return {findings: [...storedFindings, ...newFindings], isNoticeDue};
+    return {findings: [...storedFindings, ...newFindings], noticeRecipient};
   });
 
-  const user = isNoticeDue ? await getActiveUser(dependencies, userId) : null;
-  if (user) {
-    await sendNotice(dependencies, user, SCAM_NOTICE);
+  if (noticeRecipient) {
+    await sendNotice(dependencies, noticeRecipient, SCAM_NOTICE);
   }
   return {findings};
 }

@@ -20,6 +20,7 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 import {z} from 'zod';
+import {writeAlert} from '../shared/alerts';
 import type {Dependencies} from '../shared/dependencies';
 import {parseDocument} from '../shared/documents';
 import {computeKeyedHash} from '../shared/keyedHash';
@@ -28,7 +29,7 @@ import type {Caller} from '../shared/sessions';
 import {getActiveUser} from '../shared/users';
 import {getInvitations, queryUserInvitations, readLinks, writeLink} from './documents';
 import {createFamilyError} from './errors';
-import {notifyUser} from './notifications';
+import {createEventAlert} from './notifications';
 
 export const CREATION_LIMIT = {name: 'family_invitation', maxCount: 6, windowMs: HOUR_MS};
 export const ATTEMPT_LIMIT = {name: 'family_attempt', maxCount: 10, windowMs: HOUR_MS};
@@ -114,7 +115,7 @@ export async function acceptInvitation(
   await consumeRateLimit(dependencies, ATTEMPT_LIMIT, userId);
   const reference = getInvitationReference(firestore, code);
   const linkId = randomUUID();
-  const relativeId = await firestore.runTransaction(async transaction => {
+  await firestore.runTransaction(async transaction => {
     const invitation = parseDocument(await transaction.get(reference), invitationSchema);
     if (!invitation || clock.now() >= invitation.expires_at.toMillis()) {
       throw createFamilyError('invitation_invalid');
@@ -129,8 +130,8 @@ export async function acceptInvitation(
     transaction.delete(reference);
     const content = {id: linkId, created_at: clock.now(), relative, helper, summary: null};
     writeLink(firestore, transaction, content);
-    return relative.id;
+    const recipient = {userId: relative.id, linkId};
+    writeAlert(dependencies, transaction, createEventAlert(recipient, {kind: 'helperRequested'}));
   });
-  await notifyUser(dependencies, {userId: relativeId, linkId}, {kind: 'helperRequested'});
   return {link_id: linkId};
 }

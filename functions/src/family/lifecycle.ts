@@ -18,7 +18,7 @@ export const familyLifecycle: AccountLifecycle = {
     // A deletion signs out every phone, and has an event of its own.
     if (user && device.exists) {
       const event = createWindowedEvent('signedOut', clock.now());
-      await publishChange(dependencies, userId, event, {canRetry: false});
+      await publishChange(dependencies, userId, event);
     }
   },
   async onDeletionRequested(dependencies, userId) {

@@ -2,13 +2,16 @@ import {FAMILY_EVENTS, type FamilyEventKind} from '@porchlight/core/family/event
 import {alertSchema} from '@porchlight/core/schemas/alert';
 import {familyLinkSchema, type FamilyLink} from '@porchlight/core/schemas/familyLink';
 import {DAY_MS} from '@porchlight/core/time';
+import * as logger from 'firebase-functions/logger';
 import {getAlertReference, writeAlert, type NewAlert} from '../shared/alerts';
 import type {Dependencies} from '../shared/dependencies';
 import {parseDocument} from '../shared/documents';
-import {RequestError} from '../shared/errors';
+import {getErrorCode, RequestError} from '../shared/errors';
 import type {MailContent} from '../shared/mailTemplate';
+import {sendNotice} from '../shared/notices';
 import {consumeRateLimit} from '../shared/rateLimit';
-import {getActiveUser, sendNotice} from '../shared/users';
+import {getActiveUser} from '../shared/users';
+import {waitForAll} from '../shared/waitForAll';
 import {getLinks} from './documents';
 
 /** Counted for each link and kind, so that a repeating warning cannot use up an urgent one's mail. */
@@ -22,6 +25,11 @@ export interface FamilyEvent {
   timeMs?: number;
 }
 
+interface Recipient {
+  userId: string;
+  linkId: string;
+}
+
 function createEventMail(kind: FamilyEventKind, {other_email}: FamilyLink): MailContent {
   const {title, advice} = FAMILY_EVENTS[kind];
   return {
@@ -32,82 +40,69 @@ function createEventMail(kind: FamilyEventKind, {other_email}: FamilyLink): Mail
   };
 }
 
+export function createEventAlert(
+  {userId, linkId}: Recipient,
+  {kind, key = ''}: FamilyEvent,
+): NewAlert {
+  const {severity, title} = FAMILY_EVENTS[kind];
+  const eventKey = `${linkId}/${kind}/${key}`;
+  return {user_id: userId, source: 'family', eventKey, ref_id: linkId, severity, title};
+}
+
+/** A failure to count admits the mail: its alert is saved, so a retry would not send it. */
 async function isWithinMailLimit(dependencies: Dependencies, subject: string): Promise<boolean> {
   try {
     await consumeRateLimit(dependencies, MAIL_LIMIT, subject);
-    return true;
   } catch (error) {
     if (error instanceof RequestError) {
       return false;
     }
-    throw error;
+    logger.warn('family_mail_count_failed', {code: getErrorCode(error)});
   }
+  return true;
 }
 
-/**
- * Alerts and mails `userId` once for `event`, and only while their copy of the link exists. Returns
- * false if the SMTP server refused the mail, which the next call for `event` then sends.
- */
+/** Alerts and mails `recipient` once for `event`, and only while their copy of the link is active. */
 export async function notifyUser(
   dependencies: Dependencies,
-  {userId, linkId}: {userId: string; linkId: string},
-  {kind, key = '', timeMs = 0}: FamilyEvent,
-): Promise<boolean> {
+  recipient: Recipient,
+  event: FamilyEvent,
+): Promise<void> {
   const {firestore} = dependencies;
-  const {severity, title} = FAMILY_EVENTS[kind];
-  const alert: NewAlert = {
-    user_id: userId,
-    source: 'family',
-    eventKey: `${linkId}/${kind}/${key}`,
-    ref_id: linkId,
-    severity,
-    title,
-  };
-  const alertReference = getAlertReference(firestore, alert);
-  const recipient = await firestore.runTransaction(async transaction => {
+  const {userId, linkId} = recipient;
+  const {kind, timeMs = 0} = event;
+  const alert = createEventAlert(recipient, event);
+
+  const alerted = await firestore.runTransaction(async transaction => {
     const [user, linkSnapshot, alertSnapshot] = await Promise.all([
       getActiveUser(dependencies, userId, transaction),
       transaction.get(getLinks(firestore, userId).doc(linkId)),
-      transaction.get(alertReference),
+      transaction.get(getAlertReference(firestore, alert)),
     ]);
     const link = parseDocument(linkSnapshot, familyLinkSchema);
     const storedAlert = parseDocument(alertSnapshot, alertSchema);
     const isNew = !storedAlert || (storedAlert.read && timeMs > storedAlert.at);
-    const isRetry = !isNew && alertSnapshot.get('has_mail_failed') === true;
-    if (!user || !link || !(isNew || isRetry)) {
+    if (!user || link?.state !== 'active' || !isNew) {
       return null;
     }
-    if (isRetry) {
-      transaction.update(alertReference, {has_mail_failed: false});
-    } else {
-      writeAlert(dependencies, transaction, alert);
-    }
-    return {user, link, isRetry};
+    writeAlert(dependencies, transaction, alert);
+    return {user, link};
   });
-  const shouldMail =
-    recipient?.link.state === 'active' &&
-    (recipient.isRetry || (await isWithinMailLimit(dependencies, `${linkId}/${kind}`)));
-  if (!shouldMail) {
-    return true;
+
+  if (alerted && (await isWithinMailLimit(dependencies, `${linkId}/${kind}`))) {
+    await sendNotice(dependencies, alerted.user, createEventMail(kind, alerted.link));
   }
-  const mail = createEventMail(kind, recipient.link);
-  const isSent = await sendNotice(dependencies, recipient.user, mail);
-  if (!isSent) {
-    await alertReference.update({has_mail_failed: true});
-  }
-  return isSent;
 }
 
-/** Notifies the other user of each of `links`. Returns false if any mail was refused. */
-export async function notifyLinkedUsers(
+/** Notifies the other user of each of `links`. */
+export function notifyLinkedUsers(
   dependencies: Dependencies,
   links: FamilyLink[],
   event: FamilyEvent,
-): Promise<boolean> {
-  const results = await Promise.all(
+): Promise<void> {
+  return waitForAll(
     links.map(link =>
       notifyUser(dependencies, {userId: link.other_user_id, linkId: link.id}, event),
     ),
   );
-  return results.every(Boolean);
 }

@@ -22,29 +22,21 @@ export function createWindowedEvent(kind: FamilyEventKind, timeMs: number): Fami
   return {kind, key: String(Math.floor(timeMs / EVENT_WINDOW_MS)), timeMs};
 }
 
-/**
- * Tells the helpers of `userId` and updates their summary. Without helpers it costs one query.
- * `canRetry` makes a refused mail an error, so that the platform delivers the event again.
- */
+/** Tells the helpers of `userId` and updates their summary. Without helpers it costs one query. */
 export async function publishChange(
   dependencies: Dependencies,
   userId: string,
   event: FamilyEvent | null,
-  {canRetry = true} = {},
 ): Promise<void> {
   const links = await readHelperLinks(dependencies.firestore, userId);
   if (links.length === 0) {
     return;
   }
   // Concurrent, so that a slow SMTP server cannot leave an alert beside an outdated summary.
-  const notification = event
-    ? notifyLinkedUsers(dependencies, links, event)
-    : Promise.resolve(true);
-  await waitForAll([notification, refreshSummary(dependencies, userId)]);
-  const isMailed = await notification;
-  if (!isMailed && canRetry) {
-    throw new Error(`The SMTP server refused a mail to a helper of userId ${userId}`);
-  }
+  await waitForAll([
+    event ? notifyLinkedUsers(dependencies, links, event) : Promise.resolve(),
+    refreshSummary(dependencies, userId),
+  ]);
 }
 
 export async function handleAlertChange(

@@ -1,12 +1,15 @@
-import type {
-  CollectionReference,
-  DocumentReference,
-  DocumentSnapshot,
-  Firestore,
-  Query,
-  QueryDocumentSnapshot,
+import {
+  GrpcStatus,
+  type CollectionReference,
+  type DocumentData,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Firestore,
+  type Query,
+  type QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
 import type {z} from 'zod';
+import {getErrorCode} from './errors';
 
 export function getUserReference(firestore: Firestore, userId: string): DocumentReference {
   return firestore.collection('users').doc(userId);
@@ -35,6 +38,20 @@ export async function readDocuments<Schema extends z.ZodType>(
 ): Promise<z.output<Schema>[]> {
   const {docs} = await query.get();
   return docs.map(snapshot => schema.parse(snapshot.data()));
+}
+
+/** Updates the document unless it has been deleted, so that it is never recreated. */
+export async function updateIfPresent(
+  reference: DocumentReference,
+  fields: DocumentData,
+): Promise<void> {
+  try {
+    await reference.update(fields);
+  } catch (error) {
+    if (getErrorCode(error) !== String(GrpcStatus.NOT_FOUND)) {
+      throw error;
+    }
+  }
 }
 
 /** Deletes every document that `query` matches, without its subcollections. */

@@ -10,8 +10,8 @@ export function computeKeyedHash(purpose: string, ...parts: string[]): string {
     .digest('hex');
 }
 
-export function computeSha256(text: string): string {
-  return createHash('sha256').update(text).digest('hex');
+export function computeSha256(content: Uint8Array | string): string {
+  return createHash('sha256').update(content).digest('hex');
 }
 
 /** Compares in constant time, also when the lengths differ. */

@@ -1,18 +1,20 @@
 import escapeHtml from 'escape-html';
+import {z} from 'zod';
 
 const TAGLINE = 'Scam protection for you and your family';
 const FOOTER = 'Porchlight never phones you, and never asks for a code, a password or money.';
 
 /** Every field is plain text; `renderMail` escapes it. */
-export interface MailContent {
-  subject: string;
-  heading: string;
-  paragraphs: string[];
+export const mailContentSchema = z.object({
+  subject: z.string(),
+  heading: z.string(),
+  paragraphs: z.array(z.string()),
   /** Shown large, under the heading. */
-  code?: string;
+  code: z.string().optional(),
   /** Shown in a highlighted box, after the paragraphs. */
-  warning?: string;
-}
+  warning: z.string().optional(),
+});
+export type MailContent = z.infer<typeof mailContentSchema>;
 
 export interface RenderedMail {
   subject: string;

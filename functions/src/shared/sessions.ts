@@ -1,7 +1,7 @@
 import {SESSION_REVOKED_REASON} from '@porchlight/core/api/callable';
 import {idSchema} from '@porchlight/core/schemas/fields';
 import type {DecodedIdToken} from 'firebase-admin/auth';
-import type {CollectionReference, Firestore} from 'firebase-admin/firestore';
+import type {CollectionReference, DocumentReference, Firestore} from 'firebase-admin/firestore';
 import {z} from 'zod';
 import type {Dependencies} from './dependencies';
 import {getUserCollection} from './documents';
@@ -25,6 +25,10 @@ export interface Caller {
 
 export function getSessionCollection(firestore: Firestore, userId: string): CollectionReference {
   return getUserCollection(firestore, userId, 'sessions');
+}
+
+export function getSessionReference(firestore: Firestore, device: Caller): DocumentReference {
+  return getSessionCollection(firestore, device.userId).doc(device.deviceId);
 }
 
 export function createSessionRevokedError(): RequestError {
@@ -69,10 +73,10 @@ export async function verifySession(
   if (!claims) {
     throw createSessionRevokedError();
   }
-  const sessions = getSessionCollection(dependencies.firestore, token.uid);
-  const session = await sessions.doc(claims.device_id).get();
+  const caller = {userId: token.uid, deviceId: claims.device_id};
+  const session = await getSessionReference(dependencies.firestore, caller).get();
   if (session.get('session_id') !== claims.session_id) {
     throw createSessionRevokedError();
   }
-  return {userId: token.uid, deviceId: claims.device_id};
+  return caller;
 }

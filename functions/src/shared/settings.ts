@@ -1,3 +1,4 @@
+import {parseEnvironment} from '@porchlight/core/api/gatewayConfig';
 import {z} from 'zod';
 
 export interface Settings<Values> {
@@ -21,17 +22,9 @@ export function defineSettings<
   const schema = z.object({...definition.variables, ...definition.secrets} as Variables & Secrets);
   let values: z.output<typeof schema> | undefined;
 
-  function parseEnvironment(): z.output<typeof schema> {
-    const result = schema.safeParse(process.env);
-    if (!result.success) {
-      throw new Error(`Invalid environment configuration:\n${z.prettifyError(result.error)}`);
-    }
-    return result.data;
-  }
-
   return {
     secretNames: Object.keys(definition.secrets ?? {}),
-    get: () => (values ??= parseEnvironment()),
+    get: () => (values ??= parseEnvironment(schema, process.env)),
   };
 }
 

@@ -1,7 +1,7 @@
 import {randomInt} from 'node:crypto';
 import {timestampSchema, VERIFICATION_CODE_LENGTH} from '@porchlight/core/schemas/fields';
 import {DAY_MS, MINUTE_MS, SECOND_MS} from '@porchlight/core/time';
-import {Timestamp} from 'firebase-admin/firestore';
+import {Timestamp, type Transaction} from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import {z} from 'zod';
 import type {Dependencies} from './dependencies';
@@ -44,21 +44,23 @@ function hashCode({purpose, subject, userId = ''}: CodeTarget, code: string): st
   return computeKeyedHash('verification_code', purpose, subject, userId, code);
 }
 
-/** Stores and returns `getNextState(state)`. The transaction serialises concurrent guesses. */
-function updateState(
+/** Passes the state of `target` to `update`. The transaction serialises concurrent guesses. */
+function updateState<Update extends {nextState: CodeState}>(
   {firestore, clock}: Dependencies,
   {purpose, subject}: CodeTarget,
-  getNextState: (state: CodeState, now: number) => CodeState,
-): Promise<CodeState> {
+  update: (state: CodeState, now: number, transaction: Transaction) => Promise<Update> | Update,
+): Promise<Update> {
   const reference = firestore
     .collection('verification_codes')
     .doc(computeKeyedHash('verification_subject', purpose, subject));
+
   return firestore.runTransaction(async transaction => {
     const state = parseDocument(await transaction.get(reference), codeStateSchema);
     const now = clock.now();
-    const nextState = getNextState(state ?? INITIAL_STATE, now);
-    transaction.set(reference, {...nextState, expires_at: Timestamp.fromMillis(now + DAY_MS)});
-    return nextState;
+    const result = await update(state ?? INITIAL_STATE, now, transaction);
+    const expiresAt = Timestamp.fromMillis(now + DAY_MS);
+    transaction.set(reference, {...result.nextState, expires_at: expiresAt});
+    return result;
   });
 }
 
@@ -84,10 +86,10 @@ function issueCode(state: CodeState, hash: string, now: number): CodeState {
   return {...state, code, send_times: [...sendTimes, now]};
 }
 
-/** An undelivered code costs neither the cooldown nor one of the day's codes. */
-function withdrawCode(state: CodeState, hash: string): CodeState {
+/** An undelivered code costs neither the previous code, the cooldown nor one of the day's codes. */
+function withdrawCode(state: CodeState, hash: string, previousCode: CodeState['code']): CodeState {
   return state.code?.hash === hash
-    ? {...state, code: null, send_times: state.send_times.slice(0, -1)}
+    ? {...state, code: previousCode, send_times: state.send_times.slice(0, -1)}
     : state;
 }
 
@@ -116,12 +118,17 @@ export async function sendVerificationCode(
     '0',
   );
   const hash = hashCode(target, code);
-  await updateState(dependencies, target, (state, now) => issueCode(state, hash, now));
+  const {previousCode} = await updateState(dependencies, target, (state, now) => ({
+    nextState: issueCode(state, hash, now),
+    previousCode: state.code,
+  }));
   try {
     await deliverCode(code);
   } catch (error) {
     logger.error('code_delivery_failed', {purpose: target.purpose, code: getErrorCode(error)});
-    await updateState(dependencies, target, state => withdrawCode(state, hash));
+    await updateState(dependencies, target, state => ({
+      nextState: withdrawCode(state, hash, previousCode),
+    }));
     throw new RequestError('unavailable', 'The code could not be delivered', {
       reason: 'delivery_failed',
     });
@@ -129,24 +136,31 @@ export async function sendVerificationCode(
   return {resend_after_seconds: RESEND_COOLDOWN_MS / SECOND_MS};
 }
 
-/** Uses up the code of `target`, or throws `code_incorrect`, `code_expired` or `code_locked`. */
-export async function redeemVerificationCode(
+/**
+ * Uses up the code of `target` and returns the result of `grant`, in one transaction, so that a
+ * failure costs no code. Otherwise throws `code_incorrect`, `code_expired` or `code_locked`.
+ */
+export async function redeemVerificationCode<Result>(
   dependencies: Dependencies,
   target: CodeTarget,
   code: string,
-): Promise<void> {
+  grant: (transaction: Transaction) => Promise<Result> | Result,
+): Promise<Result> {
   const hash = hashCode(target, code);
+  const attempt = await updateState(dependencies, target, async (state, now, transaction) => {
+    const nextState = applyAttempt(state, hash, now);
+    const isCorrect = nextState.locked_until === 0 && nextState.failed_attempt_count === 0;
+    return {nextState, granted: isCorrect ? {result: await grant(transaction)} : null};
+  });
+  if (attempt.granted) {
+    return attempt.granted.result;
+  }
   // A wrong guess is thrown after the commit: throwing inside would roll back its count.
-  const result = await updateState(dependencies, target, (state, now) =>
-    applyAttempt(state, hash, now),
-  );
-  if (result.locked_until > 0) {
+  if (attempt.nextState.locked_until > 0) {
     throw createRetryLaterError('code_locked', LOCK_DURATION_MS);
   }
-  if (result.failed_attempt_count > 0) {
-    throw new RequestError('invalid-argument', 'Code incorrect', {
-      reason: 'code_incorrect',
-      remaining_attempts: MAX_FAILED_ATTEMPTS - result.failed_attempt_count,
-    });
-  }
+  throw new RequestError('invalid-argument', 'Code incorrect', {
+    reason: 'code_incorrect',
+    remaining_attempts: MAX_FAILED_ATTEMPTS - attempt.nextState.failed_attempt_count,
+  });
 }

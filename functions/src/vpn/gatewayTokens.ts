@@ -1,9 +1,10 @@
-import {createHash, randomBytes} from 'node:crypto';
+import {randomBytes} from 'node:crypto';
 import {MINUTE_MS} from '@porchlight/core/time';
 import type {Request} from 'firebase-functions/https';
 import type {Dependencies} from '../shared/dependencies';
 import {RequestError} from '../shared/errors';
 import type {Guard} from '../shared/httpEndpoints';
+import {computeSha256} from '../shared/keyedHash';
 import {createRefreshingCache} from '../shared/refreshingCache';
 import {getBearerToken} from '../shared/requests';
 import {readRegions} from './documents';
@@ -19,7 +20,7 @@ export function createGatewayToken(): string {
 }
 
 export function hashGatewayToken(token: string): string {
-  return createHash('sha256').update(token).digest('hex');
+  return computeSha256(token);
 }
 
 export function hasGatewayToken(request: Request): boolean {

@@ -15,7 +15,7 @@ import type {Dependencies} from '../shared/dependencies';
 import {getUserCollection, parseDocument} from '../shared/documents';
 import {RequestError} from '../shared/errors';
 import {consumeRateLimit} from '../shared/rateLimit';
-import {createSessionRevokedError, getSessionCollection, type Caller} from '../shared/sessions';
+import {createSessionRevokedError, getSessionReference, type Caller} from '../shared/sessions';
 import {getActiveUser} from '../shared/users';
 import {getLeaseCollection, getPeerCollection, getRegionCollection} from './documents';
 import {findFreeHostNumber, writeLease} from './leases';
@@ -40,7 +40,7 @@ async function readSignedInDevice(
 ): Promise<Device> {
   const {firestore} = dependencies;
   const user = await getActiveUser(dependencies, userId, transaction);
-  const session = await transaction.get(getSessionCollection(firestore, userId).doc(deviceId));
+  const session = await transaction.get(getSessionReference(firestore, {userId, deviceId}));
   const deviceReference = getUserCollection(firestore, userId, 'devices').doc(deviceId);
   const device = parseDocument(await transaction.get(deviceReference), deviceSchema);
   if (!user || !session.exists || !device) throw createSessionRevokedError();

@@ -1,15 +1,19 @@
-import {deleteMyDataCallable, exportMyDataCallable} from '@porchlight/core/api/account';
 import {HOUR_MS} from '@porchlight/core/time';
 import {doc, getDoc} from 'firebase/firestore/lite';
 import {createSignedInClient} from '../../../../dev/testing/clients';
 import {createTestDependencies} from '../../../../dev/testing/dependencies';
 import {createTestUser} from '../../../../dev/testing/users';
-import {publishBreach, readUserCollection} from '../../breaches/__tests__/fixtures';
+import {readUserCollection} from '../../../__tests__/fixtures';
+import {runCallable} from '../../../__tests__/runCallable';
+import {publishBreach} from '../../breaches/__tests__/fixtures';
 import {addAddress} from '../../breaches/monitoredEmails';
 import {getUserReference} from '../../shared/documents';
 import {enqueueErasures, requestDeletion} from '../deleteMyData';
 import {eraseAccount} from '../deletion';
+import {deleteMyData, exportMyData} from '../entryPoints';
 import {exportAccount} from '../exportMyData';
+
+jest.mock('firebase-functions/logger');
 
 let dependencies;
 
@@ -31,9 +35,9 @@ describe('deleteMyData', () => {
     const client = await createSignedInClient();
     const secondPhone = await createSignedInClient({email: client.email});
 
-    await client.call(deleteMyDataCallable, {confirmation: 'DELETE'});
+    await runCallable(deleteMyData, client, {confirmation: 'DELETE'});
 
-    await expect(secondPhone.call(exportMyDataCallable, {})).rejects.toMatchObject({
+    await expect(runCallable(exportMyData, secondPhone, {})).rejects.toMatchObject({
       details: {reason: 'session_revoked'},
     });
     await expect(getDoc(doc(secondPhone.firestore, 'users', client.userId))).rejects.toMatchObject({
@@ -44,7 +48,7 @@ describe('deleteMyData', () => {
   it('changes nothing without the confirmation', async () => {
     const client = await createSignedInClient();
 
-    await expect(client.call(deleteMyDataCallable, {confirmation: 'yes'})).rejects.toThrow();
+    await expect(runCallable(deleteMyData, client, {confirmation: 'yes'})).rejects.toThrow();
 
     expect((await readUser(client)).deletion_requested_at).toBeNull();
   });

@@ -7,6 +7,8 @@ import {createTestDependencies} from '../../../../dev/testing/dependencies';
 import {DEV_SERVER_URL} from '../../../../dev/testing/mail';
 import {createDeviceIdentity, createUniqueEmail} from '../../../../dev/testing/users';
 import {waitUntil} from '../../../../dev/testing/waitUntil';
+import indexes from '../../../../firestore.indexes.json';
+import {createReportedFinding} from '../../../__tests__/fixtures';
 import {createMessage, deliverMessage} from '../../aliases/__tests__/mailFixtures';
 import {sendForwardingCode, verifyNumber} from '../../aliases/sms/forwardingNumber';
 import {forwardSms} from '../../aliases/sms/forwardSms';
@@ -25,18 +27,26 @@ import {exportAccount} from '../exportMyData';
 
 const dependencies = createTestDependencies();
 
-/** Returns the path of every document, in any collection, whose path or data holds one of `texts`. */
-async function findDocumentsContaining(texts) {
-  const database = `projects/${DEV_PROJECT_ID}/databases/(default)`;
-  const url = `http://127.0.0.1:${DEV_PORTS.firestore}/v1/${database}/documents:runQuery`;
+const DATABASE_NAME = `projects/${DEV_PROJECT_ID}/databases/(default)`;
+
+/** Returns every document of every collection, in the format of the REST API. */
+async function readAllDocuments() {
+  const url = `http://127.0.0.1:${DEV_PORTS.firestore}/v1/${DATABASE_NAME}/documents:runQuery`;
   const response = await fetch(url, {
     method: 'POST',
     headers: {Authorization: 'Bearer owner'},
     body: JSON.stringify({structuredQuery: {from: [{allDescendants: true}]}}),
   });
-  return (await response.json())
-    .filter(({document}) => document && texts.some(text => JSON.stringify(document).includes(text)))
-    .map(({document}) => document.name.slice(`${database}/documents/`.length));
+  return (await response.json()).flatMap(({document}) => document ?? []);
+}
+
+const getCollectionName = ({name}) => name.split('/').at(-2);
+
+function filterDocumentsContaining(documents, texts) {
+  return documents.filter(document => {
+    const json = JSON.stringify(document);
+    return texts.some(text => json.includes(text));
+  });
 }
 
 /** The sample account holds the data of every feature that seeds any. */
@@ -53,17 +63,7 @@ async function signInToSampleAccount(email) {
 
 async function connectMailboxWithFinding(caller, address) {
   const {mailbox} = await saveMailbox(dependencies, caller, {provider: 'gmail', address});
-  const finding = {
-    message_ref: 'message',
-    sender: 'billing@scam.test',
-    sender_name: 'Billing',
-    subject: `Invoice for ${address}`,
-    reasons: ['fake_invoice'],
-    signals: [],
-    risk: 'high',
-    partly_checked: false,
-    at: dependencies.clock.now(),
-  };
+  const finding = createReportedFinding({subject: `Invoice for ${address}`});
   const report = {mailbox_id: mailbox.id, findings: [finding], scan_status: 'completed'};
   await recordScan(dependencies, caller, report);
 }
@@ -105,10 +105,25 @@ async function useEveryFeature() {
   return {caller, identifiers: [caller.userId, caller.deviceId, publicKey, ...addresses]};
 }
 
+let caller, identifiers, documentsInUse;
+
+beforeAll(async () => {
+  ({caller, identifiers} = await useEveryFeature());
+  documentsInUse = await readAllDocuments();
+});
+
+it('has a TTL policy for exactly the collections whose documents expire', () => {
+  const expiringDocuments = documentsInUse.filter(({fields}) => fields?.expires_at);
+  const ttlPolicies = indexes.fieldOverrides.filter(({ttl}) => ttl);
+
+  expect(new Set(expiringDocuments.map(getCollectionName))).toEqual(
+    new Set(ttlPolicies.map(({collectionGroup}) => collectionGroup)),
+  );
+});
+
 it('leaves no trace of an account that used every feature', async () => {
-  const {caller, identifiers} = await useEveryFeature();
-  const collectionNames = (await findDocumentsContaining(identifiers)).map(path =>
-    path.split('/').at(-2),
+  const collectionNames = filterDocumentsContaining(documentsInUse, identifiers).map(
+    getCollectionName,
   );
   expect(collectionNames).toEqual(
     expect.arrayContaining([
@@ -131,7 +146,7 @@ it('leaves no trace of an account that used every feature', async () => {
   const job = getDeletionJobs(dependencies.firestore).doc(caller.userId);
   await waitUntil(async () => !(await job.get()).exists);
 
-  expect(await findDocumentsContaining(identifiers)).toEqual([]);
+  expect(filterDocumentsContaining(await readAllDocuments(), identifiers)).toEqual([]);
   await expect(dependencies.auth.getUser(caller.userId)).rejects.toMatchObject({
     code: 'auth/user-not-found',
   });

@@ -1,11 +1,13 @@
 import {randomBytes} from 'node:crypto';
+import {ENVELOPE_HEADER} from '@porchlight/core/api/mailGateway';
 import {analyzeEmail} from '@porchlight/core/email/analyzeEmail';
 import {parseForwardedSender} from '@porchlight/core/email/forwardedSender';
 import {authenticate} from 'mailauth';
 import {sendToGateway} from '../../../../dev/aliases/senders';
-import {FUNCTIONS_URL} from '../../../../dev/aliases/settings';
+import {ALIAS_SETTINGS, FUNCTIONS_URL} from '../../../../dev/aliases/settings';
 import {readAlias} from '../../../../dev/testing/aliases';
 import {readMail} from '../../../../dev/testing/mail';
+import {MAX_CONNECTIONS_PER_CLIENT} from '../../../../gateways/mail/src/connectionLimit';
 import {createFunctionsClient} from '../../../../gateways/mail/src/functionsClient';
 import {startMailGateway} from '../../../../gateways/mail/src/gateway';
 import {getUserCollection} from '../../shared/documents';
@@ -78,7 +80,19 @@ it('refuses a gateway with the wrong secret', async () => {
   await expect(handleMail(createMessage({to: alias.value}).envelope)).rejects.toThrow(/401/);
 });
 
-it('delivers and counts each of 200 concurrent SMTP messages once', async () => {
+it('refuses a malformed envelope', async () => {
+  const response = await fetch(`${FUNCTIONS_URL}/receiveAliasMail`, {
+    method: 'POST',
+    headers: {
+      Authorization: `Bearer ${ALIAS_SETTINGS.MAIL_GATEWAY_SECRET}`,
+      [ENVELOPE_HEADER]: '%',
+    },
+  });
+
+  expect(response.status).toBe(400);
+});
+
+it('delivers and counts the message of each of a client’s concurrent connections once', async () => {
   const gateway = await startMailGateway({
     hostname: 'mx.alias.example',
     port: 0,
@@ -86,7 +100,10 @@ it('delivers and counts each of 200 concurrent SMTP messages once', async () => 
     tls: null,
     handleMail: (envelope, bytes) => receiveMail(dependencies, envelope, bytes),
   });
-  const subjects = Array.from({length: 200}, (_, index) => `Message ${index}`);
+  const subjects = Array.from(
+    {length: MAX_CONNECTIONS_PER_CLIENT},
+    (_, index) => `Message ${index}`,
+  );
 
   const replies = await Promise.all(
     subjects.map(subject =>
@@ -96,8 +113,8 @@ it('delivers and counts each of 200 concurrent SMTP messages once', async () => 
 
   expect(replies.filter(reply => !ACCEPTED.test(reply))).toEqual([]);
   expect((await readMail(user.email)).map(mail => mail.subject).sort()).toEqual(subjects.sort());
-  expect(await readAlias(alias)).toMatchObject({forwarded_count: 200});
-}, 180_000);
+  expect(await readAlias(alias)).toMatchObject({forwarded_count: subjects.length});
+});
 
 it('keeps an 8-bit body byte for byte under the signature', async () => {
   const {envelope, bytes} = createMessage({
@@ -158,6 +175,22 @@ it('rejects mail to a deleted alias, and does not recreate it', async () => {
 it('is no open relay', async () => {
   expect(await deliverMessage(createMessage({to: user.email}))).toBe('550 5.7.1 Relaying denied');
 });
+
+it.each(['postmaster', 'Postmaster@alias.example', 'abuse@alias.example'])(
+  'attaches mail to %s, even if it is forged, for the operator',
+  async to => {
+    const mailer = {send: jest.fn().mockResolvedValue()};
+    const {envelope, bytes} = createMessage({from: 'alerts@bank.example', to});
+
+    await deliverMessage({envelope: {...envelope, command: 'RCPT'}}, {mailer});
+    const reply = await deliverMessage({envelope, bytes}, {mailer});
+
+    expect(reply).toMatch(ACCEPTED);
+    expect(mailer.send.mock.calls).toMatchObject([
+      [{to: ALIAS_SETTINGS.POSTMASTER_ADDRESS, attachments: [{content: bytes}]}],
+    ]);
+  },
+);
 
 it('removes the fields that would make a mail app write from the real address', async () => {
   const headers = [

@@ -6,8 +6,9 @@ import {unescapeBuffer} from 'node:querystring';
 import {createInterface} from 'node:readline';
 import {waitUntil} from '../../../../dev/testing/waitUntil';
 
-const CONFIG_PATH = path.resolve(__dirname, '../../../../gateways/sms/kannel.conf');
+const CONFIG_PATH = path.resolve(__dirname, '../../../../gateways/sms/deploy/kannel.conf');
 const FAKE_SMSC_PATH = '/usr/lib/kannel/test/fakesmsc';
+const RELAY_PORT = 13014;
 const CARRIER_PORT = 10000;
 const FAKE_SMSC_GROUP = `\ngroup = smsc\nsmsc = fake\nsmsc-id = carrier\nport = ${CARRIER_PORT}\n`;
 /** In starting order. */
@@ -25,19 +26,17 @@ async function publishSendsmsPort(machine) {
 }
 
 /** Runs Debian's Kannel with the shipped configuration in `machine`, with fakesmsc as its carrier. */
-export async function startKannel(machine, webhookPort, webhookSecret) {
+export async function startKannel(machine, relayPort, webhookSecret) {
   const config = (await readFile(CONFIG_PATH, 'utf8'))
-    .replace('https://', 'http://')
     .replace('<SMS_WEBHOOK_SECRET>', webhookSecret)
-    .replace('<webhook host and path>', `127.0.0.1:${webhookPort}/`)
     .replaceAll('/var/spool/kannel', machine.directory)
     .replaceAll(/<\w+ password>/g, 'test');
   const configPath = path.join(machine.directory, 'kannel.conf');
   await Promise.all(['store', 'dlr'].map(name => mkdir(path.join(machine.directory, name))));
   await writeFile(configPath, config + FAKE_SMSC_GROUP);
   await machine.bridge(
-    `TCP-LISTEN:${webhookPort},bind=127.0.0.1,fork`,
-    `TCP:127.0.0.1:${webhookPort}`,
+    `TCP-LISTEN:${RELAY_PORT},bind=127.0.0.1,fork`,
+    `TCP:127.0.0.1:${relayPort}`,
   );
   const sendsmsPort = await publishSendsmsPort(machine);
 

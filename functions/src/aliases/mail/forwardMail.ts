@@ -4,7 +4,7 @@ import {DAY_MS, HOUR_MS} from '@porchlight/core/time';
 import {Timestamp} from 'firebase-admin/firestore';
 import type {Dependencies} from '../../shared/dependencies';
 import {consumeRateLimit} from '../../shared/rateLimit';
-import {addToCounter, applyOncePerMessage, countBlocked, countFailure} from '../counters';
+import {applyOncePerMessage, countBlocked, countFailure, countForwardedMail} from '../counters';
 import {getContacts} from '../documents';
 import {computeToken, getBounceAddress} from './addresses';
 import {authenticateSender, type Sender} from './authenticateSender';
@@ -75,7 +75,7 @@ export async function forwardMail(
       await countFailure(dependencies, aliasMessage);
       throw error;
     });
-    await addToCounter(dependencies, alias, 'forwarded_count');
+    await countForwardedMail(dependencies, alias);
   });
   return SMTP_REPLIES.accepted;
 }

@@ -10,10 +10,11 @@ import type {Dependencies} from '../../shared/dependencies';
 import {parseDocument} from '../../shared/documents';
 import {getErrorCode} from '../../shared/errors';
 import {areSecretsEqual} from '../../shared/keyedHash';
-import {addToCounter, applyOncePerMessage, countBlocked, countFailure} from '../counters';
+import {countBlocked, countBounce} from '../counters';
 import {contactSchema, findAlias, getContacts, getRouteId} from '../documents';
 import {computeToken, getDomain, parseRecipient} from './addresses';
 import {forwardMail} from './forwardMail';
+import {forwardToPostmaster, isRoleAddress} from './postmaster';
 import {computeMessageKey, isFailureReport, splitMessage, type RawMessage} from './rawMessage';
 import {sendReply} from './sendReply';
 import type {MailDependencies} from './settings';
@@ -51,11 +52,7 @@ async function recordBounce(
   message: RawMessage,
 ): Promise<SmtpReply> {
   if (isFailureReport(message)) {
-    const bounce = {alias, key: computeMessageKey(message)};
-    await countFailure(dependencies, bounce);
-    await applyOncePerMessage(dependencies, 'bounce', bounce, () =>
-      addToCounter(dependencies, alias, 'forwarded_count', alias.forwarded_count > 0 ? -1 : 0),
-    );
+    await countBounce(dependencies, {alias, key: computeMessageKey(message)});
   }
   return SMTP_REPLIES.accepted;
 }
@@ -63,8 +60,13 @@ async function recordBounce(
 async function routeMail(
   dependencies: MailDependencies,
   envelope: MailEnvelope,
-  messageBytes: Buffer | undefined,
+  messageBytes: Buffer,
 ): Promise<SmtpReply> {
+  if (isRoleAddress(envelope.recipient)) {
+    return envelope.command === 'RCPT'
+      ? SMTP_REPLIES.accepted
+      : forwardToPostmaster(dependencies, envelope, messageBytes);
+  }
   if (getDomain(envelope.recipient) !== aliasDomainSettings.get().ALIAS_DOMAIN) {
     return SMTP_REPLIES.relayDenied;
   }
@@ -83,7 +85,7 @@ async function routeMail(
     return SMTP_REPLIES.accepted;
   }
 
-  const message = splitMessage(messageBytes ?? Buffer.alloc(0));
+  const message = splitMessage(messageBytes);
   if (!message) {
     return SMTP_REPLIES.headerTooLarge;
   }
@@ -101,7 +103,7 @@ async function routeMail(
 export async function receiveMail(
   dependencies: MailDependencies,
   envelope: MailEnvelope,
-  messageBytes?: Buffer,
+  messageBytes: Buffer = Buffer.alloc(0),
 ): Promise<SmtpReply> {
   try {
     return await routeMail(dependencies, envelope, messageBytes);

@@ -2,7 +2,7 @@ import type {Alias} from '@porchlight/core/schemas/alias';
 import * as logger from 'firebase-functions/logger';
 import type {Dependencies} from '../../shared/dependencies';
 import {getErrorCode, RequestError} from '../../shared/errors';
-import {addToCounter, applyOncePerMessage, countBlocked, countFailure} from '../counters';
+import {applyOncePerMessage, countBlocked, countDeliveredSms, countFailure} from '../counters';
 import {findAlias, getRouteId} from '../documents';
 import {submitToKannel} from './kannel';
 import {consumeSmsLimits} from './limits';
@@ -79,11 +79,5 @@ export async function recordDeliveryReport(
     return;
   }
   const message = {alias, key: id};
-  if (isDelivered) {
-    await applyOncePerMessage(dependencies, 'report', message, () =>
-      addToCounter(dependencies, alias, 'forwarded_count'),
-    );
-  } else {
-    await countFailure(dependencies, message);
-  }
+  await (isDelivered ? countDeliveredSms : countFailure)(dependencies, message);
 }

@@ -1,10 +1,12 @@
 import type {MobileNumber} from '@porchlight/core/aliases/phoneNumbers';
 import type {User} from '@porchlight/core/schemas/user';
 import {DAY_MS} from '@porchlight/core/time';
+import type {Transaction} from 'firebase-admin/firestore';
 import type {Dependencies} from '../../shared/dependencies';
+import {sendNotice} from '../../shared/notices';
 import {consumeRateLimit} from '../../shared/rateLimit';
 import {createSessionRevokedError, type Caller} from '../../shared/sessions';
-import {getActiveUser, sendNotice} from '../../shared/users';
+import {getActiveUser} from '../../shared/users';
 import {
   redeemVerificationCode,
   sendVerificationCode,
@@ -45,27 +47,24 @@ export async function sendForwardingCode(
 }
 
 /** Points every phone alias of the user at `destination`, and returns the user. */
-export function saveForwardingNumber(
+export async function writeForwardingNumber(
   dependencies: Dependencies,
+  transaction: Transaction,
   userId: string,
   destination: MobileNumber,
 ): Promise<User> {
   const {firestore, clock} = dependencies;
-  return firestore.runTransaction(async transaction => {
-    const user = await getActiveUser(dependencies, userId, transaction);
-    if (!user) {
-      throw createSessionRevokedError();
-    }
-    const aliases = await transaction.get(
-      getAliases(firestore, userId).where('type', '==', 'phone'),
-    );
-    aliases.forEach(alias => transaction.update(alias.ref, {forward_to: destination.number}));
-    transaction.set(getForwardingNumberReference(firestore, userId), {
-      ...destination,
-      verified_at: clock.now(),
-    });
-    return user;
+  const user = await getActiveUser(dependencies, userId, transaction);
+  if (!user) {
+    throw createSessionRevokedError();
+  }
+  const aliases = await transaction.get(getAliases(firestore, userId).where('type', '==', 'phone'));
+  aliases.forEach(alias => transaction.update(alias.ref, {forward_to: destination.number}));
+  transaction.set(getForwardingNumberReference(firestore, userId), {
+    ...destination,
+    verified_at: clock.now(),
   });
+  return user;
 }
 
 export async function verifyNumber(
@@ -77,12 +76,12 @@ export async function verifyNumber(
   const current = await getForwardingNumberReference(dependencies.firestore, userId).get();
   // A repeat after a lost response succeeds, although its code is used up.
   if (current.get('number') !== destination.number) {
-    await redeemVerificationCode(
+    const user = await redeemVerificationCode(
       dependencies,
       getCodeTarget(userId, destination.number),
       request.code,
+      transaction => writeForwardingNumber(dependencies, transaction, userId, destination),
     );
-    const user = await saveForwardingNumber(dependencies, userId, destination);
     await sendNotice(dependencies, user, createForwardingNumberNotice(destination.number));
   }
   return {};

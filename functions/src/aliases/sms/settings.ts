@@ -4,8 +4,8 @@ import {defineSettings, secretKeySchema} from '../../shared/settings';
 
 export const smsSettings = defineSettings({
   variables: {
-    /** The URL of `receiveAliasSms`, to which Kannel sends delivery reports. */
-    SMS_WEBHOOK_URL: secureUrlSchema,
+    /** Where Kannel sends delivery reports. The default is the relay on Kannel's own host. */
+    SMS_WEBHOOK_URL: secureUrlSchema.default('http://127.0.0.1:13014/'),
     SMS_CODE_SENDER: z.string().min(1),
     SMS_COUNTRIES: z
       .string()

@@ -1,13 +1,16 @@
 import {getFirestore} from 'firebase-admin/firestore';
+import {signInWithoutCode} from '../../../../dev/sample-data/accounts';
 import {createTestDependencies} from '../../../../dev/testing/dependencies';
 import {findCode} from '../../../../dev/testing/mail';
 import {createTestUser, createUniqueEmail} from '../../../../dev/testing/users';
 import {waitUntil} from '../../../../dev/testing/waitUntil';
-import {startSession} from '../../auth/startSession';
+import {readUserCollection} from '../../../__tests__/fixtures';
 import {getDependencies} from '../../shared/dependencies';
 import {breachCheckQueue, enqueueBreachChecks} from '../dailyCheck';
 import {addAddress, checkUserAddresses, removeAddress, verifyAddress} from '../monitoredEmails';
-import {publishBreach, readUserCollection} from './fixtures';
+import {publishBreach} from './fixtures';
+
+jest.mock('firebase-functions/logger');
 
 let dependencies;
 let user;
@@ -114,9 +117,10 @@ describe('a check', () => {
     expect(JSON.stringify([await read('alerts'), dependencies.sentMail])).not.toContain('Private');
   });
 
-  it('sends a mail that failed at the next check, once', async () => {
+  it('sends a mail that could be neither sent nor queued at the next check, once', async () => {
     const mailer = {send: () => Promise.reject(new Error())};
-    await checkUserAddresses({...dependencies, mailer}, user);
+    const tasks = {enqueue: () => Promise.reject(new Error())};
+    await checkUserAddresses({...dependencies, mailer, tasks}, user);
 
     await checkNow();
     await checkNow();
@@ -150,7 +154,7 @@ describe('a check', () => {
 
 it('records no check against an empty corpus', async () => {
   dependencies.firestore = getFirestore('empty-corpus');
-  user = {...user, ...(await startSession(dependencies, user.email, {id: 'phone'}))};
+  user = {...user, ...(await signInWithoutCode(dependencies, user.email, {id: 'phone'}))};
 
   await add(user.email);
 

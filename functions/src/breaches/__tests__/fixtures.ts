@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {getUserCollection} from '../../shared/documents';
 import {importBreach} from '../importBreach';
 
 export function createMetadata(overrides = {}) {
@@ -16,9 +15,4 @@ export function createMetadata(overrides = {}) {
 export function publishBreach({firestore}, addresses, overrides) {
   const metadata = createMetadata(overrides);
   return importBreach(firestore, {metadata, openAddressFile: () => [addresses.join('\n')]});
-}
-
-export async function readUserCollection({firestore}, {userId}, name) {
-  const {docs} = await getUserCollection(firestore, userId, name).get();
-  return docs.map(snapshot => snapshot.data());
 }

@@ -1,5 +1,5 @@
 import {createTestUser} from '../../../../dev/testing/users';
-import {getUserCollection} from '../../shared/documents';
+import {readUserCollection} from '../../../__tests__/fixtures';
 import {acceptInvitation, createInvitation} from '../invitations';
 import {confirmLink} from '../links';
 
@@ -16,12 +16,7 @@ export async function createFamily(dependencies, createUser = createTestUser) {
   return {relative, helper, request};
 }
 
-export async function readCollection({firestore}, {userId}, name) {
-  const {docs} = await getUserCollection(firestore, userId, name).get();
-  return docs.map(snapshot => snapshot.data());
-}
-
 export async function readWarningTitles(dependencies, user) {
-  const alerts = await readCollection(dependencies, user, 'alerts');
+  const alerts = await readUserCollection(dependencies, user, 'alerts');
   return alerts.filter(({severity}) => severity !== 'info').map(({title}) => title);
 }

@@ -4,6 +4,8 @@ import {createUniqueEmail} from '../../../../dev/testing/users';
 import {computeKeyedHash} from '../keyedHash';
 import {redeemVerificationCode, sendVerificationCode} from '../verificationCodes';
 
+jest.mock('firebase-functions/logger');
+
 const WRONG_CODE = 'wrong';
 
 let dependencies;
@@ -22,7 +24,7 @@ async function sendCode() {
 
 /** Returns the error details of the attempt, or null if the code was accepted. */
 function tryCode(code, overrides = {}) {
-  return redeemVerificationCode(dependencies, {...target, ...overrides}, code).then(
+  return redeemVerificationCode(dependencies, {...target, ...overrides}, code, () => {}).then(
     () => null,
     error => error.details,
   );
@@ -152,4 +154,22 @@ it('reports a failed delivery and allows an immediate retry', async () => {
 
   await expect(failedSend).rejects.toMatchObject({details: {reason: 'delivery_failed'}});
   expect(await tryCode(await sendCode())).toBeNull();
+});
+
+it('keeps the previous code when a resend fails', async () => {
+  const code = await sendCode();
+  dependencies.clock.advance(MINUTE_MS);
+
+  await Promise.allSettled([sendVerificationCode(dependencies, target, () => Promise.reject())]);
+
+  expect(await tryCode(code)).toBeNull();
+});
+
+it('keeps a code whose grant fails', async () => {
+  const code = await sendCode();
+  const grant = () => Promise.reject(new Error('Outage'));
+
+  await expect(redeemVerificationCode(dependencies, target, code, grant)).rejects.toThrow('Outage');
+
+  expect(await tryCode(code)).toBeNull();
 });
