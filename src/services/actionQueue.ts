@@ -1,6 +1,8 @@
 import {MINUTE_MS, SECOND_MS} from '@porchlight/core/time';
+import pTimeout from 'p-timeout';
 import {z} from 'zod';
 import {createStore} from 'zustand';
+import {REQUEST_TIMEOUT_MS} from './backend';
 import {isBackendRefusal} from './backendErrors';
 import {logFailure, runDetached} from './log';
 import {memoizeByObject} from './memoize';
@@ -10,6 +12,7 @@ import type {ReadonlyStore} from './store';
 
 const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
+const MAX_CONCURRENT_ACTION_COUNT = 4;
 
 /** How a cached document looks once the action has been applied. */
 const documentPatchSchema = z.object({
@@ -55,19 +58,21 @@ export interface ActionQueue {
   pendingActions: ReadonlyStore<QueuedAction[]>;
   /** Set just before an action leaves `pendingActions`. */
   lastOutcome: ReadonlyStore<ActionOutcome | null>;
-  /** Resolves once the action is saved on the phone. */
+  /** Resolves once the action is saved on the phone or, if storage is full, once it was sent. */
   enqueue<Payload>(
     handler: ActionHandler<Payload>,
     payload: Payload,
     patch?: DocumentPatch,
   ): Promise<void>;
-  /** Tries every pending action once, if the phone is online. */
+  /** Tries every pending action once, if online. After `REQUEST_TIMEOUT_MS` it resolves regardless. */
   flush(): Promise<void>;
 }
 
-/** Actions with the same key apply in order; a failing one does not delay any other key. */
-function getOrderingKey({kind, patch}: QueuedAction): string {
-  return patch ? `${patch.collection}/${patch.id}` : kind;
+/** Actions that share a key apply in order. A slow or failing one delays no other key. */
+function listOrderingKeys({kind, patch}: QueuedAction): string[] {
+  return patch
+    ? [patch.id, ...(patch.other_ids ?? [])].map(id => `${patch.collection}/${id}`)
+    : [kind];
 }
 
 async function applyAction(session: Session, action: QueuedAction): Promise<void> {
@@ -100,55 +105,79 @@ export const getActionQueue = memoizeByObject((session: Session): ActionQueue =>
   const {connectivity, appState, crypto} = session.services;
   const pendingActions = getPendingActions(session);
   const lastOutcome = createStore<ActionOutcome | null>(() => null);
-  let currentFlush: Promise<void> | null = null;
+  const attempts = new Map<QueuedAction, Promise<void>>();
+  const failedActions = new Set<QueuedAction>();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let isClosed = false;
 
   const canSend = (): boolean => !isClosed && connectivity.getState().isOnline;
 
-  async function applyPendingActions(): Promise<void> {
-    const failedKeys = new Set<string>();
-    const findNextAction = (): QueuedAction | undefined =>
-      pendingActions.getState().find(action => !failedKeys.has(getOrderingKey(action)));
+  function scheduleRetry(): void {
+    if (retryTimer === undefined && canSend()) {
+      retryTimer = setTimeout(retryActions, retryDelayMs);
+      retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
+    }
+  }
 
-    for (let action = findNextAction(); action && canSend(); action = findNextAction()) {
-      const outcome = await attemptAction(session, action);
-      if (outcome) {
-        lastOutcome.setState(outcome, true);
-        await pendingActions
-          .update(actions => actions.filter(other => other !== outcome.action))
-          .catch((error: unknown) => logFailure('action_queue_save_failed', error));
-      } else {
-        failedKeys.add(getOrderingKey(action));
+  async function runAttempt(action: QueuedAction): Promise<void> {
+    const outcome = await attemptAction(session, action);
+    if (outcome) {
+      lastOutcome.setState(outcome, true);
+      await pendingActions
+        .update(actions => actions.filter(other => other !== action))
+        .catch((error: unknown) => logFailure('action_queue_save_failed', error));
+    } else {
+      failedActions.add(action);
+      scheduleRetry();
+    }
+    attempts.delete(action);
+    startAttempts();
+  }
+
+  function startAttempts(): void {
+    const actions = pendingActions.getState();
+    if (actions.length === 0 || !canSend()) {
+      retryDelayMs = FIRST_RETRY_DELAY_MS;
+      return;
+    }
+    const earlierKeys = new Set<string>();
+    for (const action of actions) {
+      if (attempts.size >= MAX_CONCURRENT_ACTION_COUNT) {
+        return;
+      }
+      const keys = listOrderingKeys(action);
+      const isFirst = !keys.some(key => earlierKeys.has(key));
+      keys.forEach(key => earlierKeys.add(key));
+      if (isFirst && !attempts.has(action) && !failedActions.has(action)) {
+        // Deferred, because a handler may queue an action before `attempts` holds this one.
+        const attempt = Promise.resolve(action).then(runAttempt);
+        attempts.set(action, attempt);
+        runDetached('queued_action_failed', attempt);
       }
     }
   }
 
-  function scheduleRetry(): void {
-    if (pendingActions.getState().length > 0 && canSend()) {
-      retryTimer = setTimeout(startFlush, retryDelayMs);
-      retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
-    } else {
-      retryDelayMs = FIRST_RETRY_DELAY_MS;
+  function retryActions(): void {
+    clearTimeout(retryTimer);
+    retryTimer = undefined;
+    failedActions.clear();
+    startAttempts();
+  }
+
+  async function waitForAttempts(): Promise<void> {
+    while (attempts.size > 0) {
+      await Promise.all(attempts.values());
     }
   }
 
-  function flush(): Promise<void> {
-    clearTimeout(retryTimer);
-    currentFlush ??= applyPendingActions().finally(() => {
-      currentFlush = null;
-      scheduleRetry();
-    });
-    return currentFlush;
+  async function flush(): Promise<void> {
+    retryActions();
+    await pTimeout(waitForAttempts(), {milliseconds: REQUEST_TIMEOUT_MS, message: false});
   }
 
-  function startFlush(): void {
-    runDetached('action_queue_flush_failed', flush());
-  }
-
-  session.addCleanup(connectivity.subscribe(startFlush));
-  session.addCleanup(appState.subscribe(startFlush));
+  session.addCleanup(connectivity.subscribe(retryActions));
+  session.addCleanup(appState.subscribe(retryActions));
   session.addCleanup(() => {
     isClosed = true;
     clearTimeout(retryTimer);
@@ -162,8 +191,12 @@ export const getActionQueue = memoizeByObject((session: Session): ActionQueue =>
       const action = {idempotency_key: crypto.randomUUID(), kind, payload, patch: patch ?? null};
       try {
         await pendingActions.update(actions => [...actions, action]);
-      } finally {
-        startFlush();
+        retryActions();
+      } catch (error) {
+        await flush();
+        if (pendingActions.getState().includes(action)) {
+          throw error;
+        }
       }
     },
   };

@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {waitFor} from '@testing-library/react-native';
 import fc from 'fast-check';
 import {z} from 'zod';
 import {createTestServices, openTestSession} from '../../__tests__/support/createTestServices';
 import {ActionRefusedError, getActionQueue} from '../actionQueue';
+import {REQUEST_TIMEOUT_MS} from '../backend';
 
 async function openQueue(apply = jest.fn(), services = createTestServices()) {
   const handler = {kind: 'test', payloadSchema: z.number(), apply};
@@ -13,8 +15,8 @@ async function openQueue(apply = jest.fn(), services = createTestServices()) {
     services,
     session,
     queue,
-    enqueue: (payload: number, id = 'first') =>
-      queue.enqueue(handler, payload, {collection: 'items', id, fields: {}}),
+    enqueue: (payload: number, id = 'first', otherIds = []) =>
+      queue.enqueue(handler, payload, {collection: 'items', id, other_ids: otherIds, fields: {}}),
     listAppliedPayloads: () => apply.mock.calls.map(([, payload]) => payload),
     async goOnline() {
       services.connectivity.setState({isOnline: true});
@@ -22,6 +24,10 @@ async function openQueue(apply = jest.fn(), services = createTestServices()) {
     },
   };
 }
+
+afterEach(() => {
+  jest.useRealTimers();
+});
 
 it('holds actions while offline', async () => {
   const {apply, queue, enqueue} = await openQueue();
@@ -56,6 +62,53 @@ it('does not let a failing action delay another document', async () => {
   expect(listAppliedPayloads()).toEqual([1, 3]);
 });
 
+it('does not let an unanswered action delay another document', async () => {
+  const {apply, services, enqueue, listAppliedPayloads} = await openQueue();
+  apply.mockReturnValueOnce(new Promise(() => {}));
+  await enqueue(1, 'first');
+  await enqueue(2, 'first');
+  await enqueue(3, 'second');
+
+  services.connectivity.setState({isOnline: true});
+
+  await waitFor(() => expect(listAppliedPayloads()).toEqual([1, 3]));
+});
+
+it('holds an action on several documents behind an earlier action on any of them', async () => {
+  const {apply, enqueue, goOnline, listAppliedPayloads} = await openQueue();
+  apply.mockRejectedValueOnce({code: 'unavailable'});
+  await enqueue(1, 'second');
+  await enqueue(2, 'first', ['second']);
+
+  await goOnline();
+
+  expect(listAppliedPayloads()).toEqual([1]);
+});
+
+it('retries a failed action by itself', async () => {
+  const {apply, enqueue, goOnline, listAppliedPayloads} = await openQueue();
+  apply.mockRejectedValueOnce({code: 'unavailable'});
+  await enqueue(1);
+  jest.useFakeTimers();
+  await goOnline();
+
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(listAppliedPayloads()).toEqual([1, 1]);
+});
+
+it('ends a flush whose action is never answered', async () => {
+  const {apply, enqueue, goOnline} = await openQueue();
+  apply.mockReturnValue(new Promise(() => {}));
+  await enqueue(1);
+  jest.useFakeTimers();
+
+  const flushing = goOnline();
+  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+
+  await expect(flushing).resolves.toBeUndefined();
+});
+
 it.each([
   ['a handler refusal', new ActionRefusedError(), 0],
   ['a rules refusal', {code: 'permission-denied'}, 0],
@@ -81,6 +134,14 @@ it('still sends an action that full storage could not save', async () => {
   await goOnline();
 
   expect(listAppliedPayloads()).toEqual([1]);
+});
+
+it('reports no failure when an action that full storage could not save was sent', async () => {
+  const {enqueue, goOnline} = await openQueue();
+  await goOnline();
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));
+
+  await expect(enqueue(1)).resolves.toBeUndefined();
 });
 
 it('applies 500 actions once each, in order, through failures, lost replies and restarts', async () => {
