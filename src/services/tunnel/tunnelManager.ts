@@ -3,8 +3,11 @@ import {
   removeVpnPeerCallable,
   type VpnRegionSummary,
 } from '@porchlight/core/api/vpn';
+import type {TunnelConfig} from '@porchlight/core/schemas/tunnelConfig';
 import type {TunnelStatus} from '@porchlight/core/schemas/tunnelStatus';
 import {createSerialQueue} from '@porchlight/core/serialQueue';
+import {SECOND_MS} from '@porchlight/core/time';
+import pTimeout from 'p-timeout';
 import {createStore} from 'zustand';
 import {getErrorDetails} from '../backendErrors';
 import {logFailure, runDetached} from '../log';
@@ -12,6 +15,7 @@ import {memoizeByObject} from '../memoize';
 import type {Session} from '../session';
 import {defineStoredValue} from '../storage';
 import {deriveStore, type ReadonlyStore} from '../store';
+import {createStartWatchdog, START_TIMEOUT_MS} from './startWatchdog';
 import {createTunnelConfig} from './tunnelConfig';
 import {
   INITIAL_TUNNEL_INTENT,
@@ -20,7 +24,9 @@ import {
   type TunnelEvent,
   type VpnProblem,
 } from './tunnelIntent';
-import {getTunnelView, type TunnelView} from './tunnelView';
+import {applyStartTimeout, getTunnelView, type RequestStates, type TunnelView} from './tunnelView';
+
+const STATUS_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** Drives the one VPN slot for both Safe Mode and the VPN. Its state is the `TunnelView`. */
 export interface TunnelManager extends ReadonlyStore<TunnelView> {
@@ -64,11 +70,28 @@ export const getTunnelManager = memoizeByObject((session: Session): TunnelManage
   const enqueuePeerCall = createSerialQueue();
   let isClosed = false;
 
+  const getRequestStates = (): RequestStates => ({
+    isSafeModePending: requests.getState().safeMode !== null,
+    isVpnPending: requests.getState().vpn !== null,
+    hasTunnelFailed: hasTunnelFailed.getState(),
+  });
+  const reportedView = deriveStore(session, [intent, status, requests, hasTunnelFailed], () =>
+    getTunnelView(intent.getState(), status.getState(), getRequestStates()),
+  );
+  const watchdog = createStartWatchdog(session, reportedView, async () =>
+    receiveStatus(await pTimeout(tunnel.getStatus(), {milliseconds: STATUS_TIMEOUT_MS})),
+  );
+  const view = deriveStore(session, [reportedView, watchdog.hasTimedOut], () =>
+    watchdog.hasTimedOut.getState()
+      ? applyStartTimeout(reportedView.getState(), getRequestStates())
+      : reportedView.getState(),
+  );
+
   /** A failure is kept for the view, which would otherwise wait for a status that never comes. */
   async function callTunnel<Result>(call: () => Promise<Result>): Promise<Result> {
     hasTunnelFailed.setState(false, true);
     try {
-      return await call();
+      return await pTimeout(call(), {milliseconds: START_TIMEOUT_MS});
     } catch (error) {
       hasTunnelFailed.setState(true, true);
       throw error;
@@ -76,10 +99,18 @@ export const getTunnelManager = memoizeByObject((session: Session): TunnelManage
   }
 
   function applyIntent(): Promise<void> {
+    const isStalled = watchdog.hasTimedOut.getState();
+    watchdog.restart();
     return callTunnel(async () => {
       const refreshToken = await backend.getRefreshToken();
+      const createConfig = (): TunnelConfig =>
+        createTunnelConfig(session, intent.getState(), refreshToken);
+      if (isStalled && !isClosed) {
+        // Starting does nothing while the stalled process exists, so it is stopped first.
+        await tunnel.applyConfig({...createConfig(), safe_mode_on: false, vpn: null});
+      }
       if (!isClosed) {
-        await tunnel.applyConfig(createTunnelConfig(session, intent.getState(), refreshToken));
+        await tunnel.applyConfig(createConfig());
       }
     });
   }
@@ -134,14 +165,6 @@ export const getTunnelManager = memoizeByObject((session: Session): TunnelManage
   session.addCleanup(() => {
     isClosed = true;
   });
-
-  const view = deriveStore(session, [intent, status, requests, hasTunnelFailed], () =>
-    getTunnelView(intent.getState(), status.getState(), {
-      isSafeModePending: requests.getState().safeMode !== null,
-      isVpnPending: requests.getState().vpn !== null,
-      hasTunnelFailed: hasTunnelFailed.getState(),
-    }),
-  );
 
   return {
     ...view,

@@ -81,6 +81,21 @@ export function getTunnelView(
   };
 }
 
+/** True while `view` waits for a report from the tunnel. */
+export function isStarting({state}: SafeModeView | VpnView): boolean {
+  return state === 'unknown' || state === 'starting' || state === 'connecting';
+}
+
+/** Shows each switch that is still starting as failed, unless its request is pending. */
+export function applyStartTimeout(view: TunnelView, requests: RequestStates): TunnelView {
+  const {safeMode, vpn} = view;
+  return {
+    ...view,
+    safeMode: isStarting(safeMode) && !requests.isSafeModePending ? SYSTEM_FAILURE : safeMode,
+    vpn: isStarting(vpn) && !requests.isVpnPending ? SYSTEM_FAILURE : vpn,
+  };
+}
+
 /** True while the switch of `view` is shown as on. */
 export function isSwitchedOn(view: SafeModeView | VpnView): boolean {
   return view.state !== 'off' && view.state !== 'unknown';

@@ -1,6 +1,7 @@
 import {waitFor} from '@testing-library/react-native';
 import fc from 'fast-check';
 import {createTestServices, openTestSession} from '../../../__tests__/support/createTestServices';
+import {START_TIMEOUT_MS} from '../startWatchdog';
 import {getTunnelManager} from '../tunnelManager';
 import {isSwitchedOn} from '../tunnelView';
 
@@ -146,4 +147,64 @@ it('reports a tunnel that refuses its configuration, instead of starting forever
   await expect(manager.enableSafeMode()).rejects.toThrow('Disk full');
 
   expect(manager.getState().safeMode).toEqual({state: 'off', problem: 'system_error'});
+});
+
+describe('with a tunnel that never reports', () => {
+  const SYSTEM_FAILURE = {state: 'off', problem: 'system_error'};
+
+  async function startSilentTunnel() {
+    const services = createTestServices();
+    const status = {...(await services.tunnel.getStatus()), safe_mode: {state: 'starting'}};
+    const getStatus = jest.spyOn(services.tunnel, 'getStatus').mockResolvedValue(status);
+    const applyConfig = jest.spyOn(services.tunnel, 'applyConfig').mockResolvedValue();
+    jest.spyOn(services.tunnel, 'subscribeToStatus').mockReturnValue(() => {});
+    const session = await openTestSession(services);
+    jest.useFakeTimers();
+    const manager = getTunnelManager(session);
+    await manager.enableSafeMode();
+    await manager.synchronize();
+    return {manager, status, getStatus, applyConfig};
+  }
+
+  afterEach(() => {
+    jest.useRealTimers();
+  });
+
+  it('shows Safe Mode as failed after the timeout', async () => {
+    const {manager} = await startSilentTunnel();
+
+    await jest.advanceTimersByTimeAsync(START_TIMEOUT_MS);
+
+    expect(manager.getState().safeMode).toEqual(SYSTEM_FAILURE);
+  });
+
+  it('reads the status once more, in case a suspended app missed the report', async () => {
+    const {manager, status, getStatus} = await startSilentTunnel();
+    getStatus.mockResolvedValue({...status, safe_mode: {state: 'filtering'}});
+
+    await jest.advanceTimersByTimeAsync(START_TIMEOUT_MS);
+
+    expect(manager.getState().safeMode).toEqual({state: 'filtering'});
+  });
+
+  it('stops the tunnel before it starts it again', async () => {
+    const {manager, applyConfig} = await startSilentTunnel();
+    await jest.advanceTimersByTimeAsync(START_TIMEOUT_MS);
+    applyConfig.mockClear();
+
+    await manager.enableSafeMode();
+
+    expect(applyConfig.mock.calls.map(([config]) => config.safe_mode_on)).toEqual([false, true]);
+  });
+
+  it('ends a request that the system never answers', async () => {
+    const {manager, applyConfig, getStatus} = await startSilentTunnel();
+    applyConfig.mockReturnValue(new Promise(() => {}));
+    getStatus.mockReturnValue(new Promise(() => {}));
+    manager.enableSafeMode().catch(() => {});
+
+    await jest.advanceTimersByTimeAsync(2 * START_TIMEOUT_MS);
+
+    expect(manager.getState().safeMode).toEqual(SYSTEM_FAILURE);
+  });
 });
