@@ -12,3 +12,6 @@ require('react-native-reanimated').setUpTests();
 beforeEach(() => {
   jest.spyOn(console, 'warn').mockImplementation();
 });
+
+// React records a stack for every element in development, which is slow at Jest's depth of 100.
+Error.stackTraceLimit = 10;
