@@ -27,7 +27,7 @@ export function getTunnelCidrs(hostNumber: number): string[] {
  */
 export const PEER_API_PORT = 80;
 export const PEER_SYNC_PATH = '/v1/sync';
-export const MAX_PEER_SYNC_WAIT_SECONDS = 55;
+const MAX_PEER_SYNC_WAIT_SECONDS = 55;
 export const MAX_PEER_SYNC_BYTES = 64 * 1024;
 
 /** Each request carries all settings, so that a restarted gateway recovers them. */

@@ -3,7 +3,7 @@ import {emailAddressSchema} from '@porchlight/core/schemas/fields';
 import {Router} from 'express';
 import {z} from 'zod';
 import {parseBreachMetadata} from '../../functions/src/breaches/breachMetadata';
-import {getBreachCards} from '../../functions/src/breaches/collections';
+import {getBreachCards} from '../../functions/src/breaches/documents';
 import {enqueueBreachChecks} from '../../functions/src/breaches/dailyCheck';
 import {importBreach} from '../../functions/src/breaches/importBreach';
 import {addAddress} from '../../functions/src/breaches/monitoredEmails';

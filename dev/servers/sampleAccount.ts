@@ -5,7 +5,7 @@ import {z} from 'zod';
 import {
   accountIndexSchema,
   getAccountIndexReference,
-} from '../../functions/src/account/accountIndex';
+} from '../../functions/src/shared/accountIndex';
 import {eraseAccount, markAccountDeleted} from '../../functions/src/account/deletion';
 import type {Dependencies} from '../../functions/src/shared/dependencies';
 import {parseDocument} from '../../functions/src/shared/documents';

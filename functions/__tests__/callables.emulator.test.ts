@@ -5,13 +5,18 @@ import {createTestAlias} from '../../dev/testing/aliases';
 import {createSignedInClient} from '../../dev/testing/clients';
 import {createTestDependencies, isolateDatabase} from '../../dev/testing/dependencies';
 import {createTestUser} from '../../dev/testing/users';
+import {erasureQueue} from '../src/account/deleteMyData';
+import {signOutQueue} from '../src/auth/signOut';
 import {publishBreach} from '../src/breaches/__tests__/fixtures';
+import {breachCheckQueue} from '../src/breaches/dailyCheck';
 import {addAddress} from '../src/breaches/monitoredEmails';
 import {saveMailbox} from '../src/email-security/mailboxes';
 import {recordScan} from '../src/email-security/recordScan';
 import {requestLink} from '../src/family/__tests__/fixtures';
+import {contactCheckQueue} from '../src/family/contactCheck';
 import * as entryPoints from '../src/index';
 import {getUserReference} from '../src/shared/documents';
+import {noticeQueue} from '../src/shared/notices';
 import {saveRegion} from '../src/vpn/regions';
 import {registerPeer} from '../src/vpn/registerPeer';
 import {createReportedFinding, readUserCollection} from './fixtures';
@@ -119,6 +124,13 @@ it.each(CALLABLE_NAMES.filter(name => !PUBLIC_NAMES.includes(name)))(
     await expect(runCallable(entryPoints[name], null, REQUESTS[name])).rejects.toMatchObject({
       code: 'unauthenticated',
     });
+  },
+);
+
+it.each([noticeQueue, signOutQueue, erasureQueue, breachCheckQueue, contactCheckQueue])(
+  'deploys a task function named $name',
+  ({name}) => {
+    expect(entryPoints[name].__endpoint.taskQueueTrigger).toBeDefined();
   },
 );
 

@@ -68,7 +68,7 @@ const OWNER_COLLECTIONS = [
 ];
 
 let owner;
-const outsiders = {};
+const nonOwners = {};
 
 async function createAccountWithDocuments() {
   const client = await createSignedInClient();
@@ -109,8 +109,8 @@ beforeAll(async () => {
   const deleted = await createAccountWithDocuments();
   await markAccountDeleted(dependencies, deleted.userId);
 
-  Object.assign(outsiders, {
-    'a stranger': {...(await createSignedInClient()), userId},
+  Object.assign(nonOwners, {
+    'another user': {...(await createSignedInClient()), userId},
     'a signed-out client': {...createSignedOutClient(), userId, deviceId: 'none'},
     'a revoked session': revoked,
     'a session replaced by a later sign-in': replaced,
@@ -120,27 +120,27 @@ beforeAll(async () => {
 });
 
 describe.each([
-  'a stranger',
+  'another user',
   'a signed-out client',
   'a revoked session',
   'a session replaced by a later sign-in',
   'a token without session claims',
   'a session of a deleted account',
-])('%s', outsiderName => {
+])('%s', nonOwnerName => {
   it.each(OWNER_COLLECTIONS)('can neither read nor write $name', async ({name, data, change}) => {
-    const outsider = outsiders[outsiderName];
-    const documents = collection(outsider.firestore, 'users', outsider.userId, name);
+    const nonOwner = nonOwners[nonOwnerName];
+    const documents = collection(nonOwner.firestore, 'users', nonOwner.userId, name);
 
     await expectDenied(
       getDoc(doc(documents, 'item')),
       getDocs(documents),
       updateDoc(doc(documents, 'item'), change ?? data),
-      setDoc(doc(documents, 'new'), name === 'alerts' ? createAlert(outsider, 'new') : data),
+      setDoc(doc(documents, 'new'), name === 'alerts' ? createAlert(nonOwner, 'new') : data),
     );
   });
 
   it('can neither read nor write the user', async () => {
-    const {firestore, userId} = outsiders[outsiderName];
+    const {firestore, userId} = nonOwners[nonOwnerName];
     const user = doc(firestore, 'users', userId);
 
     await expectDenied(getDoc(user), updateDoc(user, {plan_status: 'active'}));

@@ -21,7 +21,7 @@ const LINE_ENDS = fc.constantFrom('\n', '\r\n', '\r');
 const HEADER_TEXT = mixTokens(
   ...['\r\n', '\r', '\n', ' ', '\t', ':', '\0', '<https://a.test/', '<id@a.test', '>', '=?', '"'],
   ...['\r\nSubject:', '\r\nTo:', '\r\nReferences:', '\r\nList-Unsubscribe:', '\r\nBcc: spy@a.test'],
-  ...['\r\nX-Porchlight-Loop:', 'Bcc: spy@a.test', 'x'.repeat(70)],
+  ...['\r\nX-Porchlight-Loop:', 'Bcc: spy@a.test', 'x'.repeat(70), '\u00a0'],
 );
 
 it.each([

@@ -6,7 +6,7 @@ import {getUserCollection, getUserReference, parseDocument} from '../shared/docu
 import {getErrorCode} from '../shared/errors';
 import {getSessionCollection} from '../shared/sessions';
 import {waitForAll} from '../shared/waitForAll';
-import {getAccountIndexReference} from './accountIndex';
+import {getAccountIndexReference} from '../shared/accountIndex';
 import {ACCOUNT_LIFECYCLES} from './lifecycles';
 
 /** Kept outside users/{userId}, because recursiveDelete removes its root even after a failure. */
@@ -61,9 +61,6 @@ export async function eraseAccount(dependencies: Dependencies, userId: string): 
     return;
   }
   await stopAccount(dependencies, userId);
-  for (const lifecycle of ACCOUNT_LIFECYCLES) {
-    await lifecycle.onErase?.(dependencies, userId);
-  }
   await firestore.recursiveDelete(getUserReference(firestore, userId));
   await auth.deleteUser(userId).catch(ignoreMissingAuthUser);
   await job.delete();

@@ -16,7 +16,7 @@ import {addAlias} from './createAlias';
 import {aliasMailSettings, createDnsResolver} from './mail/settings';
 import {sendForwardingCode, verifyNumber} from './sms/forwardingNumber';
 import {smsSettings} from './sms/settings';
-import {handleKannelRequest, kannelGuard} from './sms/webhook';
+import {handleKannelRequest, requireKannelSecret} from './sms/webhook';
 import {changeAlias} from './updateAlias';
 
 export const createAlias = createCallable(createAliasCallable, addAlias);
@@ -33,7 +33,7 @@ export const verifyForwardingNumber = createCallable(verifyForwardingNumberCalla
   settings: [smsSettings],
 });
 
-export const receiveAliasSms = createHttpEndpoint(kannelGuard, handleKannelRequest, {
+export const receiveAliasSms = createHttpEndpoint(requireKannelSecret, handleKannelRequest, {
   settings: [smsSettings],
 });
 

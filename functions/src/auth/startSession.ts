@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {Device, DeviceIdentity} from '@porchlight/core/schemas/device';
 import type {User} from '@porchlight/core/schemas/user';
 import type {Transaction} from 'firebase-admin/firestore';
-import {accountIndexSchema, getAccountIndexReference} from '../account/accountIndex';
+import {accountIndexSchema, getAccountIndexReference} from '../shared/accountIndex';
 import type {Dependencies} from '../shared/dependencies';
 import {getUserCollection, getUserReference, parseDocument} from '../shared/documents';
 import {getSessionReference, type SessionClaims} from '../shared/sessions';

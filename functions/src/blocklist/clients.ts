@@ -1,13 +1,13 @@
 import type {Request} from 'firebase-functions/https';
 import type {Dependencies} from '../shared/dependencies';
-import {idTokenGuard, type Guard} from '../shared/httpEndpoints';
+import {requireIdToken, type Guard} from '../shared/httpEndpoints';
 import {getBearerToken} from '../shared/requests';
 import {sessionClaimsSchema, verifyIdToken, type Caller} from '../shared/sessions';
-import {gatewayGuard, hasGatewayToken} from '../vpn/gatewayTokens';
+import {requireGatewayToken, hasGatewayToken} from '../vpn/gatewayTokens';
 
 /** Admits a signed-in phone or a VPN gateway, without a document read for each request. */
-export const filterHostGuard: Guard = (dependencies, request) =>
-  (hasGatewayToken(request) ? gatewayGuard : idTokenGuard)(dependencies, request);
+export const requireFilterHostToken: Guard = (dependencies, request) =>
+  (hasGatewayToken(request) ? requireGatewayToken : requireIdToken)(dependencies, request);
 
 /** Returns the phone that sent `request`, or null for a gateway. */
 export async function identifyDevice(

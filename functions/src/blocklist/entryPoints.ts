@@ -3,12 +3,12 @@ import {z} from 'zod';
 import {createScheduledFunction} from '../shared/backgroundFunctions';
 import {createHttpEndpoint} from '../shared/httpEndpoints';
 import {parseRequest} from '../shared/requests';
-import {filterHostGuard} from './clients';
+import {requireFilterHostToken} from './clients';
 
 const checkUrlBodySchema = z.object({data: checkUrlCallable.requestSchema});
 
 export const blocklist = createHttpEndpoint(
-  filterHostGuard,
+  requireFilterHostToken,
   async (dependencies, request, response) => {
     const {sendBlocklist} = await import('./download');
     await sendBlocklist(dependencies, request, response);
@@ -21,7 +21,7 @@ export const blocklist = createHttpEndpoint(
  * instance stays warm, since a cold start takes longer than the filter waits.
  */
 export const checkUrl = createHttpEndpoint(
-  filterHostGuard,
+  requireFilterHostToken,
   async (dependencies, request, response) => {
     const {data} = parseRequest(checkUrlBodySchema, request.body);
     const {readCloudBucket} = await import('./cloudCheck');

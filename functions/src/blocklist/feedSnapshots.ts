@@ -11,7 +11,7 @@ import {computeSha256} from '../shared/keyedHash';
 import type {Feed} from './feeds';
 import {readFile, writeFile} from './files';
 
-export const MAX_FEED_BYTES = 200_000_000;
+const MAX_FEED_BYTES = 200_000_000;
 const FEED_TIMEOUT_MS = 2 * MINUTE_MS;
 /** A feed that loses more than this share at once is taken for cut off, for at most a day. */
 const MAX_SHRINKAGE = 0.5;

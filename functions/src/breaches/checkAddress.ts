@@ -9,7 +9,7 @@ import type {Dependencies} from '../shared/dependencies';
 import {parseDocument, updateIfPresent} from '../shared/documents';
 import {sendNotice} from '../shared/notices';
 import {getActiveUser} from '../shared/users';
-import {getBreachCards, getMonitoredEmails} from './collections';
+import {getBreachCards, getMonitoredEmails} from './documents';
 import type {CatalogEntry, Corpus} from './corpus';
 import {createBreachMail} from './mails';
 

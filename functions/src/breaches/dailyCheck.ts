@@ -5,7 +5,7 @@ import type {Dependencies} from '../shared/dependencies';
 import {parseDocument, readPages} from '../shared/documents';
 import {waitForAll} from '../shared/waitForAll';
 import {checkAddress} from './checkAddress';
-import {getMonitoredEmails} from './collections';
+import {getMonitoredEmails} from './documents';
 import {openCorpus} from './corpus';
 
 const ADDRESSES_PER_TASK = 100;

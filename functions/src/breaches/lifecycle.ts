@@ -1,6 +1,6 @@
 import type {AccountLifecycle} from '../shared/accountLifecycle';
 import {deleteDocuments} from '../shared/documents';
-import {getMonitoredEmails} from './collections';
+import {getMonitoredEmails} from './documents';
 
 export const breachLifecycle: AccountLifecycle = {
   onDeletionRequested: ({firestore}, userId) =>

@@ -19,15 +19,15 @@ export function createMonitoringCodeMail(code: string): MailContent {
 }
 
 export function createBreachMail(address: string, breaches: CatalogEntry[]): MailContent {
-  const leaks = breaches.length === 1 ? 'a data leak' : `${breaches.length} data leaks`;
+  const breachCountText = breaches.length === 1 ? 'a data leak' : `${breaches.length} data leaks`;
   const namedBreaches = breaches
     .filter(breach => !breach.is_sensitive)
     .slice(0, MAX_NAMED_BREACHES);
   return {
-    subject: `Your email was in ${leaks}`,
-    heading: `Your email was in ${leaks}`,
+    subject: `Your email was in ${breachCountText}`,
+    heading: `Your email was in ${breachCountText}`,
     paragraphs: [
-      `Porchlight found ${address} in ${leaks}. It is not your fault, and there are simple steps to take.`,
+      `Porchlight found ${address} in ${breachCountText}. It is not your fault, and there are simple steps to take.`,
       ...namedBreaches.map(({name, data_classes}) => `${name} leaked: ${data_classes.join(', ')}.`),
       'Open the Porchlight app and tap Breach Monitor to see everything, and what to do.',
     ],

@@ -22,7 +22,7 @@ import {
   type CodeTarget,
 } from '../shared/verificationCodes';
 import {checkAddress} from './checkAddress';
-import {getBreachCards, getMonitoredEmails} from './collections';
+import {getBreachCards, getMonitoredEmails} from './documents';
 import {openCorpus} from './corpus';
 import {createMonitoringCodeMail} from './mails';
 

@@ -1,7 +1,6 @@
 import type {MailboxErrorReason} from '@porchlight/core/api/emailSecurity';
 import {emailFindingSchema} from '@porchlight/core/schemas/emailFinding';
 import {mailboxSchema, MAX_MAILBOX_COUNT, type Mailbox} from '@porchlight/core/schemas/mailbox';
-import type {AccountLifecycle} from '../shared/accountLifecycle';
 import {getAlertReference} from '../shared/alerts';
 import type {Dependencies} from '../shared/dependencies';
 import {deleteDocuments, getUserCollection, readDocuments} from '../shared/documents';
@@ -71,14 +70,3 @@ export async function deleteMailbox(
   );
   return {};
 }
-
-export const emailSecurityLifecycle: AccountLifecycle = {
-  /** The phone deletes its tokens at sign-out, so nothing scans its mailboxes any more. */
-  async onDeviceSignedOut({firestore}, {userId, deviceId}) {
-    const query = getMailboxes(firestore, userId).where('device_id', '==', deviceId);
-    await firestore.runTransaction(async transaction => {
-      const {docs} = await transaction.get(query);
-      docs.forEach(({ref}) => transaction.update(ref, {status: 'revoked'}));
-    });
-  },
-};

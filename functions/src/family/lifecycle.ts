@@ -6,7 +6,6 @@ import {getStatusReports, queryUserInvitations, readLinks} from './documents';
 import {removeLink} from './links';
 import {createWindowedEvent, publishChange} from './relativeEvents';
 
-/** Erasure repeats `onDeletionRequested`, which leaves nothing outside the user's own path. */
 export const familyLifecycle: AccountLifecycle = {
   async onDeviceSignedOut(dependencies, {userId, deviceId}) {
     const {firestore, clock} = dependencies;

@@ -8,10 +8,11 @@ import type {Caller} from './sessions';
 export interface AccountLifecycle {
   /** The phone's session has ended, by sign-out or revocation. Remove what it left behind. */
   onDeviceSignedOut?(dependencies: Dependencies, device: Caller): Promise<void>;
-  /** The user asked for deletion. Stop serving the account at once. */
+  /**
+   * Stop serving the account, and remove its traces outside `users/{userId}`. It runs with the request
+   * for deletion, and again just before the erasure.
+   */
   onDeletionRequested?(dependencies: Dependencies, userId: string): Promise<void>;
-  /** Remove the user's traces outside `users/{userId}`, which still exists and is erased next. */
-  onErase?(dependencies: Dependencies, userId: string): Promise<void>;
   /**
    * Returns further sections for "Export my data". The collections that the owner can read are
    * exported already.

@@ -15,7 +15,7 @@ import {verifyIdToken} from './sessions';
 export type Guard = (dependencies: Dependencies, request: Request) => Promise<void> | void;
 
 /** Admits `Authorization: Bearer <ID token>`, for data that belongs to no user. */
-export const idTokenGuard: Guard = async (dependencies, request) => {
+export const requireIdToken: Guard = async (dependencies, request) => {
   await verifyIdToken(dependencies, getBearerToken(request), {checkRevoked: false});
 };
 

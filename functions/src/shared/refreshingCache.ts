@@ -13,14 +13,14 @@ export function createRefreshingCache<Value>(
   let cached: {value: Value; loadedAt: number} | undefined;
   let pendingLoad: Promise<Value> | undefined;
 
-  async function refresh(dependencies: Dependencies): Promise<Value> {
+  async function refreshValue(dependencies: Dependencies): Promise<Value> {
     const value = await load(dependencies, cached?.value);
     cached = {value, loadedAt: dependencies.clock.now()};
     return value;
   }
 
   function startRefresh(dependencies: Dependencies): Promise<Value> {
-    return (pendingLoad ??= refresh(dependencies).finally(() => (pendingLoad = undefined)));
+    return (pendingLoad ??= refreshValue(dependencies).finally(() => (pendingLoad = undefined)));
   }
 
   return async dependencies => {

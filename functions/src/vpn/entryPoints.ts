@@ -8,7 +8,7 @@ import {z} from 'zod';
 import {createCallable} from '../shared/callables';
 import {createHttpEndpoint} from '../shared/httpEndpoints';
 import {parseRequest} from '../shared/requests';
-import {gatewayGuard, identifyGateway} from './gatewayTokens';
+import {requireGatewayToken, identifyGateway} from './gatewayTokens';
 import {readChangedLeases} from './leases';
 import {listRegions} from './regions';
 import {registerPeer} from './registerPeer';
@@ -29,7 +29,7 @@ export const removeVpnPeer = createCallable(
 );
 
 export const syncVpnGateway = createHttpEndpoint(
-  gatewayGuard,
+  requireGatewayToken,
   async (dependencies, request, response) => {
     const {data} = parseRequest(syncBodySchema, request.body);
     const regionId = await identifyGateway(dependencies, request);

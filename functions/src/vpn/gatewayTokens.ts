@@ -44,6 +44,6 @@ export async function identifyGateway(
   return region.id;
 }
 
-export const gatewayGuard: Guard = async (dependencies, request) => {
+export const requireGatewayToken: Guard = async (dependencies, request) => {
   await identifyGateway(dependencies, request);
 };

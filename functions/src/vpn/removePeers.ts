@@ -1,6 +1,5 @@
 import {vpnPeerSchema, type VpnPeer} from '@porchlight/core/schemas/vpnPeer';
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
-import type {AccountLifecycle} from '../shared/accountLifecycle';
 import type {Dependencies} from '../shared/dependencies';
 import {getPeerCollection} from './documents';
 import {writeLease} from './leases';
@@ -22,9 +21,3 @@ export async function removeVpnPeers(
     }
   });
 }
-
-export const vpnLifecycle: AccountLifecycle = {
-  onDeviceSignedOut: removeVpnPeers,
-  onDeletionRequested: (dependencies, userId) => removeVpnPeers(dependencies, {userId}),
-  onErase: (dependencies, userId) => removeVpnPeers(dependencies, {userId}),
-};

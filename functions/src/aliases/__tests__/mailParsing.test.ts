@@ -3,6 +3,7 @@ import {getRunParameters} from '../../../../dev/testing/properties';
 import {ADDRESS_WORDS} from '../generateAddress';
 import {containsAddress} from '../mail/containsAddress';
 import {copyFields, splitMessage} from '../mail/rawMessage';
+import {createForwardHeader} from '../mail/rewriteHeaders';
 
 const ADDRESS = 'ruth@mail.example';
 const encodeBase64 = (text, encoding = 'utf8') => Buffer.from(text, encoding).toString('base64');
@@ -21,6 +22,17 @@ it('never copies a line break that could start another field', () => {
     }),
     getRunParameters(500),
   );
+});
+
+it('copies no loop token that folding would turn into a second field', () => {
+  process.env.HASH_KEY = 'k'.repeat(32);
+  const header = `X-Porchlight-Loop: ${'x'.repeat(70)}\xa0Bcc:spy@shop.example`;
+  const sender = {name: '', address: 'orders@shop.example', replyTo: null, authentication: {}};
+  const message = splitMessage(Buffer.from(header, 'latin1'));
+
+  const lines = createForwardHeader({value: 'name@alias.example'}, message, sender, 0);
+
+  expect(lines.join()).not.toContain('Bcc');
 });
 
 it('refuses a header section over 64 KiB', () => {

@@ -2,6 +2,7 @@ import type {Alias} from '@porchlight/core/schemas/alias';
 import {computeKeyedHash} from '../../shared/keyedHash';
 
 const TOKEN_LENGTH = 24;
+const TOKEN_PATTERN = new RegExp(`^[0-9a-f]{${TOKEN_LENGTH}}$`);
 const TAG_PATTERN = new RegExp(`^(reply|bounce)-([0-9a-f]{${TOKEN_LENGTH}})$`);
 
 /** Excludes every character that could end an address in a header or an SMTP command. */
@@ -9,6 +10,10 @@ const ADDRESS_PATTERN = /^[^\s\p{C}<>()[\]@,;:"\\]{1,64}@[\p{L}\p{N}._-]{1,253}$
 
 export function isPlainAddress(address: string): boolean {
   return ADDRESS_PATTERN.test(address);
+}
+
+export function isToken(text: string): boolean {
+  return TOKEN_PATTERN.test(text);
 }
 
 export function getDomain(address: string): string {

@@ -4,7 +4,7 @@ import {
 } from '@porchlight/core/email/forwardedSender';
 import type {Alias} from '@porchlight/core/schemas/alias';
 import {encodeWord, foldLines, isPlainText, quoteString} from 'nodemailer/lib/mime-funcs';
-import {computeToken, getDomain, getReplyAddress} from './addresses';
+import {computeToken, getDomain, getReplyAddress, isToken} from './addresses';
 import type {Sender} from './authenticateSender';
 import {
   computeMessageKey,
@@ -33,7 +33,10 @@ const FORWARDED_FIELD_NAMES = [
   'list-id',
 ];
 
-/** Returns no line for an empty `value`. */
+/**
+ * Returns no line for an empty `value`, whose only white space must be spaces: `foldLines` also breaks
+ * at 0xA0, which would start a new field.
+ */
 function formatField(name: string, value: string): string[] {
   return value ? [foldLines(`${name}: ${value}`)] : [];
 }
@@ -46,7 +49,7 @@ function formatMailbox(name: string, address: string): string {
 }
 
 /** Spam filters distrust a display name that holds an address. */
-function spellAddress(address: string): string {
+function replaceAtSigns(address: string): string {
   return address.replaceAll('@', ' at ');
 }
 
@@ -57,7 +60,7 @@ function describeSender({name, address, isAligned}: Sender): string {
   const cleanName = [...name.replace(DECEPTIVE_NAME_TEXT, ' ').trim()]
     .slice(0, MAX_NAME_LENGTH)
     .join('');
-  const description = spellAddress(cleanName ? `${cleanName} (${address})` : address);
+  const description = replaceAtSigns(cleanName ? `${cleanName} (${address})` : address);
   return isAligned ? description : `Unverified sender: ${description}`;
 }
 
@@ -94,12 +97,13 @@ export function createForwardHeader(
   const [messageId] = copyFields(message, ['message-id']);
   // Gmail hides a message whose id it has seen, as when the owner tries their own alias.
   const isFromOwner = address.toLowerCase() === alias.forward_to;
-  const loopTokens = [computeToken(alias, 'loop'), ...getFieldValues(message, LOOP_HEADER)];
+  const earlierLoopTokens = getFieldValues(message, LOOP_HEADER).filter(isToken);
+  const loopTokens = [computeToken(alias, 'loop'), ...earlierLoopTokens];
   return [
     ...formatField('From', formatMailbox(describeSender(sender), getReplyAddress(alias, address))),
     ...formatField(
       'Reply-To',
-      replyTo ? formatMailbox(spellAddress(replyTo), getReplyAddress(alias, replyTo)) : '',
+      replyTo ? formatMailbox(replaceAtSigns(replyTo), getReplyAddress(alias, replyTo)) : '',
     ),
     `To: ${alias.value}`,
     date,

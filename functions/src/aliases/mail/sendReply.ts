@@ -5,7 +5,7 @@ import type {Dependencies} from '../../shared/dependencies';
 import {sendNotice} from '../../shared/notices';
 import {consumeRateLimit} from '../../shared/rateLimit';
 import {applyOncePerMessage} from '../counters';
-import {createReplyRefusalNotice, type ReplyRefusal} from '../notices';
+import {createReplyRefusalNotice, type ReplyRefusal} from '../mails';
 import {authenticateSender, type Sender} from './authenticateSender';
 import {containsAddress} from './containsAddress';
 import {

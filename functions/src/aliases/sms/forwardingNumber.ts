@@ -13,7 +13,7 @@ import {
   type CodeTarget,
 } from '../../shared/verificationCodes';
 import {createRefusal, getAliases, getForwardingNumberReference} from '../documents';
-import {createForwardingNumberNotice} from '../notices';
+import {createForwardingNumberNotice} from '../mails';
 import {submitToKannel} from './kannel';
 import {consumeSmsLimits, parseDestination} from './limits';
 import {isPoolNumber} from './numberPool';

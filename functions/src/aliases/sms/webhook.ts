@@ -24,7 +24,7 @@ const reportSchema = z.object({
 });
 
 /** Kannel cannot send a bearer token, but it turns the credentials in a URL into this header. */
-export const kannelGuard: Guard = (_dependencies, request) => {
+export const requireKannelSecret: Guard = (_dependencies, request) => {
   const credentials = `${WEBHOOK_USER}:${smsSettings.get().SMS_WEBHOOK_SECRET}`;
   if (!areSecretsEqual(request.get('authorization') ?? '', `Basic ${btoa(credentials)}`)) {
     throw new RequestError('unauthenticated', 'The webhook secret is missing or wrong', {

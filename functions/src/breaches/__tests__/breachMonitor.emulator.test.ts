@@ -20,9 +20,9 @@ beforeEach(async () => {
   user = await createTestUser();
 });
 
-const read = name => readUserCollection(dependencies, user, name);
-const add = address => addAddress(dependencies, user, {address});
-const checkNow = () => checkUserAddresses(dependencies, user);
+const readCollection = name => readUserCollection(dependencies, user, name);
+const addUserAddress = address => addAddress(dependencies, user, {address});
+const runCheck = () => checkUserAddresses(dependencies, user);
 const getLastCode = () => findCode(dependencies.sentMail.at(-1).text);
 
 describe('adding an address', () => {
@@ -30,28 +30,28 @@ describe('adding an address', () => {
     const address = createUniqueEmail();
     await publishBreach(dependencies, [address]);
 
-    await add(address);
-    await checkNow();
+    await addUserAddress(address);
+    await runCheck();
 
-    expect(await read('monitored_emails')).toMatchObject([
+    expect(await readCollection('monitored_emails')).toMatchObject([
       {verified: false, last_checked_at: null, known_breach_ids: []},
     ]);
-    expect(await read('breaches')).toEqual([]);
+    expect(await readCollection('breaches')).toEqual([]);
   });
 
   it('checks the address when its code is entered', async () => {
     const address = createUniqueEmail();
     await publishBreach(dependencies, [address.toUpperCase()]);
-    await add(address);
+    await addUserAddress(address);
 
     await verifyAddress(dependencies, user, {address, code: getLastCode()});
 
-    expect(await read('breaches')).toMatchObject([{name: 'Test Shop', resolved: false}]);
+    expect(await readCollection('breaches')).toMatchObject([{name: 'Test Shop', resolved: false}]);
   });
 
   it("refuses a code that was sent for another account's request", async () => {
     const address = createUniqueEmail();
-    await add(address);
+    await addUserAddress(address);
     dependencies.clock.advance(60_000);
     await addAddress(dependencies, await createTestUser(), {address});
 
@@ -61,25 +61,27 @@ describe('adding an address', () => {
   });
 
   it('needs no second code for the sign-in address', async () => {
-    expect(await add(user.email)).toEqual({state: 'verified'});
+    expect(await addUserAddress(user.email)).toEqual({state: 'verified'});
 
-    const [email] = await read('monitored_emails');
+    const [email] = await readCollection('monitored_emails');
     expect(email.last_checked_at).toBe(dependencies.clock.now());
     expect(email.checked_breach_count).toBeGreaterThan(0);
   });
 
   it('refuses a duplicate', async () => {
-    await add(user.email);
+    await addUserAddress(user.email);
 
-    await expect(add(user.email)).rejects.toMatchObject({details: {reason: 'already_monitored'}});
+    await expect(addUserAddress(user.email)).rejects.toMatchObject({
+      details: {reason: 'already_monitored'},
+    });
   });
 
   it('refuses the sixth address', async () => {
     for (let index = 0; index < 5; index++) {
-      await add(createUniqueEmail());
+      await addUserAddress(createUniqueEmail());
     }
 
-    await expect(add(createUniqueEmail())).rejects.toMatchObject({
+    await expect(addUserAddress(createUniqueEmail())).rejects.toMatchObject({
       details: {reason: 'monitored_email_limit'},
     });
   });
@@ -87,24 +89,26 @@ describe('adding an address', () => {
 
 describe('a check', () => {
   beforeEach(async () => {
-    await add(user.email);
+    await addUserAddress(user.email);
     await publishBreach(dependencies, [user.email]);
   });
 
   it('writes one card and one critical alert and sends one mail, also when run concurrently', async () => {
-    await Promise.all([checkNow(), checkNow()]);
-    await checkNow();
+    await Promise.all([runCheck(), runCheck()]);
+    await runCheck();
 
-    const cards = await read('breaches');
+    const cards = await readCollection('breaches');
     expect(cards).toHaveLength(1);
-    expect(await read('alerts')).toMatchObject([{severity: 'critical', ref_id: cards[0].id}]);
+    expect(await readCollection('alerts')).toMatchObject([
+      {severity: 'critical', ref_id: cards[0].id},
+    ]);
     expect(dependencies.sentMail).toMatchObject([{to: user.email}]);
   });
 
   it('sends one mail for several breaches', async () => {
     await publishBreach(dependencies, [user.email]);
 
-    expect(await checkNow()).toEqual({new_breach_count: 2});
+    expect(await runCheck()).toEqual({new_breach_count: 2});
 
     expect(dependencies.sentMail).toMatchObject([{subject: 'Your email was in 2 data leaks'}]);
   });
@@ -112,9 +116,11 @@ describe('a check', () => {
   it('names a sensitive breach in neither its alert nor the mail', async () => {
     await publishBreach(dependencies, [user.email], {name: 'Private Club', is_sensitive: true});
 
-    await checkNow();
+    await runCheck();
 
-    expect(JSON.stringify([await read('alerts'), dependencies.sentMail])).not.toContain('Private');
+    expect(JSON.stringify([await readCollection('alerts'), dependencies.sentMail])).not.toContain(
+      'Private',
+    );
   });
 
   it('sends a mail that could be neither sent nor queued at the next check, once', async () => {
@@ -122,19 +128,21 @@ describe('a check', () => {
     const tasks = {enqueue: () => Promise.reject(new Error())};
     await checkUserAddresses({...dependencies, mailer, tasks}, user);
 
-    await checkNow();
-    await checkNow();
+    await runCheck();
+    await runCheck();
 
     expect(dependencies.sentMail).toHaveLength(1);
   });
 
   it('is undone by removing the address', async () => {
-    await checkNow();
-    const [{id}] = await read('monitored_emails');
+    await runCheck();
+    const [{id}] = await readCollection('monitored_emails');
 
     await removeAddress(dependencies, user, {monitored_email_id: id});
 
-    const remaining = await Promise.all(['monitored_emails', 'breaches', 'alerts'].map(read));
+    const remaining = await Promise.all(
+      ['monitored_emails', 'breaches', 'alerts'].map(readCollection),
+    );
     expect(remaining.flat()).toEqual([]);
   });
 
@@ -146,7 +154,7 @@ describe('a check', () => {
 
     await getDependencies().tasks.enqueue(breachCheckQueue, {emails});
 
-    expect(await waitUntil(async () => (await read('breaches'))[0])).toMatchObject({
+    expect(await waitUntil(async () => (await readCollection('breaches'))[0])).toMatchObject({
       name: 'Test Shop',
     });
   });
@@ -156,8 +164,10 @@ it('records no check against an empty corpus', async () => {
   dependencies.firestore = getFirestore('empty-corpus');
   user = {...user, ...(await signInWithoutCode(dependencies, user.email, {id: 'phone'}))};
 
-  await add(user.email);
+  await addUserAddress(user.email);
 
-  await expect(checkNow()).rejects.toMatchObject({details: {reason: 'corpus_empty'}});
-  expect(await read('monitored_emails')).toMatchObject([{verified: true, last_checked_at: null}]);
+  await expect(runCheck()).rejects.toMatchObject({details: {reason: 'corpus_empty'}});
+  expect(await readCollection('monitored_emails')).toMatchObject([
+    {verified: true, last_checked_at: null},
+  ]);
 });

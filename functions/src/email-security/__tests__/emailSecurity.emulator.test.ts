@@ -27,7 +27,7 @@ const createFinding = (messageRef, overrides) =>
 const createOldFinding = (messageRef, overrides) =>
   createFinding(messageRef, {at: dependencies.clock.now() - DAY_MS, ...overrides});
 
-const report = (findings, status = 'in_progress') =>
+const reportScan = (findings, status = 'in_progress') =>
   recordScan(dependencies, user, {mailbox_id: mailbox.id, findings, scan_status: status});
 
 const getCollection = name => getUserCollection(dependencies.firestore, user.userId, name);
@@ -35,9 +35,9 @@ const getCollection = name => getUserCollection(dependencies.firestore, user.use
 const readCollection = name => readUserCollection(dependencies, user, name);
 
 it('raises one summary alert for the first pass', async () => {
-  await report([createOldFinding('a'), createOldFinding('b', {risk: 'medium'})]);
-  await report([createOldFinding('c', {risk: 'low'})], 'completed');
-  await report([], 'completed');
+  await reportScan([createOldFinding('a'), createOldFinding('b', {risk: 'medium'})]);
+  await reportScan([createOldFinding('c', {risk: 'low'})], 'completed');
+  await reportScan([], 'completed');
 
   expect(await readCollection('alerts')).toMatchObject([
     {severity: 'critical', title: '2 suspicious emails found in your inbox', ref_id: mailbox.id},
@@ -45,7 +45,7 @@ it('raises one summary alert for the first pass', async () => {
 });
 
 it('raises an info summary for a clean mailbox, and records the scan time', async () => {
-  await report([], 'completed');
+  await reportScan([], 'completed');
 
   expect(await readCollection('alerts')).toMatchObject([{severity: 'info'}]);
   expect(await readCollection('mailboxes')).toMatchObject([
@@ -58,7 +58,7 @@ it.each([
   ['medium', [{severity: 'warn'}]],
   ['low', []],
 ])('alerts at once on new %s-risk mail, also during the first pass', async (risk, expected) => {
-  await report([createFinding('a', {risk})]);
+  await reportScan([createFinding('a', {risk})]);
 
   expect(await readCollection('alerts')).toMatchObject(expected);
 });
@@ -66,34 +66,34 @@ it.each([
 it('stores a message once when reports repeat or overlap', async () => {
   const finding = createFinding('a');
 
-  await Promise.all([report([finding, finding]), report([finding])]);
+  await Promise.all([reportScan([finding, finding]), reportScan([finding])]);
 
   expect(await readCollection('email_findings')).toHaveLength(1);
   expect(await readCollection('alerts')).toHaveLength(1);
 });
 
 it("keeps the user's verdict when a message is reported again", async () => {
-  const {findings} = await report([createFinding('a')]);
+  const {findings} = await reportScan([createFinding('a')]);
   await getCollection('email_findings').doc(findings[0].id).update({user_verdict: 'safe'});
 
-  const response = await report([createFinding('a')]);
+  const response = await reportScan([createFinding('a')]);
 
   expect(response.findings).toMatchObject([{user_verdict: 'safe'}]);
 });
 
 it('mails at most one notice in 6 hours', async () => {
-  await report([createFinding('a')]);
-  await report([createFinding('b')]);
+  await reportScan([createFinding('a')]);
+  await reportScan([createFinding('b')]);
   dependencies.clock.advance(6 * HOUR_MS);
-  await report([createFinding('c')]);
+  await reportScan([createFinding('c')]);
 
   expect(dependencies.sentMail).toMatchObject([{to: user.email}, {to: user.email}]);
 });
 
 it('sets expired with one info alert', async () => {
-  await report([], 'access_expired');
+  await reportScan([], 'access_expired');
   dependencies.clock.advance(HOUR_MS);
-  await report([], 'access_expired');
+  await reportScan([], 'access_expired');
 
   expect(await readCollection('mailboxes')).toMatchObject([{status: 'expired'}]);
   expect(await readCollection('alerts')).toMatchObject([
@@ -102,7 +102,7 @@ it('sets expired with one info alert', async () => {
 });
 
 it('reconnects the same mailbox and marks its expiry alert read', async () => {
-  await report([], 'access_expired');
+  await reportScan([], 'access_expired');
 
   await saveMailbox(dependencies, user, GMAIL);
 
@@ -113,7 +113,7 @@ it('reconnects the same mailbox and marks its expiry alert read', async () => {
 it('refuses a report from a phone whose mailbox has moved to another', async () => {
   await saveMailbox(dependencies, await createTestUser({email: user.email}), GMAIL);
 
-  await expect(report([], 'access_expired')).rejects.toMatchObject({
+  await expect(reportScan([], 'access_expired')).rejects.toMatchObject({
     details: {reason: 'mailbox_on_other_device'},
   });
 });
@@ -128,7 +128,7 @@ it('refuses a sixth mailbox', async () => {
 });
 
 it('removes a mailbox with its findings and alerts', async () => {
-  await report([createFinding('a'), createOldFinding('b')], 'completed');
+  await reportScan([createFinding('a'), createOldFinding('b')], 'completed');
 
   await deleteMailbox(dependencies, user, {mailbox_id: mailbox.id});
 

@@ -13,9 +13,9 @@ import {getPeerCollection, readRegions} from '../documents';
 import {listVpnRegions, registerVpnPeer, removeVpnPeer} from '../entryPoints';
 import {hashGatewayToken} from '../gatewayTokens';
 import {readChangedLeases} from '../leases';
+import {vpnLifecycle} from '../lifecycle';
 import {deleteRegion, saveRegion} from '../regions';
 import {registerPeer} from '../registerPeer';
-import {vpnLifecycle} from '../removePeers';
 
 const dependencies = createTestDependencies();
 const createKey = () => randomBytes(32).toString('base64');
@@ -46,7 +46,7 @@ function createRequest(user, fields = {}) {
   return {device_id: user.deviceId, region_id: region.id, public_key: createKey(), ...fields};
 }
 
-function register(user, fields) {
+function registerDevice(user, fields) {
   return registerPeer(dependencies, user, createRequest(user, fields));
 }
 
@@ -75,11 +75,11 @@ describe('the entry points', () => {
     const client = await createSignedInClient();
     const otherRegion = await createRegion();
     const request = createRequest(client);
-    const sync = (token, cursor) =>
+    const syncGateway = (token, cursor) =>
       callFunction(createFunctionConnection(token), syncVpnGatewayCallable, {cursor});
 
     const config = await runCallable(registerVpnPeer, client, request);
-    const {cursor, leases} = await sync(region.token, null);
+    const {cursor, leases} = await syncGateway(region.token, null);
     expect(leases).toMatchObject([{holder: {public_key: request.public_key}}]);
     expect(config).toEqual({
       server_public_key: region.server_public_key,
@@ -87,11 +87,13 @@ describe('the entry points', () => {
       addresses: getTunnelCidrs(leases[0].host_number),
       gateway_address: '10.64.0.1',
     });
-    expect((await sync(otherRegion.token, null)).leases).toEqual([]);
-    await expect(sync(await client.getIdToken(), null)).rejects.toThrow('HTTP 401');
+    expect((await syncGateway(otherRegion.token, null)).leases).toEqual([]);
+    await expect(syncGateway(await client.getIdToken(), null)).rejects.toThrow('HTTP 401');
 
     await runCallable(removeVpnPeer, client, {device_id: client.deviceId});
-    expect((await sync(region.token, cursor)).leases).toEqual([{...leases[0], holder: null}]);
+    expect((await syncGateway(region.token, cursor)).leases).toEqual([
+      {...leases[0], holder: null},
+    ]);
   });
 });
 
@@ -100,15 +102,15 @@ describe('registerPeer', () => {
     const user = await createTestUser();
     const fields = {public_key: createKey()};
 
-    expect(await register(user, fields)).toEqual(await register(user, fields));
+    expect(await registerDevice(user, fields)).toEqual(await registerDevice(user, fields));
   });
 
   it("moves a device's peer to another region", async () => {
     const [user, otherRegion] = [await createTestUser(), await createRegion()];
     const fields = {public_key: createKey()};
-    await register(user, fields);
+    await registerDevice(user, fields);
 
-    await register(user, {...fields, region_id: otherRegion.id});
+    await registerDevice(user, {...fields, region_id: otherRegion.id});
 
     expect(await readHolders()).toEqual([]);
     expect(await readHolders(otherRegion.id)).toMatchObject([fields]);
@@ -116,9 +118,11 @@ describe('registerPeer', () => {
 
   it('admits 5 peers of a user when the last two race', async () => {
     const phones = await createPhones(MAX_VPN_PEERS_PER_USER + 1);
-    for (const phone of phones.slice(2)) await register(phone);
+    for (const phone of phones.slice(2)) await registerDevice(phone);
 
-    const results = await Promise.allSettled(phones.slice(0, 2).map(phone => register(phone)));
+    const results = await Promise.allSettled(
+      phones.slice(0, 2).map(phone => registerDevice(phone)),
+    );
 
     expect(results.flatMap(result => result.reason?.details.reason ?? [])).toEqual(['peer_limit']);
     expect(await readHolders()).toHaveLength(MAX_VPN_PEERS_PER_USER);
@@ -126,9 +130,9 @@ describe('registerPeer', () => {
 
   it("refuses another peer's public key", async () => {
     const fields = {public_key: createKey()};
-    await register(await createTestUser(), fields);
+    await registerDevice(await createTestUser(), fields);
 
-    await expect(register(await createTestUser(), fields)).rejects.toMatchObject({
+    await expect(registerDevice(await createTestUser(), fields)).rejects.toMatchObject({
       details: {reason: 'public_key_in_use'},
     });
   });
@@ -137,7 +141,7 @@ describe('registerPeer', () => {
     [{region_id: 'atlantis'}, 'unknown_region'],
     [{device_id: 'another-phone'}, 'unknown_device'],
   ])('refuses %j', async (fields, reason) => {
-    await expect(register(await createTestUser(), fields)).rejects.toMatchObject({
+    await expect(registerDevice(await createTestUser(), fields)).rejects.toMatchObject({
       details: {reason},
     });
   });
@@ -146,14 +150,16 @@ describe('registerPeer', () => {
     const user = await createTestUser();
     await endSession(dependencies, user);
 
-    await expect(register(user)).rejects.toMatchObject({details: {reason: 'session_revoked'}});
+    await expect(registerDevice(user)).rejects.toMatchObject({
+      details: {reason: 'session_revoked'},
+    });
   });
 });
 
 describe('removal', () => {
   it("follows the end of one phone's session", async () => {
     const phones = await createPhones(2);
-    for (const phone of phones) await register(phone);
+    for (const phone of phones) await registerDevice(phone);
 
     await endSession(dependencies, phones[0]);
 
@@ -162,7 +168,7 @@ describe('removal', () => {
 
   it('of every peer follows a deletion request', async () => {
     const phones = await createPhones(2);
-    for (const phone of phones) await register(phone);
+    for (const phone of phones) await registerDevice(phone);
 
     await vpnLifecycle.onDeletionRequested(dependencies, phones[0].userId);
 

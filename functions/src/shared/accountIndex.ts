@@ -1,7 +1,7 @@
 import type {DocumentReference, Firestore} from 'firebase-admin/firestore';
 import {idSchema} from '@porchlight/core/schemas/fields';
 import {z} from 'zod';
-import {computeSha256} from '../shared/keyedHash';
+import {computeSha256} from './keyedHash';
 
 export const accountIndexSchema = z.object({user_id: idSchema});
 
