@@ -77,14 +77,14 @@ const INTERCEPTION_ERROR_CODES = [-1202, -1203];
 /** Returns the MAC address in a link-local address of modified EUI-64 form (RFC 4291, appendix A). */
 function findMacAddress(address: string): string | null {
   const match =
-    /^fe80:[0:]*:([\da-f]{1,4}):([\da-f]{0,2})ff:fe([\da-f]{2}):([\da-f]{1,4})(%|$)/.exec(
+    /^fe80:[0:]*([\da-f]{0,4}):([\da-f]{0,2})ff:fe([\da-f]{2}):([\da-f]{1,4})(%|$)/.exec(
       address.toLowerCase(),
     );
   if (!match) {
     return null;
   }
   const [, first = '', second = '', third = '', fourth = ''] = match;
-  const firstGroup = (parseInt(first, 16) ^ 0x0200).toString(16).padStart(4, '0');
+  const firstGroup = (parseInt(`0${first}`, 16) ^ 0x0200).toString(16).padStart(4, '0');
   const digits = firstGroup + second.padStart(2, '0') + third + fourth.padStart(4, '0');
   return digits.replace(/(..)(?!$)/g, '$1:');
 }

@@ -25,7 +25,7 @@ it('recovers every MAC address from its link-local address', () => {
     );
   });
 
-  fc.assert(property, getRunParameters(300));
+  fc.assert(property, {...getRunParameters(300), examples: [[Uint8Array.of(2, 0, 0, 1, 2, 3)]]});
 });
 
 it.each([
