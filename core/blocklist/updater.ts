@@ -16,7 +16,10 @@ export interface BlocklistUpdater {
   getBlocklist(): Blocklist | null;
   /** Opens the stored list. A corrupt one counts as missing, and the next update replaces it. */
   load(): Promise<void>;
-  /** Rejects on a failed or corrupt download, and keeps the current list. */
+  /**
+   * Rejects on a failed or corrupt download, and keeps the current list. It also rejects if the new
+   * list cannot be stored, but then uses that list from memory.
+   */
   update(): Promise<void>;
   /** Calls `update` if the list is missing or a day old. It spaces out its own attempts. */
   updateIfDue(): Promise<void>;
@@ -29,7 +32,7 @@ export interface BlocklistUpdaterOptions {
 }
 
 const MISSING_LIST_RETRY_MS = MINUTE_MS;
-const STALE_LIST_RETRY_MS = HOUR_MS;
+const DEFAULT_RETRY_MS = HOUR_MS;
 
 function ignoreFormatError<T>(read: () => T): T | null {
   try {
@@ -45,6 +48,7 @@ export function createBlocklistUpdater(options: BlocklistUpdaterOptions): Blockl
   let blocklist: Blocklist | null = null;
   let pendingUpdate: Promise<void> | null = null;
   let lastAttemptAt = -Infinity;
+  let isLastDownloadCorrupt = false;
 
   async function downloadNewerList(base: Blocklist | null): Promise<Blocklist | null> {
     const bytes = await backend.downloadList(base?.id ?? null);
@@ -55,9 +59,15 @@ export function createBlocklistUpdater(options: BlocklistUpdaterOptions): Blockl
 
   async function replaceList(): Promise<void> {
     lastAttemptAt = clock.now();
-    const newerList = await downloadNewerList(blocklist);
+    const newerList = await downloadNewerList(blocklist).catch((error: unknown) => {
+      isLastDownloadCorrupt = error instanceof BlocklistFormatError;
+      throw error;
+    });
     if (newerList === null) return;
-    const storedBytes = await store.write(newerList.bytes);
+    const storedBytes = await store.write(newerList.bytes).catch((error: unknown) => {
+      blocklist = newerList;
+      throw error;
+    });
     blocklist = storedBytes === newerList.bytes ? newerList : openBlocklist(storedBytes);
   }
 
@@ -71,9 +81,12 @@ export function createBlocklistUpdater(options: BlocklistUpdaterOptions): Blockl
   /** Differences are absolute so that a wrong clock cannot suspend updates. */
   function isUpdateDue(): boolean {
     const sinceAttemptMs = Math.abs(clock.now() - lastAttemptAt);
-    if (blocklist === null) return sinceAttemptMs >= MISSING_LIST_RETRY_MS;
+    if (blocklist === null) {
+      // A corrupt download, such as one in a later format, costs megabytes at each attempt.
+      return sinceAttemptMs >= (isLastDownloadCorrupt ? DEFAULT_RETRY_MS : MISSING_LIST_RETRY_MS);
+    }
     const ageMs = Math.abs(clock.now() - blocklist.builtAt);
-    return ageMs >= DAY_MS && sinceAttemptMs >= STALE_LIST_RETRY_MS;
+    return ageMs >= DAY_MS && sinceAttemptMs >= DEFAULT_RETRY_MS;
   }
 
   return {

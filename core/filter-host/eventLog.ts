@@ -36,22 +36,21 @@ export interface EventLog {
 
 export function createEventLog(host: TunnelHost): EventLog {
   const getNotification = createBlockNotifier(() => host.clock.now());
-  /** The file's content. Only the tunnel writes it, so it is read and validated once. */
-  let storedEvents: BlockEvent[] | null = null;
-  let unstoredEvents: BlockEvent[] = [];
+  /** Only the tunnel writes the file, so it is read once. Events outlive a failed write here. */
+  let loggedEvents: BlockEvent[] | null = null;
+  let queuedEvents: BlockEvent[] = [];
 
   const rewriteFile = coalesceTask(createSerialQueue(), async () => {
-    storedEvents ??= (await readJsonFile(host, EVENTS_FILE)) ?? [];
+    loggedEvents ??= (await readJsonFile(host, EVENTS_FILE)) ?? [];
     const acknowledgedIds = new Set(await readJsonFile(host, ACKNOWLEDGED_IDS_FILE));
-    const storedIds = new Set(storedEvents.map(event => event.id));
-    const addedEvents = unstoredEvents.filter(event => !storedIds.has(event.id));
-    unstoredEvents = [];
-    const events = [...storedEvents, ...addedEvents]
+    const loggedIds = new Set(loggedEvents.map(event => event.id));
+    const addedEvents = queuedEvents.filter(event => !loggedIds.has(event.id));
+    queuedEvents = [];
+    loggedEvents = [...loggedEvents, ...addedEvents]
       .filter(event => !acknowledgedIds.has(event.id))
       .slice(-MAX_STORED_EVENT_COUNT);
     try {
-      await writeJsonFile(host, EVENTS_FILE, events);
-      storedEvents = events;
+      await writeJsonFile(host, EVENTS_FILE, loggedEvents);
     } finally {
       // With a full disk, an unexplained block would look like a broken connection.
       for (const notification of addedEvents.map(getNotification)) {
@@ -63,7 +62,7 @@ export function createEventLog(host: TunnelHost): EventLog {
   return {
     add(events) {
       if (events.length === 0) return Promise.resolve();
-      unstoredEvents = [...unstoredEvents, ...events].slice(-MAX_STORED_EVENT_COUNT);
+      queuedEvents = [...queuedEvents, ...events].slice(-MAX_STORED_EVENT_COUNT);
       return rewriteFile();
     },
     removeAcknowledged: rewriteFile,

@@ -1,4 +1,4 @@
-import {DAY_MS, HOUR_MS} from '../../time';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../time';
 import {createBlocklistBackend} from '../backendClient';
 import {createDelta} from '../delta';
 import {createBlocklistUpdater, createMemoryBlocklistStore} from '../updater';
@@ -26,12 +26,19 @@ async function createUpdater({storedBytes = oldList.bytes, replies = []}) {
 }
 
 describe('createBlocklistUpdater', () => {
-  it('sends the entity tag and keeps the list on 304', async () => {
+  it('sends the id of its list as the entity tag', async () => {
     const {updater, requests} = await createUpdater({});
 
     await updater.update();
 
     expect(requests[0].headers['If-None-Match']).toBe(`"${oldList.id}"`);
+  });
+
+  it('keeps the list on 304', async () => {
+    const {updater} = await createUpdater({replies: [{status: 304}]});
+
+    await updater.update();
+
     expect(updater.getBlocklist().id).toBe(oldList.id);
   });
 
@@ -78,6 +85,34 @@ describe('createBlocklistUpdater', () => {
     await updater.updateIfDue();
 
     expect(updater.getBlocklist().id).toBe(newList.id);
+  });
+
+  it('uses a list that it cannot store', async () => {
+    const replies = [{body: newList.bytes}];
+    const {updater, store} = await createUpdater({storedBytes: null, replies});
+    jest.spyOn(store, 'write').mockRejectedValue(new Error('ENOSPC'));
+
+    await expect(updater.update()).rejects.toThrow('ENOSPC');
+
+    expect(updater.getBlocklist().id).toBe(newList.id);
+  });
+
+  it.each([
+    ['a minute', 'a server error', {status: 503}, MINUTE_MS],
+    ['an hour', 'a corrupt download', {body: newList.bytes.subarray(1)}, HOUR_MS],
+  ])('retries a missing list %s after %s', async (_delay, _name, reply, delayMs) => {
+    const replies = [reply, {body: newList.bytes}];
+    const {updater, clock, requests} = await createUpdater({storedBytes: null, replies});
+    await expect(updater.updateIfDue()).rejects.toThrow();
+    const requestCounts = [];
+
+    for (const elapsedMs of [delayMs - 1, delayMs]) {
+      clock.now.mockReturnValue(BUILT_AT + elapsedMs);
+      await updater.updateIfDue();
+      requestCounts.push(requests.length);
+    }
+
+    expect(requestCounts).toEqual([1, 2]);
   });
 
   it('asks for a new list after a day, and then hourly', async () => {

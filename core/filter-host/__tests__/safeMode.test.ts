@@ -102,11 +102,24 @@ describe('a block', () => {
     expect(phone.getNotificationIds()).toEqual(['block:bad.test']);
   });
 
+  it('is stored with the next one once the disk has space again', async () => {
+    await phone.apply();
+    phone.isDiskFull = true;
+    await phone.resolveName('first.bad.test');
+    phone.isDiskFull = false;
+
+    await phone.resolveName('second.bad.test');
+
+    const events = await readPendingEvents(phone);
+    expect(events.map(({domain}) => domain)).toEqual(['first.bad.test', 'second.bad.test']);
+  });
+
   it('replaces the oldest event once the log is full', async () => {
     await phone.apply();
 
-    for (let index = 0; index <= MAX_STORED_EVENT_COUNT; index++)
+    for (let index = 0; index <= MAX_STORED_EVENT_COUNT; index++) {
       await phone.resolveName(`h${index}.bad.test`);
+    }
 
     const events = await readPendingEvents(phone);
     expect([events.length, events[0].domain]).toEqual([MAX_STORED_EVENT_COUNT, 'h1.bad.test']);
