@@ -1,7 +1,6 @@
-import {copyFile, mkdir, readdir, writeFile} from 'node:fs/promises';
+import {copyFile, mkdir, readdir, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import type {BuildOptions} from 'esbuild';
-import {build} from 'esbuild';
+import {build, type BuildOptions} from 'esbuild';
 import manifest from '../../functions/package.json';
 
 const SOURCE_DIRECTORY = path.resolve(__dirname, '../../functions');
@@ -25,6 +24,23 @@ export const FUNCTIONS_BUILD_OPTIONS: BuildOptions = {
   logLevel: 'warning',
 };
 
+async function listEnvironmentFiles(directory: string): Promise<string[]> {
+  return (await readdir(directory)).filter(fileName => fileName.startsWith('.env'));
+}
+
+/** Also deletes the copies of removed files, whose settings would otherwise still be deployed. */
+export async function syncEnvironmentFiles(
+  sourceDirectory: string,
+  outputDirectory: string,
+): Promise<void> {
+  for (const fileName of await listEnvironmentFiles(outputDirectory)) {
+    await rm(path.join(outputDirectory, fileName));
+  }
+  for (const fileName of await listEnvironmentFiles(sourceDirectory)) {
+    await copyFile(path.join(sourceDirectory, fileName), path.join(outputDirectory, fileName));
+  }
+}
+
 /** Writes functions/dist: a package that installs and deploys without this repository. */
 export async function buildFunctionsBundle(): Promise<void> {
   await mkdir(FUNCTIONS_OUTPUT_DIRECTORY, {recursive: true});
@@ -34,12 +50,5 @@ export async function buildFunctionsBundle(): Promise<void> {
     path.join(FUNCTIONS_OUTPUT_DIRECTORY, 'package.json'),
     JSON.stringify({name, version, main: 'index.js', dependencies: REGISTRY_DEPENDENCIES}, null, 2),
   );
-  for (const fileName of await readdir(SOURCE_DIRECTORY)) {
-    if (fileName.startsWith('.env')) {
-      await copyFile(
-        path.join(SOURCE_DIRECTORY, fileName),
-        path.join(FUNCTIONS_OUTPUT_DIRECTORY, fileName),
-      );
-    }
-  }
+  await syncEnvironmentFiles(SOURCE_DIRECTORY, FUNCTIONS_OUTPUT_DIRECTORY);
 }
