@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {Callable} from '../api/callable';
 import {BLOCKLIST_FUNCTION_NAME, checkUrlCallable, type CloudBucket} from '../api/blocklist';
+import {decodeJson} from '../jsonBytes';
 import {MINUTE_MS, SECOND_MS} from '../time';
 
 export interface HttpRequest {
@@ -39,11 +40,6 @@ const CALL_TIMEOUT_MS = 10 * SECOND_MS;
 
 const callableReplySchema = z.object({result: z.unknown()});
 
-/** Bare engines have no TextDecoder, and these replies are ASCII. */
-function decodeAscii(bytes: Uint8Array): string {
-  return Array.from(bytes, byte => String.fromCharCode(byte)).join('');
-}
-
 /** Speaks the callable protocol, for hosts that have no Firebase SDK. */
 export async function callFunction<Request extends z.ZodType, Response extends z.ZodType>(
   {functionsUrl, sendHttpRequest, getAuthHeaders}: BlocklistBackendOptions,
@@ -58,7 +54,7 @@ export async function callFunction<Request extends z.ZodType, Response extends z
     timeoutMs: CALL_TIMEOUT_MS,
   });
   if (status !== 200) throw new Error(`${name} answered HTTP ${status}`);
-  return responseSchema.parse(callableReplySchema.parse(JSON.parse(decodeAscii(body))).result);
+  return responseSchema.parse(callableReplySchema.parse(decodeJson(body)).result);
 }
 
 export function createBlocklistBackend(options: BlocklistBackendOptions): BlocklistBackend {

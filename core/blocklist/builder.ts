@@ -7,7 +7,7 @@ import {listHostKeys} from './keys';
 import {encodeList} from './listFormat';
 
 /** Keeps the list under 8,000,000 bytes. The cloud check covers the rest of the catalog. */
-export const MAX_RECORD_COUNT = 1_050_000;
+const MAX_RECORD_COUNT = 1_050_000;
 
 interface Candidate {
   hash: number;

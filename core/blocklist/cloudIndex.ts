@@ -1,9 +1,9 @@
-import {bytesToHex} from '@noble/hashes/utils.js';
+import {bytesToHex, createView} from '@noble/hashes/utils.js';
 import type {CloudBucket} from '../api/blocklist';
 import type {Blocklist} from './blocklist';
 import {getKeyHost, type Catalog} from './catalog';
 import {CLOUD_PREFIX_BYTES, getCloudPrefix, hashCloudKey} from './cloudHash';
-import {createView, HEADER_BYTES, readHeader, writeHeader} from './container';
+import {HEADER_BYTES, readHeader, writeHeader} from './container';
 import {ALLOWED_CODE, CODE_MASK} from './entry';
 import {listHostKeys} from './keys';
 

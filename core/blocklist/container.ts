@@ -1,3 +1,4 @@
+import {createView} from '@noble/hashes/utils.js';
 import {computeChecksum} from './hash';
 
 /** The header shared by the blocklist's files; docs/safe-mode.md has the layout. */
@@ -20,10 +21,6 @@ export interface FileHeader {
   checksum: number;
   recordCount: number;
   builtAt: number;
-}
-
-export function createView(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
 
 export function isFileKind(bytes: Uint8Array, kind: FileKind): boolean {

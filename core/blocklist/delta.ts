@@ -1,5 +1,6 @@
+import {createView} from '@noble/hashes/utils.js';
 import {createBlocklist, type Blocklist} from './blocklist';
-import {BlocklistFormatError, createView, readHeader, writeHeader} from './container';
+import {BlocklistFormatError, readHeader, writeHeader} from './container';
 import {NO_VALUE} from './entry';
 import {
   finalizeList,

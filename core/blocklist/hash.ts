@@ -6,7 +6,7 @@ const DOT = 0x2e;
 type HashVisitor = (high: number, low: number, suffixIndex: number) => void;
 
 /** The MurmurHash3 finalizer. */
-function avalanche(state: number): number {
+function mixBits(state: number): number {
   const first = Math.imul(state ^ (state >>> 16), 0x85ebca6b);
   const second = Math.imul(first ^ (first >>> 13), 0xc2b2ae35);
   return second ^ (second >>> 16);
@@ -24,8 +24,8 @@ export function visitSuffixHashes(key: string, visit: HashVisitor): void {
     const charCode = index < 0 ? DOT : key.charCodeAt(index);
     if (charCode === DOT) {
       if (!isLastLabel || index < 0) {
-        const high = avalanche(first ^ avalanche(second));
-        visit(high >>> 0, avalanche(second + high) >>> (32 - HASH_LOW_BIT_COUNT), index + 1);
+        const high = mixBits(first ^ mixBits(second));
+        visit(high >>> 0, mixBits(second + high) >>> (32 - HASH_LOW_BIT_COUNT), index + 1);
       }
       isLastLabel = false;
     }
@@ -69,5 +69,5 @@ export function computeChecksum(bytes: Uint8Array): number {
     fourth = imul(fourth ^ (fourth >>> 15) ^ words[index + 3]!, 0x9e3779b1);
   }
   const remainder = [first, second, third, fourth, ...bytes.subarray(wordCount * 4)];
-  return remainder.reduce((state, value) => avalanche(state ^ value), 0) >>> 0;
+  return remainder.reduce((state, value) => mixBits(state ^ value), 0) >>> 0;
 }

@@ -1,9 +1,10 @@
-import {createView, HEADER_BYTES, writeHeader, type FileHeader} from './container';
+import {createView} from '@noble/hashes/utils.js';
+import {HEADER_BYTES, writeHeader, type FileHeader} from './container';
 import {NO_VALUE, VALUE_BIT_COUNT, VALUE_MASK} from './entry';
 import {HASH_LOW_BIT_COUNT} from './hash';
 
 /** A record is a 52-bit hash followed by a 4-bit value, big-endian. Records are sorted by hash. */
-export const RECORD_BYTES = 7;
+const RECORD_BYTES = 7;
 const INDEX_SLOT_BYTES = 4;
 const MAX_MEAN_BUCKET_SIZE = 16;
 const HASH_LOW_RANGE = 2 ** HASH_LOW_BIT_COUNT;

@@ -21,8 +21,8 @@ import {createFilterReporter, type FilterReporterOptions} from './filterReporter
 import {
   isCanaryHost,
   isResolverDiscoveryHost,
-  judgeAliasTargets,
-  judgeHost,
+  findAliasBlock,
+  getHostVerdict,
   type Block,
   type HostSignals,
 } from './hostPolicy';
@@ -122,18 +122,18 @@ export function createDnsFilter(options: DnsFilterOptions): DnsFilter {
       return response;
     }
 
-    const localVerdict = judgeHost(host, getBlocklist(), settings, options);
+    const localVerdict = getHostVerdict(host, getBlocklist(), settings, options);
     if (typeof localVerdict === 'object') return blockQuery(query, host, localVerdict);
 
-    const forwarding = forwardQuery(query, transport);
+    const upstreamPromise = forwardQuery(query, transport);
     const cloudBlock = localVerdict === 'unknown' ? await checkCloud(host, settings) : null;
     if (cloudBlock) return blockQuery(query, host, cloudBlock);
 
-    const {response, targets} = await forwarding;
+    const {response, targets} = await upstreamPromise;
     const checkedTargets = targets.filter(
       target => !findTemporaryOverride(settings.overrides, target, clock.now()),
     );
-    const aliasBlock = judgeAliasTargets(host, checkedTargets, getBlocklist(), settings);
+    const aliasBlock = findAliasBlock(host, checkedTargets, getBlocklist(), settings);
     return aliasBlock ? blockQuery(query, host, aliasBlock) : response;
   }
 

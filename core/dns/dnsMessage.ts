@@ -1,5 +1,5 @@
-import {answer as recordCodec, name as nameCodec} from '@dnsquery/dns-packet';
-import {createView} from '../blocklist/container';
+import {answer as recordCodec, name as nameCodec, type Answer} from '@dnsquery/dns-packet';
+import {concatBytes, createView} from '@noble/hashes/utils.js';
 
 /**
  * Reads only the framing of a DNS message (RFC 1035, section 4). Record data stays opaque, so
@@ -20,12 +20,14 @@ const TRUNCATED_FLAG = 0x0200;
 const RECURSION_DESIRED_FLAG = 0x0100;
 const RECURSION_AVAILABLE_FLAG = 0x0080;
 
+export const DNS_PORT = 53;
+
 const RECORD_TYPES = {cname: 5, opt: 41, svcb: 64, https: 65};
 export const RESPONSE_CODES = {noError: 0, formErr: 1, servFail: 2, nxDomain: 3, notImp: 4};
 
 const MIN_UDP_PAYLOAD_BYTES = 512;
 /** Fits the minimum IPv6 MTU without fragmentation. */
-export const MAX_UDP_PAYLOAD_BYTES = 1232;
+const MAX_UDP_PAYLOAD_BYTES = 1232;
 
 /** Clients cache a negative answer for this long, which is how late an override takes effect. */
 const NEGATIVE_TTL_SECONDS = 1;
@@ -99,6 +101,10 @@ export function hasQueryHeader(bytes: Uint8Array): boolean {
 
 export function hasStandardOpcode(bytes: Uint8Array): boolean {
   return (readFlags(bytes) & OPCODE_MASK) === 0;
+}
+
+export function readQuestionType({bytes, questionEnd}: DnsQuery): number {
+  return createView(bytes).getUint16(questionEnd - QUESTION_FIELDS_BYTES);
 }
 
 export function isTruncated(response: Uint8Array): boolean {
@@ -175,6 +181,15 @@ export function createNegativeResponse(query: DnsQuery, responseCode: number): U
   response.set(NEGATIVE_SOA_RECORD, query.questionEnd);
   createView(response).setUint16(AUTHORITY_COUNT_OFFSET, 1);
   return writeResponseFlags(response, responseCode);
+}
+
+export function createAnswerResponse(query: DnsQuery, answers: readonly Answer[]): Uint8Array {
+  const response = concatBytes(
+    copyMessageStart(query.bytes, query.questionEnd),
+    ...answers.map(answer => recordCodec.encode(answer)),
+  );
+  createView(response).setUint16(ANSWER_COUNT_OFFSET, answers.length);
+  return writeResponseFlags(response, RESPONSE_CODES.noError);
 }
 
 /** Drops the optional sections of an oversized response, and sets TC only if that is not enough. */

@@ -14,8 +14,6 @@ export interface FilterReporterOptions {
   clock: Clock;
   /** Called once for each site in DEDUPLICATION_WINDOW_MS. */
   onBlockEvent: (event: BlockEvent) => void;
-  /** Called with the earlier event for each block that was deduplicated. */
-  onRepeatedBlock?: (event: BlockEvent) => void;
   /** Called when a site was allowed without a cloud verdict, deduplicated in the same way. */
   onUnchecked: () => void;
 }
@@ -27,37 +25,35 @@ export interface FilterReporter {
 
 export function createFilterReporter(options: FilterReporterOptions): FilterReporter {
   const {deviceId, clock} = options;
-  const recentEvents = new QuickLRU<string, BlockEvent>({maxSize: MAX_TRACKED_HOST_COUNT});
+  const blockTimes = new QuickLRU<string, number>({maxSize: MAX_TRACKED_HOST_COUNT});
   const uncheckedTimes = new QuickLRU<string, number>({maxSize: MAX_TRACKED_HOST_COUNT});
-  const isRecent = (at: number) => Math.abs(clock.now() - at) < DEDUPLICATION_WINDOW_MS;
+
+  /** Returns false, and records nothing, if `key` was recorded within the window. */
+  function recordIfNew(times: QuickLRU<string, number>, key: string): boolean {
+    const now = clock.now();
+    if (Math.abs(now - (times.get(key) ?? -Infinity)) < DEDUPLICATION_WINDOW_MS) return false;
+    times.set(key, now);
+    return true;
+  }
 
   return {
     reportBlock(host, block) {
-      const recentEvent = recentEvents.get(removeWwwPrefix(host));
-      if (recentEvent && isRecent(recentEvent.at)) {
-        options.onRepeatedBlock?.(recentEvent);
-        return;
-      }
+      if (!recordIfNew(blockTimes, removeWwwPrefix(host))) return;
       const at = clock.now();
       // Bare engines have no `crypto`, and the id only has to be unique on one phone.
       const id = `${at.toString(36)}-${Math.random().toString(36).slice(2)}`;
-      const event: BlockEvent = {
+      options.onBlockEvent({
         id,
         device_id: deviceId,
         domain: host,
         action: 'blocked',
         at,
         ...block,
-      };
-      recentEvents.set(removeWwwPrefix(host), event);
-      options.onBlockEvent(event);
+      });
     },
 
     reportUnchecked(host) {
-      const domain = getRegistrableDomain(host);
-      if (isRecent(uncheckedTimes.get(domain) ?? -Infinity)) return;
-      uncheckedTimes.set(domain, clock.now());
-      options.onUnchecked();
+      if (recordIfNew(uncheckedTimes, getRegistrableDomain(host))) options.onUnchecked();
     },
   };
 }

@@ -34,7 +34,7 @@ function isAllowlisted(host: string, blocklist: Blocklist | null): boolean {
 }
 
 /** Applies the stages that need no network, in order: the list, well-known hosts, the signals. */
-export function judgeHost(
+export function getHostVerdict(
   host: string,
   blocklist: Blocklist | null,
   settings: FilterSettings,
@@ -51,10 +51,10 @@ export function judgeHost(
 }
 
 /**
- * Judges the names that `host` is an alias of. Only the list applies, because the generated names
+ * Checks the names that `host` is an alias of. Only the list applies, because the generated names
  * of content delivery networks resemble phishing hosts.
  */
-export function judgeAliasTargets(
+export function findAliasBlock(
   host: string,
   targets: readonly string[],
   blocklist: Blocklist | null,

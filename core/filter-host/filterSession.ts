@@ -3,7 +3,7 @@ import type {LocalFilter, LocalFilterOptions} from './localFilter';
 import {createPacketRouter} from './packetRouter';
 
 /** A filter that met an error within this time does not count as protection. */
-export const FILTER_ERROR_MEMORY_MS = MINUTE_MS;
+const FILTER_ERROR_WINDOW_MS = MINUTE_MS;
 const STABLE_AFTER_MS = MINUTE_MS;
 
 export interface FilterSessionOptions extends Omit<LocalFilterOptions, 'onError'> {
@@ -38,7 +38,7 @@ export function startFilterSession(options: FilterSessionOptions): FilterSession
   }
 
   // Imported on demand, so that the model and the suffix list take no memory beside WireGuard.
-  const loading = import('./localFilter')
+  const loadPromise = import('./localFilter')
     .then(({loadLocalFilter}) => loadLocalFilter({...filterOptions, onError}))
     .then(loadedFilter => {
       filter = loadedFilter;
@@ -49,13 +49,13 @@ export function startFilterSession(options: FilterSessionOptions): FilterSession
   /** A query that arrives while the list loads waits for it, and so never passes unfiltered. */
   const resolveQuery: LocalFilter['resolveQuery'] = (message, transport) =>
     filter?.resolveQuery(message, transport) ??
-    loading.then(() => filter?.resolveQuery(message, transport) ?? null);
+    loadPromise.then(() => filter?.resolveQuery(message, transport) ?? null);
 
   return {
     kind: 'filter',
     getStatus() {
       if (filter === null) return 'starting';
-      const isErrorRecent = Math.abs(host.clock.now() - lastErrorAt) < FILTER_ERROR_MEMORY_MS;
+      const isErrorRecent = Math.abs(host.clock.now() - lastErrorAt) < FILTER_ERROR_WINDOW_MS;
       return isErrorRecent ? 'failing' : 'filtering';
     },
     isStable: () => Math.abs(host.clock.now() - startedAt) >= STABLE_AFTER_MS,
@@ -66,7 +66,7 @@ export function startFilterSession(options: FilterSessionOptions): FilterSession
     }),
     handleNetworkChange: () => filter?.handleNetworkChange(),
     reloadBlocklist() {
-      loading
+      loadPromise
         .then(() => filter?.reloadBlocklist())
         .catch(error => host.logError('list_load_failed', error));
     },

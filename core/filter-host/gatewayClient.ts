@@ -9,7 +9,7 @@ import {
 } from '../api/vpnGateway';
 import type {VpnPeerConfig} from '../schemas/tunnelConfig';
 import {SECOND_MS} from '../time';
-import {encodeJson} from './jsonBytes';
+import {encodeJson} from '../jsonBytes';
 import type {TunnelHost} from './tunnelHost';
 
 const RESPONSE_MARGIN_MS = 10 * SECOND_MS;
@@ -44,8 +44,9 @@ export async function syncWithGateway(
     await host.exchangeTcp(target, concatBytes(utf8.decode(header + HEADER_END), body)),
   );
   const status = /^HTTP\/1\.[01] (\d{3})/.exec(response)?.[1];
-  if (status !== '200')
+  if (status !== '200') {
     throw new Error(`${PEER_SYNC_PATH} answered HTTP ${status ?? 'without a status'}`);
+  }
   const responseBody = response.slice(response.indexOf(HEADER_END) + HEADER_END.length);
   return peerSyncResponseSchema.parse(JSON.parse(responseBody));
 }

@@ -3,7 +3,7 @@ import type {VpnStatistics} from './hostProtocol';
 
 export const HANDSHAKE_TIMEOUT_MS = 30 * SECOND_MS;
 /** A live peer answers data within 10 s, and WireGuard begins new handshakes after 15 s. */
-export const RECONNECTING_AFTER_MS = 15 * SECOND_MS;
+const RECONNECTING_AFTER_MS = 15 * SECOND_MS;
 /** Keepalives are 32 bytes each and get no answer. Data and handshakes are larger. */
 const MAX_KEEPALIVE_BYTES_PER_SAMPLE = 64;
 

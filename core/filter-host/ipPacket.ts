@@ -1,4 +1,4 @@
-import {createView} from '../blocklist/container';
+import {createView} from '@noble/hashes/utils.js';
 
 /** IPv4 (RFC 791), UDP (RFC 768) and TCP (RFC 9293) framing. The tunnel's resolver is IPv4 only. */
 const IPV4_HEADER_BYTES = 20;

@@ -5,9 +5,9 @@ import type {TunnelNotification} from './hostProtocol';
 const SAFE_MODE_URL = 'porchlight://safe-mode';
 const VPN_URL = 'porchlight://vpn';
 
-export const MAX_BLOCK_NOTIFICATIONS_PER_MINUTE = 3;
+const MAX_BLOCK_NOTIFICATIONS_PER_MINUTE = 3;
 /** Links that an app prefetches look like visits, and a page may retry a blocked host for hours. */
-export const MAX_SITE_NOTIFICATIONS_PER_HOUR = 3;
+const MAX_SITE_NOTIFICATIONS_PER_HOUR = 3;
 
 const BLOCK_TITLES: Record<BlockCategory, string> = {
   phishing: 'Porchlight blocked a phishing site',
@@ -33,21 +33,23 @@ function createBlockNotification({id, domain, category}: BlockEvent): TunnelNoti
 export function createBlockNotifier(
   getTime: () => number,
 ): (event: BlockEvent) => TunnelNotification | null {
-  let recent: {id: string; domain: string; at: number}[] = [];
+  let recentNotifications: {id: string; domain: string; at: number}[] = [];
   return event => {
     const now = getTime();
-    recent = recent.filter(({at}) => Math.abs(now - at) < HOUR_MS);
+    recentNotifications = recentNotifications.filter(({at}) => Math.abs(now - at) < HOUR_MS);
     // The gateway repeats an event until the phone has stored it.
-    if (recent.some(({id}) => id === event.id)) return null;
-    const lastMinuteCount = recent.filter(({at}) => Math.abs(now - at) < MINUTE_MS).length;
-    const siteCount = recent.filter(({domain}) => domain === event.domain).length;
+    if (recentNotifications.some(({id}) => id === event.id)) return null;
+    const lastMinuteCount = recentNotifications.filter(
+      ({at}) => Math.abs(now - at) < MINUTE_MS,
+    ).length;
+    const siteCount = recentNotifications.filter(({domain}) => domain === event.domain).length;
     if (
       lastMinuteCount >= MAX_BLOCK_NOTIFICATIONS_PER_MINUTE ||
       siteCount >= MAX_SITE_NOTIFICATIONS_PER_HOUR
     ) {
       return null;
     }
-    recent.push({id: event.id, domain: event.domain, at: now});
+    recentNotifications.push({id: event.id, domain: event.domain, at: now});
     return createBlockNotification(event);
   };
 }

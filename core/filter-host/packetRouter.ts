@@ -1,6 +1,7 @@
 import type {DnsFilter} from '../dns/dnsFilter';
+import {DNS_PORT} from '../dns/dnsMessage';
 import {encodePacket, parsePacket, reverseFlow, type UdpDatagram} from './ipPacket';
-import {createTcpResponder, DNS_PORT} from './tcpResponder';
+import {createTcpResponder} from './tcpResponder';
 
 /** Bounds memory while the upstream resolver is slow. Clients repeat a dropped query. */
 export const MAX_PENDING_DATAGRAM_COUNT = 512;

@@ -6,7 +6,7 @@ import {
 } from '../blocklist/backendClient';
 import type {BackendConfig} from '../schemas/tunnelConfig';
 import {MINUTE_MS, SECOND_MS} from '../time';
-import {decodeJson} from './jsonBytes';
+import {decodeJson} from '../jsonBytes';
 
 const TOKEN_TIMEOUT_MS = 10 * SECOND_MS;
 const TOKEN_EXPIRY_MARGIN_MS = 5 * MINUTE_MS;

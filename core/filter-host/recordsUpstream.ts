@@ -1,28 +1,17 @@
-import {name as nameCodec} from '@dnsquery/dns-packet';
-import {concatBytes} from '@noble/hashes/utils.js';
+import type {Answer} from '@dnsquery/dns-packet';
 import {base64} from '@scure/base';
-import {createView} from '../blocklist/container';
-import {createNegativeResponse, parseQuery, RESPONSE_CODES} from '../dns/dnsMessage';
+import {
+  createAnswerResponse,
+  createNegativeResponse,
+  parseQuery,
+  readQuestionType,
+  RESPONSE_CODES,
+} from '../dns/dnsMessage';
 import type {DnsRecord} from './hostProtocol';
 
-const ANSWER_COUNT_OFFSET = 6;
-const AUTHORITY_COUNT_OFFSET = 8;
-const QUESTION_FIELDS_BYTES = 4;
-const RECORD_FIELDS_BYTES = 10;
-const INTERNET_CLASS = 1;
-
-function encodeRecord(record: DnsRecord): Uint8Array {
-  const name = nameCodec.encode(record.name);
-  const data = base64.decode(record.data);
-  const bytes = new Uint8Array(name.length + RECORD_FIELDS_BYTES + data.length);
-  const view = createView(bytes);
-  bytes.set(name);
-  view.setUint16(name.length, record.type);
-  view.setUint16(name.length + 2, INTERNET_CLASS);
-  view.setUint32(name.length + 4, record.ttl);
-  view.setUint16(name.length + 8, data.length);
-  bytes.set(data, name.length + RECORD_FIELDS_BYTES);
-  return bytes;
+/** The library copies the data of an `UNKNOWN_<number>` type unchanged. Its types omit these. */
+function toAnswer({name, type, ttl, data}: DnsRecord): Answer {
+  return {name, type: `UNKNOWN_${type}`, ttl, data: base64.decode(data)} as unknown as Answer;
 }
 
 /**
@@ -35,15 +24,10 @@ export async function resolveFromRecords(
 ): Promise<Uint8Array> {
   const query = parseQuery(message);
   if (query === null) throw new RangeError('message is not a DNS query');
-  const recordType = createView(message).getUint16(query.questionEnd - QUESTION_FIELDS_BYTES);
   // The final dot keeps the resolver from appending search domains.
-  const records = await queryRecords(query.name === '.' ? '.' : `${query.name}.`, recordType);
-  const emptyResponse = createNegativeResponse(query, RESPONSE_CODES.noError);
-  if (records.length === 0) return emptyResponse;
-
-  const headerAndQuestion = emptyResponse.subarray(0, query.questionEnd);
-  const response = concatBytes(headerAndQuestion, ...records.map(encodeRecord));
-  createView(response).setUint16(ANSWER_COUNT_OFFSET, records.length);
-  createView(response).setUint16(AUTHORITY_COUNT_OFFSET, 0);
-  return response;
+  const absoluteName = query.name === '.' ? '.' : `${query.name}.`;
+  const records = await queryRecords(absoluteName, readQuestionType(query));
+  return records.length === 0
+    ? createNegativeResponse(query, RESPONSE_CODES.noError)
+    : createAnswerResponse(query, records.map(toAnswer));
 }

@@ -64,7 +64,8 @@ export function listProblems({safe_mode, vpn, is_lockdown_enabled}: TunnelState)
   const problems: TunnelProblem[] = [];
   if (vpn.state === 'off' && vpn.cause !== null) problems.push('vpn_failed');
   if (safe_mode.state === 'bypassed') problems.push(safe_mode.cause);
-  if (is_lockdown_enabled && (vpn.state === 'off' || vpn.state === 'paused'))
+  if (is_lockdown_enabled && (vpn.state === 'off' || vpn.state === 'paused')) {
     problems.push('lockdown');
+  }
   return problems;
 }

@@ -1,9 +1,8 @@
-import {concatBytes} from '@noble/hashes/utils.js';
+import {concatBytes, createView} from '@noble/hashes/utils.js';
 import QuickLRU from 'quick-lru';
-import {createView} from '../blocklist/container';
+import {DNS_PORT} from '../dns/dnsMessage';
 import {encodePacket, reverseFlow, TCP_FLAGS, type Flow, type TcpSegment} from './ipPacket';
 
-export const DNS_PORT = 53;
 /** The default maximum segment size, which needs no TCP option (RFC 9293, section 3.7.1). */
 const MAX_SEGMENT_BYTES = 536;
 const RECEIVE_WINDOW_BYTES = 0xffff;
@@ -184,8 +183,9 @@ export function createTcpResponder(options: TcpResponderOptions): (segment: TcpS
       return closeConnection(connection);
     }
     connection.windowEnd = addSequence(segment.acknowledgmentNumber, segment.windowBytes);
-    if (segment.payload.length > 0 || segment.flags & TCP_FLAGS.fin)
+    if (segment.payload.length > 0 || segment.flags & TCP_FLAGS.fin) {
       receiveData(connection, segment);
+    }
     if (connection.state !== 'closed') flushConnection(connection);
   };
 }

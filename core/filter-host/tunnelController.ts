@@ -184,8 +184,9 @@ export function createTunnelController(host: TunnelHost): TunnelController {
       state = (await readJsonFile(host, STATE_FILE)) ?? INITIAL_TUNNEL_STATE;
       publishState = createStatePublisher(host, state);
     }
-    if (session?.kind === 'vpn' && session.getPeerState() === 'timed_out')
+    if (session?.kind === 'vpn' && session.getPeerState() === 'timed_out') {
       failVpn('handshake_timeout');
+    }
     // Read at every update, because a message from the app is lost while the tunnel starts.
     await loadConfig().catch((error: unknown) => {
       if (config === null) throw error;

@@ -3,7 +3,7 @@ import {blockEventSchema} from '../schemas/blockEvent';
 import {idSchema, timestampSchema} from '../schemas/fields';
 import {tunnelConfigSchema} from '../schemas/tunnelConfig';
 import {safeModeStatusSchema, vpnStatusSchema, vpnStopCauseSchema} from '../schemas/tunnelStatus';
-import {decodeJson, encodeJson} from './jsonBytes';
+import {decodeJson, encodeJson} from '../jsonBytes';
 
 /** The directory that the app and the tunnel share. Writes are atomic, and there are no locks. */
 export interface FileStore {

@@ -20,7 +20,7 @@ export const FILTER_MODE = {
   excludedApps: [ANDROID_AUTO_PACKAGE],
 } satisfies TunnelMode;
 
-export function createVpnMode({peer, excluded_apps}: VpnConfig): TunnelMode {
+function createVpnMode({peer, excluded_apps}: VpnConfig): TunnelMode {
   return {
     kind: 'vpn',
     statusText: 'Your VPN is on',

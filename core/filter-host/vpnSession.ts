@@ -45,7 +45,7 @@ export function startVpnSession(options: VpnSessionOptions): VpnSession {
   let syncLoopId = 0;
   let isStopped = false;
 
-  const sleep = (delayMs: number) =>
+  const waitForDelay = (delayMs: number) =>
     new Promise<void>(resolve => host.clock.startTimer(resolve, delayMs));
 
   async function syncOnce(waitSeconds: number): Promise<void> {
@@ -75,7 +75,7 @@ export function startVpnSession(options: VpnSessionOptions): VpnSession {
         host.logError('gateway_sync_failed', error);
         if (monitor.getPeerState() === 'connected') syncFailureCount++;
         waitSeconds = 0;
-        await sleep(SYNC_RETRY_DELAY_MS);
+        await waitForDelay(SYNC_RETRY_DELAY_MS);
       }
       onStatusChange();
     }
@@ -92,7 +92,7 @@ export function startVpnSession(options: VpnSessionOptions): VpnSession {
       const previousState = monitor.getPeerState();
       const intervalMs =
         previousState === 'connecting' ? CONNECTING_SAMPLE_INTERVAL_MS : SAMPLE_INTERVAL_MS;
-      await sleep(intervalMs);
+      await waitForDelay(intervalMs);
       if (isStopped) return;
       try {
         statistics = await host.readVpnStatistics();

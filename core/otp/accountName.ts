@@ -31,7 +31,7 @@ export function splitLabel(label: string, issuer: string): AccountName {
 }
 
 /** Removes differences of case and accents, for searching and comparing. */
-export function foldName(text: string): string {
+function foldName(text: string): string {
   return text.normalize('NFKD').replace(COMBINING_MARKS, '').toLowerCase();
 }
 

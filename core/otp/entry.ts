@@ -49,9 +49,9 @@ export function skipEntry({issuer, account}: AccountName, reason: SkipReason): S
   };
 }
 
-/** Reports an entry that has no readable name by its position, such as "Line 3". */
-export function skipMalformedEntry(position: string): SkippedEntry {
-  return skipEntry({issuer: position, account: ''}, {kind: 'malformed'});
+/** Reports an entry that has no readable name by its location, such as "Line 3". */
+export function skipMalformedEntry(locationLabel: string): SkippedEntry {
+  return skipEntry({issuer: locationLabel, account: ''}, {kind: 'malformed'});
 }
 
 function readField(value: OptionalField, defaultValue: string | number): string {

@@ -12,7 +12,7 @@ import {getUserCollection} from '../../functions/src/shared/documents';
 import {BREACHED_EXAMPLE_ADDRESS, SAMPLE_BREACHES} from '../sample-data/breaches';
 import type {DevFeature, SampleAccount} from './devFeature';
 
-const leakSchema = z.object({
+const listingSchema = z.object({
   address: emailAddressSchema,
   breach: z.enum(Object.keys(SAMPLE_BREACHES) as (keyof typeof SAMPLE_BREACHES)[]),
 });
@@ -20,7 +20,7 @@ const leakSchema = z.object({
 /** The stand-in breach source: it lists `address` through the operator's real import. */
 async function listInBreach(
   {firestore}: Dependencies,
-  {address, breach}: z.infer<typeof leakSchema>,
+  {address, breach}: z.infer<typeof listingSchema>,
 ): Promise<void> {
   await importBreach(firestore, {
     metadata: parseBreachMetadata({Name: breach, ...SAMPLE_BREACHES[breach]}),
@@ -51,7 +51,7 @@ export const breachFeature: DevFeature = {
   createRouter: dependencies =>
     Router()
       .post('/breaches/leak', async (request, response) => {
-        await listInBreach(dependencies, leakSchema.parse(request.body));
+        await listInBreach(dependencies, listingSchema.parse(request.body));
         response.json({});
       })
       .post('/breaches/daily-check', async (_request, response) => {
@@ -60,7 +60,7 @@ export const breachFeature: DevFeature = {
       }),
   async seedSharedData(dependencies) {
     await Promise.all(
-      leakSchema.shape.breach.options.map(breach =>
+      listingSchema.shape.breach.options.map(breach =>
         listInBreach(dependencies, {address: BREACHED_EXAMPLE_ADDRESS, breach}),
       ),
     );

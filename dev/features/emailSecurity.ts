@@ -35,9 +35,12 @@ async function seedSampleAccount(dependencies: Dependencies, user: SampleAccount
     findings.push(createFinding(verdict, id, receivedAt));
   }
 
-  const earlier = {...dependencies, clock: {now: () => clock.now() - LAST_SCAN_AGE_MS}};
-  const {mailbox} = await saveMailbox(earlier, user, account);
-  await recordScan(earlier, user, {
+  const backdatedDependencies = {
+    ...dependencies,
+    clock: {now: () => clock.now() - LAST_SCAN_AGE_MS},
+  };
+  const {mailbox} = await saveMailbox(backdatedDependencies, user, account);
+  await recordScan(backdatedDependencies, user, {
     mailbox_id: mailbox.id,
     findings: findings.filter(finding => finding !== null),
     scan_status: 'completed',

@@ -49,7 +49,7 @@ export function createFilesStandIn(storage = createMemoryStorage()): FilesStandI
     sharedText: null,
   }));
 
-  function share(content: Partial<FilesControls>): Promise<ShareResult> {
+  function shareContent(content: Partial<FilesControls>): Promise<ShareResult> {
     const {shareResult} = controls.getState();
     if (shareResult === 'shared') {
       controls.setState(content);
@@ -69,8 +69,8 @@ export function createFilesStandIn(storage = createMemoryStorage()): FilesStandI
         bytes.length > maxBytes ? {status: 'too_large'} : {status: 'picked', bytes},
       );
     },
-    shareFile: sharedFile => share({sharedFile}),
+    shareFile: sharedFile => shareContent({sharedFile}),
     deleteSharedFiles: () => Promise.resolve(controls.setState({sharedFile: null})),
-    shareText: sharedText => share({sharedText}),
+    shareText: sharedText => shareContent({sharedText}),
   };
 }

@@ -1,5 +1,5 @@
 import type {HttpRequest, HttpResponse} from '@porchlight/core/blocklist/backendClient';
-import {encodeJson} from '@porchlight/core/filter-host/jsonBytes';
+import {encodeJson} from '@porchlight/core/jsonBytes';
 import type {TunnelConfig} from '@porchlight/core/schemas/tunnelConfig';
 
 /** Safe Mode on, with a backend that only `createLocalBackend` answers. */

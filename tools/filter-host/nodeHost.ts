@@ -84,8 +84,9 @@ export async function startNodeHost(options: NodeHostOptions): Promise<NodeHost>
     request: HostRequest & {id: number},
     bytes: Uint8Array,
   ): Promise<Reply> {
-    if (request.type === 'queryDns' && 'queryDns' in upstream)
+    if (request.type === 'queryDns' && 'queryDns' in upstream) {
       return {bytes: await upstream.queryDns(bytes)};
+    }
     if (request.type === 'queryRecords' && 'queryRecords' in upstream) {
       return {result: {records: await upstream.queryRecords(request.name, request.recordType)}};
     }

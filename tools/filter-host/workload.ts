@@ -88,8 +88,9 @@ export async function runWorkload(engine: Engine, workload: Workload): Promise<W
       });
       result.queryDurationsMs.push(totalMs - previousTotalMs);
     }
-    if (host.logEvents.length > 0)
+    if (host.logEvents.length > 0) {
       throw new Error(`The bundle logged ${host.logEvents.join(', ')}`);
+    }
     return result;
   } finally {
     host.close();

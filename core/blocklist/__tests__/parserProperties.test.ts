@@ -1,8 +1,9 @@
+import {createView} from '@noble/hashes/utils.js';
 import fc from 'fast-check';
 import {catchParseError, corruptBytes, getRunParameters} from '../../../dev/testing/properties';
 import {openBlocklist} from '../blocklist';
 import {buildCloudIndex, openCloudIndex} from '../cloudIndex';
-import {BlocklistFormatError, createView, HEADER_BYTES, writeHeader} from '../container';
+import {BlocklistFormatError, HEADER_BYTES, writeHeader} from '../container';
 import {applyDelta, createDelta} from '../delta';
 import {BUILT_AT, createTestCatalog, createTestList} from './createTestList';
 

@@ -43,17 +43,16 @@ export function createTestFilter({settings: initialSettings = {}, ...replacedOpt
     backendHosts: ['functions.test'],
     queryUpstream: jest.fn(async query => encodeAnswer(query)),
     onBlockEvent: event => events.push(event),
-    onRepeatedBlock: jest.fn(),
     onUnchecked: jest.fn(),
     onError: jest.fn(),
     ...replacedOptions,
   };
   const filter = createDnsFilter(options);
-  const resolve = async (name, type = 'A') =>
+  const resolveName = async (name, type = 'A') =>
     decode(await filter.resolveQuery(encodeQuery(name, type), 'udp'));
   const isBlocked = async name => {
-    const {rcode, answers} = await resolve(name);
+    const {rcode, answers} = await resolveName(name);
     return rcode === 'NOERROR' && answers.length === 0;
   };
-  return {...options, filter, settings, events, fetchBucket, resolve, isBlocked};
+  return {...options, filter, settings, events, fetchBucket, resolveName, isBlocked};
 }

@@ -27,32 +27,32 @@ describe('upstream replies', () => {
   });
 
   it('are not cached across a change of network', async () => {
-    const {filter, resolve, queryUpstream} = createTestFilter();
+    const {filter, resolveName, queryUpstream} = createTestFilter();
     const portalAnswers = [{type: 'A', name: 'site.test', ttl: 3600, data: '10.0.0.1'}];
     queryUpstream.mockResolvedValueOnce(encodeAnswer(QUERY, {answers: portalAnswers}));
-    await resolve('site.test');
+    await resolveName('site.test');
 
     filter.handleNetworkChange();
 
-    expect(await resolve('site.test')).toEqual(decode(encodeAnswer(QUERY)));
+    expect(await resolveName('site.test')).toEqual(decode(encodeAnswer(QUERY)));
   });
 
   it('are fetched again over TCP when truncated', async () => {
-    const {resolve} = createTestFilter({
+    const {resolveName} = createTestFilter({
       queryUpstream: async (query, transport) =>
         encodeAnswer(query, transport === 'udp' ? {flags: TRUNCATED_RESPONSE, answers: []} : {}),
     });
 
-    expect(await resolve('site.test')).toMatchObject({flag_tc: false, answers: [{type: 'A'}]});
+    expect(await resolveName('site.test')).toMatchObject({flag_tc: false, answers: [{type: 'A'}]});
   });
 
   it('lose their optional records to fit a UDP client', async () => {
     const additionals = createRecords(30);
-    const {resolve} = createTestFilter({
+    const {resolveName} = createTestFilter({
       queryUpstream: async query => encodeAnswer(query, {additionals}),
     });
 
-    expect(await resolve('site.test')).toMatchObject({
+    expect(await resolveName('site.test')).toMatchObject({
       flag_tc: false,
       answers: [{type: 'A'}],
       additionals: [],
@@ -84,9 +84,9 @@ describe('upstream replies', () => {
     ['fail', () => Promise.reject(new Error('unreachable'))],
     ['never arrive', () => new Promise(() => {})],
   ])('that %s give SERVFAIL', async (_name, queryUpstream) => {
-    const {resolve} = createTestFilter({queryUpstream});
+    const {resolveName} = createTestFilter({queryUpstream});
 
-    const response = resolve('site.test');
+    const response = resolveName('site.test');
     await jest.advanceTimersByTimeAsync(UPSTREAM_TIMEOUT_MS);
 
     expect(await response).toMatchObject({id: 7, rcode: 'SERVFAIL'});

@@ -165,8 +165,9 @@ export function createFakePhone() {
       exchangeTcp: (...args) =>
         hostProcess.isAlive ? phone.gateway.exchangeTcp(...args) : new Promise(() => {}),
       async setMode(mode) {
-        if (mode.kind === phone.refusedModeKind)
+        if (mode.kind === phone.refusedModeKind) {
           throw new Error('The system refused the interface');
+        }
         if (!hostProcess.isAlive) return;
         phone.modes.push(mode);
         statistics = {receivedBytes: 0, sentBytes: 0};

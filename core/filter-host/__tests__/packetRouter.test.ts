@@ -6,26 +6,26 @@ import {createPacketRouter, MAX_PENDING_DATAGRAM_COUNT} from '../packetRouter';
 import {MAX_TCP_QUERY_BYTES} from '../tcpResponder';
 
 const {syn, ack, fin, rst} = TCP_FLAGS;
-const settle = () => new Promise(resolve => setImmediate(resolve));
+const flushPromises = () => new Promise(resolve => setImmediate(resolve));
 const encodeDatagram = payload => encodePacket({protocol: 'udp', flow: CLIENT_FLOW, payload});
 
-function setUp(resolveQuery = async query => query) {
+function createTestRouter(resolveQuery = async query => query) {
   const replies = [];
   const errors = [];
-  const route = createPacketRouter({
+  const routePacket = createPacketRouter({
     resolveQuery,
     writePacket: packet => replies.push(parsePacket(packet)),
     onError: error => errors.push(error),
   });
-  return {route, replies, errors};
+  return {routePacket, replies, errors};
 }
 
 /** Opens a connection whose sequence numbers wrap around 2^32 in the first segment. */
-function connect(resolveQuery) {
-  const {route, replies} = setUp(resolveQuery);
+function openConnection(resolveQuery) {
+  const {routePacket, replies} = createTestRouter(resolveQuery);
   let sequenceNumber = 0xfffffffd;
   let acknowledgmentNumber = 0;
-  async function send({flags = ack, bytes = [], windowBytes = 65535, isRepeated = false}) {
+  async function sendSegment({flags = ack, bytes = [], windowBytes = 65535, isRepeated = false}) {
     const payload = Uint8Array.from(bytes);
     const segment = {
       protocol: 'tcp',
@@ -36,16 +36,19 @@ function connect(resolveQuery) {
       windowBytes,
       payload,
     };
-    route(encodePacket(segment));
-    if (isRepeated) route(encodePacket(segment));
+    routePacket(encodePacket(segment));
+    if (isRepeated) routePacket(encodePacket(segment));
     sequenceNumber = (sequenceNumber + bytes.length + (flags & (syn | fin) ? 1 : 0)) >>> 0;
-    await settle();
-    const last = replies.at(-1);
+    await flushPromises();
+    const lastReply = replies.at(-1);
     acknowledgmentNumber =
-      (last.sequenceNumber + last.payload.length + (last.flags & (syn | fin) ? 1 : 0)) >>> 0;
+      (lastReply.sequenceNumber +
+        lastReply.payload.length +
+        (lastReply.flags & (syn | fin) ? 1 : 0)) >>>
+      0;
   }
   const readStream = () => replies.flatMap(reply => [...reply.payload]);
-  return send({flags: syn}).then(() => ({send, replies, readStream}));
+  return sendSegment({flags: syn}).then(() => ({sendSegment, replies, readStream}));
 }
 
 describe('framing', () => {
@@ -71,7 +74,7 @@ describe('framing', () => {
   });
 
   it('survives any change to a packet', async () => {
-    const {route, errors} = setUp();
+    const {routePacket, errors} = createTestRouter();
     const segment = {
       protocol: 'tcp',
       flow: CLIENT_FLOW,
@@ -94,12 +97,12 @@ describe('framing', () => {
         (packet, changes, length) => {
           const changed = packet.slice();
           for (const [offset, value] of changes) changed[offset] = value;
-          route(changed.subarray(0, length));
+          routePacket(changed.subarray(0, length));
         },
       ),
       getRunParameters(5000),
     );
-    await settle();
+    await flushPromises();
 
     expect(errors).toEqual([]);
   });
@@ -110,22 +113,23 @@ describe('framing', () => {
     ['ICMP', 9, 1],
     ['another port', 23, 54],
   ])('ignores %s', async (_, offset, value) => {
-    const {route, replies} = setUp();
+    const {routePacket, replies} = createTestRouter();
     const packet = encodeDatagram(new Uint8Array(12));
     packet[offset] = value;
 
-    route(packet);
-    await settle();
+    routePacket(packet);
+    await flushPromises();
 
     expect(replies).toEqual([]);
   });
 
   it('drops datagrams past the limit while the upstream is slow', () => {
     const resolveQuery = jest.fn(() => new Promise(() => {}));
-    const {route} = setUp(resolveQuery);
+    const {routePacket} = createTestRouter(resolveQuery);
 
-    for (let index = 0; index <= MAX_PENDING_DATAGRAM_COUNT; index++)
-      route(encodeDatagram(new Uint8Array(12)));
+    for (let index = 0; index <= MAX_PENDING_DATAGRAM_COUNT; index++) {
+      routePacket(encodeDatagram(new Uint8Array(12)));
+    }
 
     expect(resolveQuery).toHaveBeenCalledTimes(MAX_PENDING_DATAGRAM_COUNT);
   });
@@ -133,56 +137,56 @@ describe('framing', () => {
 
 describe('TCP', () => {
   it('answers queries that are split and joined across segments', async () => {
-    const {send, readStream} = await connect();
+    const {sendSegment, readStream} = await openConnection();
 
-    await send({bytes: [0]});
-    await send({bytes: [3, 1, 2, 3, 0, 1]});
-    await send({bytes: [9]});
+    await sendSegment({bytes: [0]});
+    await sendSegment({bytes: [3, 1, 2, 3, 0, 1]});
+    await sendSegment({bytes: [9]});
 
     expect(readStream()).toEqual([0, 3, 1, 2, 3, 0, 1, 9]);
   });
 
   it('answers a retransmitted query once', async () => {
-    const {send, readStream} = await connect();
+    const {sendSegment, readStream} = await openConnection();
 
-    await send({bytes: [0, 1, 9], isRepeated: true});
+    await sendSegment({bytes: [0, 1, 9], isRepeated: true});
 
     expect(readStream()).toEqual([0, 1, 9]);
   });
 
   it("sends a large response within the client's window", async () => {
-    const {send, readStream} = await connect(async () => new Uint8Array(3000));
+    const {sendSegment, readStream} = await openConnection(async () => new Uint8Array(3000));
 
-    await send({bytes: [0, 1, 9], windowBytes: 1000});
+    await sendSegment({bytes: [0, 1, 9], windowBytes: 1000});
     expect(readStream()).toHaveLength(1000);
-    await send({});
+    await sendSegment({});
 
     expect(readStream()).toHaveLength(3002);
   });
 
   it('answers a client that has already closed its side, and then closes', async () => {
-    const {send, replies, readStream} = await connect();
+    const {sendSegment, replies, readStream} = await openConnection();
 
-    await send({flags: ack | fin, bytes: [0, 1, 9]});
-    await send({});
+    await sendSegment({flags: ack | fin, bytes: [0, 1, 9]});
+    await sendSegment({});
 
     expect(readStream()).toEqual([0, 1, 9]);
     expect(replies.at(-1).flags).toBe(ack | fin);
   });
 
   it('resets a connection that announces an oversized query', async () => {
-    const {send, replies} = await connect();
+    const {sendSegment, replies} = await openConnection();
 
-    await send({bytes: [MAX_TCP_QUERY_BYTES >> 8, 1]});
+    await sendSegment({bytes: [MAX_TCP_QUERY_BYTES >> 8, 1]});
 
     expect(replies.at(-1).flags).toBe(ack | rst);
   });
 
   it('resets a segment of a connection that the client reset', async () => {
-    const {send, replies} = await connect();
-    await send({flags: rst});
+    const {sendSegment, replies} = await openConnection();
+    await sendSegment({flags: rst});
 
-    await send({bytes: [0, 1, 9]});
+    await sendSegment({bytes: [0, 1, 9]});
 
     expect(replies.at(-1).flags).toBe(rst);
   });

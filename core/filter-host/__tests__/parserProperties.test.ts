@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import {corruptBytes, corruptJson, getRunParameters} from '../../../dev/testing/properties';
 import {peerSyncResponseSchema} from '../../api/vpnGateway';
+import {DNS_PORT} from '../../dns/dnsMessage';
+import {decodeJson, encodeJson} from '../../jsonBytes';
 import {syncWithGateway} from '../gatewayClient';
 import {encodePacket, parsePacket, TCP_FLAGS} from '../ipPacket';
-import {decodeJson, encodeJson} from '../jsonBytes';
-import {createTcpResponder, DNS_PORT} from '../tcpResponder';
+import {createTcpResponder} from '../tcpResponder';
 import {INITIAL_TUNNEL_STATE, readJsonFile, STATE_FILE} from '../tunnelFiles';
 
 const uint16 = fc.nat(0xffff);

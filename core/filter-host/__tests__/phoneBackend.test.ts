@@ -1,5 +1,5 @@
 import {HOUR_MS} from '../../time';
-import {encodeJson} from '../jsonBytes';
+import {encodeJson} from '../../jsonBytes';
 import {createPhoneBackend} from '../phoneBackend';
 
 const CONFIG = {

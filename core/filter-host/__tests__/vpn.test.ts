@@ -23,7 +23,7 @@ afterEach(() => jest.clearAllTimers());
 
 const readVpnStatus = async () => (await phone.readState()).vpn;
 
-async function connect(changes = {}) {
+async function connectVpn(changes = {}) {
   await phone.apply({vpn: VPN, ...changes});
   await advanceTime(SECOND_MS);
 }
@@ -42,7 +42,7 @@ describe('connecting', () => {
   it('claims nothing before the first handshake', async () => {
     phone.peer = 'silent';
 
-    await connect();
+    await connectVpn();
 
     expect(await phone.readState()).toMatchObject({
       vpn: {state: 'connecting'},
@@ -52,7 +52,7 @@ describe('connecting', () => {
   });
 
   it('reports the visible address and the filter inside the VPN', async () => {
-    await connect();
+    await connectVpn();
 
     expect(await phone.readState()).toMatchObject({
       vpn: {state: 'connected', visible_ip: '203.0.113.2', byte_count: 1000},
@@ -62,7 +62,7 @@ describe('connecting', () => {
 
   it('waits for a network', async () => {
     await phone.changeNetwork({id: null});
-    await connect();
+    await connectVpn();
     await advanceTime(HOUR_MS);
 
     await phone.changeNetwork({id: 'wifi'});
@@ -73,7 +73,7 @@ describe('connecting', () => {
   it('falls back to Safe Mode when the system refuses the VPN', async () => {
     phone.refusedModeKind = 'vpn';
 
-    await connect();
+    await connectVpn();
 
     expect(await readVpnStatus()).toEqual({state: 'off', cause: 'system_error'});
     expect(await phone.resolveName('bad.test')).toBe('blocked');
@@ -82,13 +82,20 @@ describe('connecting', () => {
   it('raises no lockdown warning, since the VPN carries all traffic', async () => {
     await phone.changeNetwork({isLockdownEnabled: true});
 
-    await connect();
+    await connectVpn();
 
     expect(phone.notifications).toEqual([]);
   });
 });
 
 describe('a peer that does not answer', () => {
+  async function connectUntilTimeout() {
+    phone.peer = 'silent';
+    await connectVpn();
+    await advanceTime(MINUTE_MS);
+    phone.peer = 'answering';
+  }
+
   it('is dropped after 30 s, and Safe Mode resumes on the phone', async () => {
     phone.peer = 'silent';
     await phone.apply({vpn: VPN});
@@ -103,7 +110,7 @@ describe('a peer that does not answer', () => {
   });
 
   it('releases the VPN slot if Safe Mode is off', async () => {
-    await connect({safe_mode_on: false});
+    await connectVpn({safe_mode_on: false});
     phone.peer = 'silent';
 
     await advanceTime(35 * SECOND_MS);
@@ -113,7 +120,7 @@ describe('a peer that does not answer', () => {
   });
 
   it('shows as reconnecting, and may still recover', async () => {
-    await connect();
+    await connectVpn();
     phone.peer = 'silent';
     await advanceTime(20 * SECOND_MS);
     expect((await readVpnStatus()).state).toBe('reconnecting');
@@ -125,7 +132,7 @@ describe('a peer that does not answer', () => {
   });
 
   it('is dropped even while the configuration is unreadable', async () => {
-    await connect();
+    await connectVpn();
     const {readFile} = phone;
     phone.readFile = name =>
       name === CONFIG_FILE.name ? Promise.reject(new Error('I/O')) : readFile(name);
@@ -136,23 +143,26 @@ describe('a peer that does not answer', () => {
     expect(phone.getMode().kind).toBe('filter');
   });
 
-  it('stays off through a restart and other changes, until it is requested again', async () => {
-    phone.peer = 'silent';
-    await connect();
-    await advanceTime(MINUTE_MS);
-    phone.peer = 'answering';
+  it('stays off through a restart and a change of settings', async () => {
+    await connectUntilTimeout();
 
     await phone.restart();
-    await connect({adult_filter_on: true});
-    expect(phone.getMode().kind).toBe('filter');
-    await connect({vpn: {...VPN, requested_at: 2}});
+    await connectVpn({adult_filter_on: true});
 
-    expect((await readVpnStatus()).state).toBe('connected');
+    expect(phone.getMode().kind).toBe('filter');
     expect(phone.getNotificationIds()).toEqual(['vpn_failed']);
   });
 
+  it('is tried again when the VPN is requested again', async () => {
+    await connectUntilTimeout();
+
+    await connectVpn({vpn: {...VPN, requested_at: 2}});
+
+    expect((await readVpnStatus()).state).toBe('connected');
+  });
+
   it('is kept while only keepalives are sent', async () => {
-    await connect();
+    await connectVpn();
     phone.peer = 'idle';
 
     await advanceTime(10 * MINUTE_MS);
@@ -161,7 +171,7 @@ describe('a peer that does not answer', () => {
   });
 
   it('is kept through a gap between Wi-Fi and mobile data', async () => {
-    await connect();
+    await connectVpn();
     phone.peer = 'silent';
     await phone.changeNetwork({id: null});
     await advanceTime(10 * MINUTE_MS);
@@ -177,7 +187,7 @@ describe('a peer that does not answer', () => {
   });
 
   it('is dropped when WireGuard stays stopped after the phone was offline', async () => {
-    await connect();
+    await connectVpn();
     await phone.changeNetwork({id: null});
     phone.peer = 'backend_stopped';
     await advanceTime(MINUTE_MS);
@@ -189,7 +199,7 @@ describe('a peer that does not answer', () => {
   });
 
   it('is kept when the phone slept through the timeout', async () => {
-    await connect();
+    await connectVpn();
     phone.peer = 'silent';
     await advanceTime(5 * SECOND_MS);
 
@@ -207,7 +217,7 @@ describe('a pause', () => {
   ])(
     'with safe_mode_on %s uses the mode %s and then resumes by itself',
     async (safe_mode_on, kind) => {
-      await connect({safe_mode_on});
+      await connectVpn({safe_mode_on});
       const until = Date.now() + 5 * MINUTE_MS;
 
       await phone.apply({safe_mode_on, vpn: {...VPN, paused_until: until}});
@@ -231,7 +241,7 @@ describe('a pause', () => {
 
 describe('the gateway', () => {
   it('gets an override at once, and no credentials', async () => {
-    await connect();
+    await connectVpn();
     const overrides = [{domain: 'bad.test', expires_at: null}];
 
     await phone.apply({vpn: VPN, overrides});
@@ -244,7 +254,7 @@ describe('the gateway', () => {
   });
 
   it('has its event stored, announced once and acknowledged', async () => {
-    await connect();
+    await connectVpn();
 
     phone.gateway.addEvent(GATEWAY_EVENT);
     await advanceTime(2 * MINUTE_MS);
@@ -255,7 +265,7 @@ describe('the gateway', () => {
   });
 
   it('keeps an event that the phone could not store, which is announced only once', async () => {
-    await connect();
+    await connectVpn();
     phone.isDiskFull = true;
 
     phone.gateway.addEvent(GATEWAY_EVENT);
@@ -267,7 +277,7 @@ describe('the gateway', () => {
 
   it('does not count as protection while its API is down', async () => {
     phone.gateway.isHealthy = false;
-    await connect();
+    await connectVpn();
 
     await advanceTime(15 * SECOND_MS);
 
@@ -278,7 +288,7 @@ describe('the gateway', () => {
   });
 
   it('is polled about once a minute when nothing happens', async () => {
-    await connect();
+    await connectVpn();
 
     await advanceTime(10 * MINUTE_MS);
 

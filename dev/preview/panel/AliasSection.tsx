@@ -1,10 +1,9 @@
-import {SECOND_MS} from '@porchlight/core/time';
-import {useEffect, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {UNREACHABLE_NUMBER, type ReceivedSms} from '../../aliases/settings';
 import {Choice, Section, TextAction} from './controls';
 import {requestDevServer} from './devServer';
+import {usePolledList} from './usePolledList';
 
-const POLL_INTERVAL_MS = 1.5 * SECOND_MS;
 const MAX_SHOWN_COUNT = 3;
 
 const SENDERS = {
@@ -16,13 +15,7 @@ const SENDERS = {
 export function AliasSection(): ReactElement {
   const [from, setFrom] = useState(SENDERS['A genuine shop']);
   const [reply, setReply] = useState('');
-  const [texts, setTexts] = useState<ReceivedSms[]>([]);
-  useEffect(() => {
-    const timer = setInterval(() => {
-      requestDevServer<ReceivedSms[]>('/sms').then(setTexts, () => setTexts([]));
-    }, POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
+  const texts = usePolledList<ReceivedSms>('/sms') ?? [];
 
   async function sendMessage(to: string): Promise<void> {
     setReply('');

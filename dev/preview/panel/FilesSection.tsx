@@ -7,7 +7,7 @@ import {Action, Choice, Section} from './controls';
 export function FilesSection({standIns: {files}}: PanelProps): ReactElement {
   const {fileToPick, shareResult, isDiskFull, sharedFile, sharedText} = useStore(files.controls);
 
-  async function offerFile(file: Blob | undefined): Promise<void> {
+  async function setFileToPick(file: Blob | undefined): Promise<void> {
     files.controls.setState({fileToPick: file ? new Uint8Array(await file.arrayBuffer()) : null});
   }
 
@@ -15,17 +15,17 @@ export function FilesSection({standIns: {files}}: PanelProps): ReactElement {
     <Section title="Files and sharing">
       <label>
         File for the picker
-        <input type="file" onChange={event => void offerFile(event.target.files?.[0])} />
+        <input type="file" onChange={event => void setFileToPick(event.target.files?.[0])} />
       </label>
       <div className="row">
         <Action
           label="Use a sample export"
-          onClick={() => offerFile(new Blob([SAMPLE_EXPORT_TEXT]))}
+          onClick={() => setFileToPick(new Blob([SAMPLE_EXPORT_TEXT]))}
         />
         {sharedFile && (
           <Action
             label="Use the shared file"
-            onClick={() => offerFile(new Blob([sharedFile.text]))}
+            onClick={() => setFileToPick(new Blob([sharedFile.text]))}
           />
         )}
       </div>

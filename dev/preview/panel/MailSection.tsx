@@ -1,27 +1,12 @@
-import {SECOND_MS} from '@porchlight/core/time';
-import {useEffect, useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
+import type {ReceivedMail} from '../../servers/receivedMail';
 import {Section} from './controls';
-import {requestDevServer} from './devServer';
+import {usePolledList} from './usePolledList';
 
-const POLL_INTERVAL_MS = 1.5 * SECOND_MS;
 const MAX_SHOWN_COUNT = 4;
 
-interface ReceivedMail {
-  id: string;
-  to: string | string[];
-  subject: string;
-  text: string;
-}
-
 export function MailSection(): ReactElement {
-  const [messages, setMessages] = useState<ReceivedMail[] | null>([]);
-  useEffect(() => {
-    const timer = setInterval(() => {
-      requestDevServer<ReceivedMail[]>('/mail').then(setMessages, () => setMessages(null));
-    }, POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
-
+  const messages = usePolledList<ReceivedMail>('/mail');
   return (
     <Section title="Mail">
       {messages === null && <p role="alert">The development server is not answering.</p>}
@@ -29,7 +14,7 @@ export function MailSection(): ReactElement {
       {messages?.slice(0, MAX_SHOWN_COUNT).map(({id, to, subject, text}) => (
         <details key={id}>
           <summary>
-            <output>{/\b\d{6}\b/.exec(text)?.[0]}</output> {subject} → {String(to)}
+            <output>{/\b\d{6}\b/.exec(text)?.[0]}</output> {subject} → {to}
           </summary>
           <pre>{text}</pre>
         </details>

@@ -9,10 +9,11 @@ import {
 import {CONFIG_FILE, readJsonFile, type FileStore} from '@porchlight/core/filter-host/tunnelFiles';
 import type {TunnelHost} from '@porchlight/core/filter-host/tunnelHost';
 import {logFailure} from '../../../src/services/log';
-import {answerQuery} from './dnsPeers';
+import {CLIENT_FLOW, createUpstream} from '../../../tools/filter-host/dnsPackets';
 import {startSimulatedGateway, type SimulatedGateway} from './simulatedGateway';
 
-const DNS_PORT = 53;
+/** The simulated network's resolver gives every name one documentation address (RFC 5737). */
+const queryUpstream = createUpstream(name => [{type: 'A', name, ttl: 60, data: '192.0.2.80'}]);
 
 interface ProcessOptions {
   files: FileStore;
@@ -63,8 +64,7 @@ export function startSimulatedProcess(options: ProcessOptions): SimulatedProcess
         resolversByPort.get(content.flow.destinationPort)?.(content.payload);
       }
     },
-    queryUpstream: query =>
-      options.isOnline() ? Promise.resolve(answerQuery(query)) : rejectUnreachable(),
+    queryUpstream: query => (options.isOnline() ? queryUpstream(query) : rejectUnreachable()),
     sendHttpRequest: request =>
       options.isOnline() ? sendFetchRequest(request) : rejectUnreachable(),
     exchangeTcp: (_target, request) =>
@@ -86,7 +86,7 @@ export function startSimulatedProcess(options: ProcessOptions): SimulatedProcess
 
   function sendPacket(payload: Uint8Array): Promise<Uint8Array> {
     const sourcePort = nextPort++;
-    const flow = {sourceAddress: 1, sourcePort, destinationAddress: 2, destinationPort: DNS_PORT};
+    const flow = {...CLIENT_FLOW, sourcePort};
     return new Promise(resolve => {
       resolversByPort.set(sourcePort, resolve);
       controller.handlePacket(encodePacket({protocol: 'udp', flow, payload}));

@@ -1,10 +1,11 @@
+import {decode} from '@dnsquery/dns-packet';
 import {sendFetchRequest} from '@porchlight/core/blocklist/fetchHttpClient';
 import {systemClock} from '@porchlight/core/dns/clock';
 import type {StoreApi} from 'zustand';
 import {createTunnelClient} from '../../../src/native/phone/tunnelClient';
 import type {Tunnel} from '../../../src/native/tunnel';
 import {logFailure} from '../../../src/services/log';
-import {createAddressQuery, hasAddress} from './dnsPeers';
+import {encodeQuery} from '../../../tools/filter-host/dnsPackets';
 import {
   createSimulatedSystem,
   type SimulatedSystemOptions,
@@ -42,8 +43,8 @@ export function createTunnelStandIn(options: SimulatedSystemOptions): TunnelStan
       if (!process || system.controls.getState().isPrivateDnsStrict) {
         return connectivity.getState().isOnline;
       }
-      const response = await process.resolveQuery(createAddressQuery(host));
-      return response !== null && hasAddress(response);
+      const response = await process.resolveQuery(encodeQuery(host));
+      return response !== null && (decode(response).answers ?? []).length > 0;
     },
   };
 }

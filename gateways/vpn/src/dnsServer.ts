@@ -23,14 +23,14 @@ export async function startDnsServer(
   {address, port}: SocketAddress,
   findResolver: (clientAddress: string) => Resolver | undefined,
 ): Promise<DnsServer> {
-  async function resolve(clientAddress: string, query: Buffer, transport: DnsTransport) {
+  async function resolveClientQuery(clientAddress: string, query: Buffer, transport: DnsTransport) {
     return (await findResolver(clientAddress)?.resolveQuery(query, transport)) ?? null;
   }
 
   async function* answerQueries(socket: Socket): AsyncGenerator<Buffer> {
     // The default iterator would destroy the socket before the last reply is written.
     for await (const query of readMessages(socket.iterator({destroyOnReturn: false}))) {
-      const response = await resolve(socket.remoteAddress ?? '', query, 'tcp');
+      const response = await resolveClientQuery(socket.remoteAddress ?? '', query, 'tcp');
       if (response === null) return;
       yield frameMessage(response);
     }
@@ -46,7 +46,7 @@ export async function startDnsServer(
   const boundPort = (tcpServer.address() as SocketAddress).port;
 
   const udpSocket = createSocket('udp4', (query, client) => {
-    resolve(client.address, query, 'udp')
+    resolveClientQuery(client.address, query, 'udp')
       .then(response => response && udpSocket.send(response, client.port, client.address))
       .catch((error: unknown) => logTrafficFailure('dns_reply_failed', error));
   });

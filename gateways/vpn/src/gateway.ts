@@ -13,6 +13,7 @@ import {
 } from '@porchlight/core/blocklist/updater';
 import {systemClock} from '@porchlight/core/dns/clock';
 import {createCloudChecker} from '@porchlight/core/dns/cloudChecker';
+import {DNS_PORT} from '@porchlight/core/dns/dnsMessage';
 import {classifyHost} from '@porchlight/core/links/classifyHost';
 import {isWellKnownHost} from '@porchlight/core/links/wellKnownDomains';
 import {MINUTE_MS, SECOND_MS} from '@porchlight/core/time';
@@ -25,7 +26,6 @@ import {createPeerTable} from './peerTable';
 import {queryResolver} from './upstream';
 import {reconcilePeers} from './wireGuard';
 
-const DNS_PORT = 53;
 /** Below WireGuard's 5 s handshake retry, so that a new peer connects on its second attempt. */
 const PEER_SYNC_INTERVAL_MS = 2 * SECOND_MS;
 const FIREWALL_CHECK_INTERVAL_MS = 2 * SECOND_MS;

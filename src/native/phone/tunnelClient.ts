@@ -90,8 +90,9 @@ export function createTunnelClient(options: TunnelClientOptions): TunnelClient {
     }
     if (eventListeners.size > 0) {
       const eventId = (await readPendingEvents(native)).pop()?.id;
-      if (eventId !== undefined && eventId !== newestEventId)
+      if (eventId !== undefined && eventId !== newestEventId) {
         eventListeners.forEach(listener => listener());
+      }
       newestEventId = eventId;
     }
   });
@@ -135,7 +136,7 @@ export function createTunnelClient(options: TunnelClientOptions): TunnelClient {
     if (updater.getBlocklist()?.id !== previousListId) await sendMessage({type: 'reloadBlocklist'});
   }
 
-  function subscribe<Listener>(listeners: Set<Listener>, listener: Listener): () => void {
+  function addListener<Listener>(listeners: Set<Listener>, listener: Listener): () => void {
     listeners.add(listener);
     return () => void listeners.delete(listener);
   }
@@ -148,7 +149,7 @@ export function createTunnelClient(options: TunnelClientOptions): TunnelClient {
     applyConfig: config => enqueue(() => applyConfig(config)).finally(refreshSubscribers),
     getStatus: () => enqueue(readStatus),
     subscribeToStatus(listener) {
-      const unsubscribe = subscribe(statusListeners, listener);
+      const unsubscribe = addListener(statusListeners, listener);
       lastStatusJson = '';
       refreshSubscribers();
       return unsubscribe;
@@ -161,7 +162,7 @@ export function createTunnelClient(options: TunnelClientOptions): TunnelClient {
         await acknowledgeEvents(native, eventIds);
         await sendMessage({type: 'removeAcknowledgedEvents'});
       }),
-    subscribeToBlockEvents: listener => subscribe(eventListeners, listener),
+    subscribeToBlockEvents: listener => addListener(eventListeners, listener),
     updateBlocklist: () => updateBlocklist().finally(refreshSubscribers),
     readBlocklist: () => native.readFile(BLOCKLIST_FILE_NAME),
     openSystemSettings: page => native.openSettings(page),

@@ -202,8 +202,9 @@ export function describeBundleVectors(engineName, startEngine, upstreamApi) {
 
     it('keeps answering after malformed packets', async () => {
       const packet = encodeQueryPacket('bad.test');
-      for (let length = 1; length < packet.length; length++)
+      for (let length = 1; length < packet.length; length++) {
         host.sendPacket(packet.slice(0, length));
+      }
 
       expect(await resolveName('unlisted.test')).toEqual(ALLOWED);
     });

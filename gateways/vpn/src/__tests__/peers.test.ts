@@ -13,8 +13,8 @@ const SETTINGS = {safe_mode_on: true, adult_filter_on: false, overrides: []};
 const SYNC_REQUEST = {settings: SETTINGS, acknowledged_event_ids: [], wait_seconds: 0};
 
 let peers;
-let ann;
-let bob;
+let firstSession;
+let secondSession;
 
 function createLease(hostNumber, name, toggles = {}) {
   const holder = {
@@ -26,7 +26,7 @@ function createLease(hostNumber, name, toggles = {}) {
   return {host_number: hostNumber, holder: {...holder, ...toggles}};
 }
 
-const sync = (session, fields = {}) => session.sync({...SYNC_REQUEST, ...fields});
+const syncSession = (session, fields = {}) => session.sync({...SYNC_REQUEST, ...fields});
 
 async function isBlocked(session, name) {
   return decode(await session.resolveQuery(encodeQuery(name), 'udp')).answers.length === 0;
@@ -34,23 +34,33 @@ async function isBlocked(session, name) {
 
 beforeEach(() => {
   peers = createPeerTable(createTestFilter());
-  peers.applyLeases([createLease(2, 'ann'), createLease(259, 'bob')]);
-  ann = peers.findSession('10.64.0.2');
-  bob = peers.findSession('10.64.1.3');
+  peers.applyLeases([createLease(2, 'phone-1'), createLease(259, 'phone-2')]);
+  firstSession = peers.findSession('10.64.0.2');
+  secondSession = peers.findSession('10.64.1.3');
 });
 
 afterEach(() => jest.useRealTimers());
 
 describe('a peer', () => {
-  it('gets only its own events, until it acknowledges them', async () => {
-    await isBlocked(ann, 'bad.test');
+  it('gets only its own events', async () => {
+    await isBlocked(firstSession, 'bad.test');
 
-    const {events} = await sync(ann);
+    const replies = await Promise.all([syncSession(firstSession), syncSession(secondSession)]);
 
-    expect(events).toMatchObject([{device_id: 'ann', domain: 'bad.test'}]);
-    expect((await sync(bob)).events).toEqual([]);
-    expect((await sync(ann)).events).toEqual(events);
-    expect((await sync(ann, {acknowledged_event_ids: [events[0].id]})).events).toEqual([]);
+    expect(replies).toMatchObject([
+      {events: [{device_id: 'phone-1', domain: 'bad.test'}]},
+      {events: []},
+    ]);
+  });
+
+  it('gets an event again until it acknowledges it', async () => {
+    await isBlocked(firstSession, 'bad.test');
+    const [event] = (await syncSession(firstSession)).events;
+
+    const repeatedReply = await syncSession(firstSession);
+    const acknowledgedReply = await syncSession(firstSession, {acknowledged_event_ids: [event.id]});
+
+    expect([repeatedReply.events, acknowledgedReply.events]).toEqual([[event], []]);
   });
 
   it.each([
@@ -58,74 +68,75 @@ describe('a peer', () => {
     ['bad.test', {safe_mode_on: false}, false],
     ['adult.test', {adult_filter_on: true}, true],
   ])('changes the verdict on %s for itself alone with %j', async (name, settings, expected) => {
-    await sync(ann, {settings: {...SETTINGS, ...settings}});
+    await syncSession(firstSession, {settings: {...SETTINGS, ...settings}});
 
-    expect(await isBlocked(ann, name)).toBe(expected);
-    expect(await isBlocked(bob, name)).toBe(!expected);
+    expect(await isBlocked(firstSession, name)).toBe(expected);
+    expect(await isBlocked(secondSession, name)).toBe(!expected);
   });
 
   it("follows its lease's toggles only until it syncs", async () => {
-    const lease = createLease(2, 'ann', {safe_mode_on: false});
+    const lease = createLease(2, 'phone-1', {safe_mode_on: false});
     peers.applyLeases([lease]);
-    expect(await isBlocked(ann, 'bad.test')).toBe(false);
+    expect(await isBlocked(firstSession, 'bad.test')).toBe(false);
 
-    await sync(ann);
+    await syncSession(firstSession);
     peers.applyLeases([lease]);
 
     expect(await isBlocked(peers.findSession('10.64.0.2'), 'bad.test')).toBe(true);
   });
 
   it("does not inherit the events of its address's previous holder", async () => {
-    await isBlocked(ann, 'bad.test');
+    await isBlocked(firstSession, 'bad.test');
 
-    peers.applyLeases([createLease(2, 'eve')]);
+    peers.applyLeases([createLease(2, 'phone-3')]);
 
-    expect((await sync(peers.findSession('10.64.0.2'))).events).toEqual([]);
+    expect((await syncSession(peers.findSession('10.64.0.2'))).events).toEqual([]);
   });
 
   it('has no session after its lease is released', () => {
     peers.applyLeases([{host_number: 2, holder: null}]);
 
     expect(peers.findSession('10.64.0.2')).toBeUndefined();
-    expect([...peers.getCidrsByPublicKey().keys()]).toEqual(['bob-key']);
+    expect([...peers.getCidrsByPublicKey().keys()]).toEqual(['phone-2-key']);
   });
 
   it('is answered at once when a block happens during its long poll', async () => {
-    const reply = sync(ann, {wait_seconds: 55});
+    const reply = syncSession(firstSession, {wait_seconds: 55});
 
-    await isBlocked(ann, 'bad.test');
+    await isBlocked(firstSession, 'bad.test');
 
     expect((await reply).events).toHaveLength(1);
   });
 
   it('ends its long poll with a newer request', async () => {
-    const reply = sync(ann, {wait_seconds: 55});
+    const reply = syncSession(firstSession, {wait_seconds: 55});
 
-    await sync(ann);
+    await syncSession(firstSession);
 
     expect(await reply).toEqual({events: [], unchecked_count: 0});
   });
 
   it('has a bounded number of events', async () => {
-    for (let index = 0; index <= MAX_PENDING_EVENT_COUNT; index++)
-      await isBlocked(ann, `${index}.bad.test`);
+    for (let index = 0; index <= MAX_PENDING_EVENT_COUNT; index++) {
+      await isBlocked(firstSession, `${index}.bad.test`);
+    }
 
-    expect((await sync(ann)).events).toHaveLength(MAX_PENDING_EVENT_COUNT);
+    expect((await syncSession(firstSession)).events).toHaveLength(MAX_PENDING_EVENT_COUNT);
   });
 
   it('loses events that it has not fetched for a day', async () => {
-    await isBlocked(ann, 'bad.test');
+    await isBlocked(firstSession, 'bad.test');
     jest.useFakeTimers({now: Date.now() + DAY_MS});
 
     peers.discardOldEvents();
 
-    expect((await sync(ann)).events).toEqual([]);
+    expect((await syncSession(firstSession)).events).toEqual([]);
   });
 
   it('has queries past its limit dropped', async () => {
     const responses = await Promise.all(
       Array.from({length: MAX_PENDING_QUERY_COUNT + 1}, () =>
-        ann.resolveQuery(encodeQuery('site.test'), 'udp'),
+        firstSession.resolveQuery(encodeQuery('site.test'), 'udp'),
       ),
     );
 
@@ -138,7 +149,7 @@ describe('the peer API', () => {
 
   beforeAll(async () => {
     server = createPeerApiServer({
-      findSession: () => ann,
+      findSession: () => firstSession,
       getGatewayStatus: () => ({visible_ip: '203.0.113.2', list_built_at: 5}),
     });
     await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -158,7 +169,7 @@ describe('the peer API', () => {
   });
 
   it('refuses an address without a lease', async () => {
-    ann = undefined;
+    firstSession = undefined;
 
     expect((await sendRequest()).status).toBe(403);
   });

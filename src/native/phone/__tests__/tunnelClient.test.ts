@@ -44,7 +44,7 @@ function endProcess(runState) {
   emitChange();
 }
 
-async function apply(changes = {}) {
+async function applyConfig(changes = {}) {
   await tunnel.applyConfig({...SAFE_MODE_CONFIG, ...changes});
   await advanceTime(SECOND_MS);
 }
@@ -70,7 +70,7 @@ describe('the status', () => {
     const statuses = [];
     tunnel.subscribeToStatus(status => statuses.push(status.safe_mode));
 
-    await apply();
+    await applyConfig();
 
     expect(statuses.filter(({state}) => state !== 'starting')).toEqual([
       {state: 'off', cause: null},
@@ -83,7 +83,7 @@ describe('the status', () => {
     ['revoked', 'revoked'],
     ['replaced', 'replaced'],
   ])('is off once the process has ended in the run state %s', async (runState, cause) => {
-    await apply({vpn: VPN});
+    await applyConfig({vpn: VPN});
 
     endProcess(runState);
 
@@ -94,7 +94,7 @@ describe('the status', () => {
   });
 
   it('claims no protection while iOS restarts the extension', async () => {
-    await apply({vpn: VPN});
+    await applyConfig({vpn: VPN});
 
     system = {runState: 'running', process: 'starting'};
 
@@ -106,11 +106,11 @@ describe('the status', () => {
 
   it('keeps the cause of a failed VPN, and does not restart it', async () => {
     phone.peer = 'silent';
-    await apply({safe_mode_on: false, vpn: VPN});
+    await applyConfig({safe_mode_on: false, vpn: VPN});
     await advanceTime(MINUTE_MS);
     endProcess('stopped');
 
-    await apply({safe_mode_on: false, vpn: VPN});
+    await applyConfig({safe_mode_on: false, vpn: VPN});
 
     expect((await tunnel.getStatus()).vpn).toEqual({state: 'off', cause: 'handshake_timeout'});
     expect(system.process).toBe('stopped');
@@ -121,7 +121,7 @@ describe('the status', () => {
     tunnel.subscribeToStatus(
       ({vpn}) => vpn.state === 'connected' && byteCounts.add(vpn.byte_count),
     );
-    await apply({vpn: VPN});
+    await applyConfig({vpn: VPN});
 
     await advanceTime(10 * SECOND_MS);
 
@@ -131,23 +131,23 @@ describe('the status', () => {
 
 describe('applyConfig', () => {
   it('starts nothing after a revocation until consent is granted again', async () => {
-    await apply();
+    await applyConfig();
     endProcess('revoked');
 
-    await apply({adult_filter_on: true});
+    await applyConfig({adult_filter_on: true});
     expect(system.process).toBe('stopped');
     await tunnel.requestConsent();
-    await apply({adult_filter_on: true});
+    await applyConfig({adult_filter_on: true});
 
     expect((await tunnel.getStatus()).safe_mode).toEqual({state: 'filtering'});
   });
 
   it('refuses an invalid configuration and keeps the last one', async () => {
-    await apply();
+    await applyConfig();
 
-    await expect(apply({vpn: {...VPN, peer: {...VPN.peer, endpoint: 'no port'}}})).rejects.toThrow(
-      'endpoint',
-    );
+    await expect(
+      applyConfig({vpn: {...VPN, peer: {...VPN.peer, endpoint: 'no port'}}}),
+    ).rejects.toThrow('endpoint');
 
     expect(await phone.resolveName('bad.test')).toBe('blocked');
   });
@@ -157,16 +157,16 @@ describe('block events', () => {
   it('announces each new event once', async () => {
     const listener = jest.fn();
     tunnel.subscribeToBlockEvents(listener);
-    await apply();
+    await applyConfig();
 
     await phone.resolveName('bad.test');
-    await apply({adult_filter_on: true});
+    await applyConfig({adult_filter_on: true});
 
     expect(listener).toHaveBeenCalledTimes(1);
   });
 
   it('keeps an event that arrives between a read and its acknowledgment', async () => {
-    await apply();
+    await applyConfig();
     await phone.resolveName('a.bad.test');
     const [first] = await tunnel.readBlockEvents();
     await phone.resolveName('b.bad.test');
@@ -178,10 +178,10 @@ describe('block events', () => {
   });
 
   it('hides events that were acknowledged while the tunnel was off', async () => {
-    await apply();
+    await applyConfig();
     await phone.resolveName('a.bad.test');
     await phone.resolveName('b.bad.test');
-    await apply({safe_mode_on: false});
+    await applyConfig({safe_mode_on: false});
 
     for (const {id} of await tunnel.readBlockEvents()) await tunnel.acknowledgeBlockEvents([id]);
 
@@ -191,7 +191,7 @@ describe('block events', () => {
 
 describe('updateBlocklist', () => {
   it('works while the tunnel is off', async () => {
-    await apply({safe_mode_on: false});
+    await applyConfig({safe_mode_on: false});
     const builtAt = Date.now();
     phone.backend.download = buildList(['new.test']);
 
@@ -202,7 +202,7 @@ describe('updateBlocklist', () => {
   });
 
   it('reaches the running filter', async () => {
-    await apply();
+    await applyConfig();
     phone.backend.download = buildList(['new.test']);
 
     await tunnel.updateBlocklist();
@@ -212,7 +212,7 @@ describe('updateBlocklist', () => {
   });
 
   it("keeps the list when a Wi-Fi portal's page arrives instead", async () => {
-    await apply();
+    await applyConfig();
     const list = await tunnel.readBlocklist();
     phone.backend.download = Buffer.from('<html>Sign in to use this network</html>');
 
@@ -223,7 +223,7 @@ describe('updateBlocklist', () => {
 });
 
 it('leaves no file after clear, even from a download that was under way', async () => {
-  await apply();
+  await applyConfig();
   await phone.resolveName('bad.test');
   phone.backend.download = buildList(['new.test']);
 
