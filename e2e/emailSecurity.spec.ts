@@ -1,3 +1,5 @@
+import {addMailboxCallable} from '@porchlight/core/api/emailSecurity';
+import {createSignedInClient} from '../dev/testing/clients';
 import {createTestDependencies} from '../dev/testing/dependencies';
 import {expect, test} from './support/fixtures';
 import {TestMailbox} from './support/mailbox';
@@ -91,4 +93,19 @@ test('applies an offline report after a lapsed token is reconnected', async ({ph
   await mailbox.answerConsent(phone);
 
   await mailbox.expectMessage(INVOICE_SUBJECT, {location: 'junk', labels: LABEL});
+});
+
+test('takes over a mailbox that another phone checks', async ({phone}) => {
+  const mailbox = new TestMailbox('outlook');
+  const otherPhone = await createSignedInClient();
+  await otherPhone.call(addMailboxCallable, {provider: 'outlook', address: mailbox.address});
+  await phone.signIn(otherPhone.email);
+  await phone.getTile('Email Security').click();
+  await phone.getButton(/Connected on another phone/).click();
+
+  await phone.getButton('Check on this phone instead').click();
+  await mailbox.answerConsent(phone);
+
+  await expect(phone.getButton('Check now')).toBeVisible();
+  await mailbox.expectMessage(INVOICE_SUBJECT, {location: 'inbox', labels: LABEL});
 });

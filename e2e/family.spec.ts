@@ -54,9 +54,9 @@ test('a helper linked in set-up hears of an override, and loses access when unli
   });
 
   await test.step('unlink', async () => {
-    await relative.getButton('End this link').click();
-    await relative.getButton('Yes, end the link').click();
-    await expect(relative.getHeading('This link has ended')).toBeVisible();
+    await relative.getButton('Remove this helper').click();
+    await relative.getButton('Yes, remove them').click();
+    await expect(relative.getHeading('Sharing has stopped')).toBeVisible();
     await expect(helper.getButton(/^A relative ended your family link, Family/)).toBeVisible();
     await helper.openTab('Home');
     await expect(helper.getButton(/^Look out for each other/)).toBeVisible();

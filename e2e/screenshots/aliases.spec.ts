@@ -25,6 +25,8 @@ test('aliases of the sample account', async ({phone}) => {
   await phone.getField('Label (optional)').fill('Newsletters from the Garden Supply Club');
   await captureScreen(phone, 'aliases-label');
   await phone.getButton('Save').click();
+  await expect(phone.getHeading('Newsletters from the Garden Supply Club')).toBeVisible();
+  await captureScreen(phone, 'aliases-long-label');
   await phone.getButton('Back').click();
 
   const user = await createTestUser({email});
@@ -36,6 +38,10 @@ test('aliases of the sample account', async ({phone}) => {
   await phone.openTab('Phone');
   await phone.selectControl('Connection', 'Offline');
   await captureScreen(phone, 'aliases-phone-offline');
+  await phone.getButton('New phone alias').click();
+  await phone.getButton('Create alias').click();
+  await expect(phone.getText('We couldn’t create the alias')).toBeVisible();
+  await captureScreen(phone, 'aliases-new-failed');
 });
 
 test('a first phone alias', async ({phone}) => {

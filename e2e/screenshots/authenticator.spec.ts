@@ -27,13 +27,14 @@ test('codes', async ({phone}) => {
   await leaveAndResumeApp(phone);
   await setPeriodTime(phone, 20);
   await captureScreen(phone, 'codes-long-expiring', {height: 1200});
+  await phone.selectControl('Clock check reports', 'Correct');
   await phone.app.getByRole('searchbox').fill('zebra');
   await captureScreen(phone, 'codes-no-match');
   await phone.getButton('Manage').click();
   await captureScreen(phone, 'codes-manage');
   await phone.getButton(/^Mail, /).click();
   await captureScreen(phone, 'codes-edit');
-  await phone.getButton('Delete account').click();
+  await phone.getButton('Delete this code').click();
   await captureScreen(phone, 'codes-delete');
 });
 
@@ -43,6 +44,9 @@ test('first account and the lock', async ({phone}) => {
   await submitSecret(phone, 'abc');
   await phone.getButton('More options').click();
   await captureScreen(phone, 'codes-invalid-secret', {height: 1000});
+  await phone.getButton('Back').click();
+  await captureScreen(phone, 'codes-discard');
+  await phone.getButton('Stay here').click();
   await phone.getField('Secret key').fill(SECRET);
   await phone.getButton('Save account').click();
   await captureScreen(phone, 'codes-backup-offer');
@@ -62,6 +66,7 @@ test('first account and the lock', async ({phone}) => {
   await phone.getButton('Open settings').click();
   await captureScreen(phone, 'codes-unreadable');
   await phone.getButton('Restore or start again').click();
+  await captureScreen(phone, 'codes-start-again');
   await phone.getButton('Restore a backup').click();
   await captureScreen(phone, 'codes-import');
   await phone.pressControl('Use the shared file');

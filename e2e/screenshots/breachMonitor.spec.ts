@@ -1,6 +1,10 @@
+import {addMonitoredEmailCallable} from '@porchlight/core/api/breaches';
+import {createSignedInClient} from '../../dev/testing/clients';
 import {leakAddress, requestMonitoringCode} from '../support/breaches';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
+
+const LONG_NAME = 'ruth.elizabeth.miller.personal';
 
 test('breach monitor', async ({phone}) => {
   const email = await phone.signIn('ruth.miller@mail.example');
@@ -31,4 +35,18 @@ test('breach monitor', async ({phone}) => {
   await captureScreen(phone, 'breach-monitor-failed', {height: 1500});
   await phone.getButton(/Not verified/).click();
   await captureScreen(phone, 'breach-monitor-address');
+  await phone.getButton('Cancel').click();
+  await phone.getButton(/^Garden Supply Club/).click();
+  await captureScreen(phone, 'breach-monitor-resolved');
+});
+
+test('five addresses', async ({phone}) => {
+  const otherPhone = await createSignedInClient();
+  for (const name of ['ruth', 'r.miller', 'bridge.club', 'millers', LONG_NAME]) {
+    await otherPhone.call(addMonitoredEmailCallable, {address: `${name}@members.mail.example`});
+  }
+  await phone.signIn(otherPhone.email);
+  await phone.getTile('Breach Monitor').click();
+  await expect(phone.getText('You can watch up to 5 addresses')).toBeVisible();
+  await captureScreen(phone, 'breach-monitor-limit');
 });

@@ -1,4 +1,6 @@
+import {addMailboxCallable} from '@porchlight/core/api/emailSecurity';
 import {DAY_MS, HOUR_MS} from '@porchlight/core/time';
+import {createSignedInClient} from '../../dev/testing/clients';
 import {createTestDependencies} from '../../dev/testing/dependencies';
 import {createTestUser} from '../../dev/testing/users';
 import {getFindings, getMailboxes} from '../../functions/src/email-security/documents';
@@ -109,4 +111,12 @@ test('rare states', async ({phone}) => {
   await mailboxReference.update({device_id: otherPhone.deviceId, last_scanned_at: Date.now()});
   await phone.getButton(/Connected on another phone/).click();
   await captureScreen(phone, 'email-other-phone');
+  await phone.getButton('Back').click();
+
+  const client = await createSignedInClient({email});
+  for (const name of ['bridge.club', 'millers', 'r.miller', 'ruth.elizabeth.miller.personal']) {
+    await client.call(addMailboxCallable, {provider: 'gmail', address: `${name}@gmail.example`});
+  }
+  await expect(phone.getText('You can connect up to 5 mailboxes')).toBeVisible();
+  await captureScreen(phone, 'email-limit');
 });

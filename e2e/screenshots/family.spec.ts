@@ -1,3 +1,5 @@
+import {INVITATION_LIFETIME_MINUTES} from '@porchlight/core/family/invitationCode';
+import {MINUTE_MS} from '@porchlight/core/time';
 import {captureScreen} from '../support/captureScreen';
 import {enterInvitation, makeInvitation, openFamily} from '../support/family';
 import {expect, test} from '../support/fixtures';
@@ -17,11 +19,21 @@ test('inviting a helper', async ({phone}) => {
   await phone.getButton('Yes, I know this person').click();
   await expect(phone.getText('App Security is on')).toBeVisible();
   await captureScreen(phone, 'family-helper', {height: 1500});
-  await phone.getButton('End this link').click();
+  await phone.getButton('Remove this helper').click();
   await captureScreen(phone, 'family-end');
-  await phone.getButton('Yes, end the link').click();
-  await expect(phone.getHeading('This link has ended')).toBeVisible();
+  await phone.getButton('Yes, remove them').click();
+  await expect(phone.getHeading('Sharing has stopped')).toBeVisible();
   await captureScreen(phone, 'family-ended');
+});
+
+test('an invitation runs out', async ({phone}) => {
+  await phone.signIn();
+  await openFamily(phone);
+  await phone.getButton('Invite a helper').click();
+  await makeInvitation(phone);
+  await phone.page.clock.setSystemTime(Date.now() + INVITATION_LIFETIME_MINUTES * MINUTE_MS);
+  await expect(phone.getHeading('This invitation has run out')).toBeVisible();
+  await captureScreen(phone, 'family-invitation-expired');
 });
 
 test('helping a relative', async ({phone}) => {

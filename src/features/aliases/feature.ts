@@ -1,12 +1,12 @@
 import type {Alias, AliasType} from '@porchlight/core/schemas/alias';
-import type {Feature, ProtectionSummary} from '../../services/feature';
+import type {Feature} from '../../services/feature';
 import type {AliasRequest} from './actions';
+import {aliasProtection} from './protection';
 import {AliasesScreen} from './screens/AliasesScreen';
 import {AliasLabelScreen} from './screens/AliasLabelScreen';
 import {AliasScreen} from './screens/AliasScreen';
 import {ForwardingNumberScreen} from './screens/ForwardingNumberScreen';
 import {NewAliasScreen} from './screens/NewAliasScreen';
-import {getAliasesQuery} from './queries';
 import {VerifyNumberScreen} from './screens/VerifyNumberScreen';
 
 declare global {
@@ -25,18 +25,6 @@ declare global {
   }
 }
 
-function summarizeAliases(aliases: Alias[]): ProtectionSummary {
-  const activeCount = aliases.filter(({state}) => state === 'active').length;
-  return activeCount > 0
-    ? {isOn: true, label: `${activeCount} active`, tone: 'success', concerns: []}
-    : {
-        isOn: false,
-        label: aliases.length > 0 ? 'Paused' : 'Not set up',
-        tone: 'neutral',
-        concerns: [],
-      };
-}
-
 export const aliasesFeature: Feature = {
   screens: [
     {name: 'Aliases', component: AliasesScreen},
@@ -46,16 +34,7 @@ export const aliasesFeature: Feature = {
     {name: 'ForwardingNumber', component: ForwardingNumberScreen},
     {name: 'VerifyForwardingNumber', component: VerifyNumberScreen},
   ],
-  protection: {
-    title: 'Aliases',
-    icon: 'at',
-    route: {name: 'Aliases'},
-    getStores: session => [getAliasesQuery(session)],
-    getSummary(session) {
-      const state = getAliasesQuery(session).getState();
-      return state.status === 'ready' ? summarizeAliases(state.items) : null;
-    },
-  },
+  protection: aliasProtection,
   alerts: {
     source: 'alias',
     label: 'Aliases',

@@ -1,9 +1,14 @@
 import {formatPhoneNumber} from '@porchlight/core/aliases/phoneNumbers';
 import type {AliasErrorReason} from '@porchlight/core/api/aliases';
-import {ALIAS_LIMITS, type Alias, type AliasType} from '@porchlight/core/schemas/alias';
-import {getErrorDetails} from '../../services/backendErrors';
+import {
+  ALIAS_LIMITS,
+  type Alias,
+  type AliasState,
+  type AliasType,
+} from '@porchlight/core/schemas/alias';
+import type {ChipProps} from '../../shared/components/Chip';
 import type {IconName} from '../../shared/components/Icon';
-import {describeCodeError} from '../../shared/format/errors';
+import {createErrorDescriber} from '../../shared/format/errors';
 
 interface TypeWording {
   name: string;
@@ -24,36 +29,40 @@ export const TYPE_WORDING: Record<AliasType, TypeWording> = {
     introduction: 'Give out an alias instead of your real address. Mail still reaches your inbox.',
     emptyMessage: 'An alias hides your real address from shops and sign-up forms.',
     limitTitle: `You have reached the limit of ${ALIAS_LIMITS.email} active email aliases`,
-    limitMessage: 'Pause or delete one that you no longer need, then try again.',
+    limitMessage: 'Pause or delete one that you no longer need.',
     refusalWarning:
       'A few websites refuse aliases. If their email never comes, use your real address there.',
     deleteWarning:
-      'If you signed up anywhere with this address, password reset emails will never reach you. Change your address there first.',
-    failureAdvice: 'Check that your mailbox is not full, and that it is not blocking this alias.',
+      'Signed up anywhere with it? Change your address there first, or password reset emails will never reach you.',
+    failureAdvice: 'Your mailbox may be full, or blocking this alias.',
   },
   phone: {
     name: 'Phone',
     icon: 'cellphone-message',
     introduction:
       'Give out an alias instead of your real number. Texts still reach you. Calls do not.',
-    emptyMessage:
-      'An alias hides your real number from shops and sign-up forms. Texts still reach you.',
+    emptyMessage: 'An alias hides your real number from shops and sign-up forms.',
     limitTitle: `You have reached the limit of ${ALIAS_LIMITS.phone} phone aliases`,
-    limitMessage:
-      'A paused alias still keeps its number. Delete one that you no longer need, then try again.',
+    limitMessage: 'Delete one that you no longer need. Paused ones count too.',
     refusalWarning:
       'Some banks and websites refuse to text an alias. If their code never comes, use your real number there.',
     deleteWarning:
-      'If you signed up anywhere with this number, password reset codes will never reach you, and one day someone else may get the number. Change your number there first.',
+      'Signed up anywhere with it? Change your number there first. Your password reset codes could one day go to someone else.',
     failureAdvice:
-      'Check that your phone has a signal and that the number below is right. If you get a great many texts in one day, we stop passing them on until the next day.',
+      'Check your signal and the number below. After a great many texts, we stop until the next day.',
   },
 };
 
-export const INVALID_NUMBER_MESSAGE =
-  'Enter a whole mobile number. For another country, start with + and its code.';
+export const STATE_CHIPS: Record<AliasState, ChipProps> = {
+  active: {label: 'Active', tone: 'success'},
+  paused: {label: 'Paused', tone: 'warning'},
+  deleted: {label: 'Deleted'},
+};
 
-const ERROR_DESCRIPTIONS: Record<AliasErrorReason, string> = {
+export const INVALID_NUMBER_MESSAGE =
+  'Enter the whole number. For another country, start with + and its code.';
+
+export const describeAliasError = createErrorDescriber<AliasErrorReason>({
   alias_limit: 'You have reached the limit for this kind of alias. Delete one, then try again.',
   alias_not_found: 'That alias has been deleted.',
   forwarding_number_required: 'Confirm your mobile number first.',
@@ -61,25 +70,12 @@ const ERROR_DESCRIPTIONS: Record<AliasErrorReason, string> = {
   invalid_number: INVALID_NUMBER_MESSAGE,
   unsupported_country: 'We can’t send texts to that country yet.',
   alias_number: 'That is a Porchlight alias. Use your real mobile number here.',
-};
-
-export function describeAliasError(error: unknown): string {
-  const reason = getErrorDetails(error)?.reason ?? '';
-  return reason in ERROR_DESCRIPTIONS
-    ? ERROR_DESCRIPTIONS[reason as AliasErrorReason]
-    : describeCodeError(error);
-}
+});
 
 export function getAliasTitle({label, type}: Alias): string {
   return label ?? `${TYPE_WORDING[type].name} alias`;
 }
 
-/** For display only: zero-width spaces let an address wrap between its words. */
 export function formatContact(type: AliasType, value: string): string {
-  return type === 'phone' ? formatPhoneNumber(value) : value.replace(/@|\.(?=.*@)/g, '\u200B$&');
-}
-
-/** Tells a screen reader's user which alias a button belongs to. */
-export function getSpokenName({label, value}: Alias): string {
-  return label ?? value;
+  return type === 'phone' ? formatPhoneNumber(value) : value;
 }

@@ -46,7 +46,8 @@ export function describeSkipReason(reason: SkipReason): string {
 const IMPORT_FAILURES: Record<ImportFailure, string> = {
   too_large: `That file is over ${MAX_IMPORT_BYTES / 2 ** 20} MB, too large to be a list of codes.`,
   too_many_accounts: `Porchlight holds up to ${formatCount(MAX_ACCOUNT_COUNT, 'account')}.`,
-  not_utf8: 'That file is not plain UTF-8 text. Choose the file just as the other app saved it.',
+  not_utf8:
+    'We can’t read that file’s text (it is not UTF-8). Choose the file just as the other app saved it.',
   empty: 'There are no accounts in that file.',
   unrecognized: 'That is not a Porchlight backup, or an export from Aegis, 2FAS or Ente Auth.',
   damaged: 'That file is damaged or incomplete. Try another copy of it.',
@@ -57,7 +58,7 @@ const IMPORT_FAILURES: Record<ImportFailure, string> = {
 };
 
 export const AUTHENTICATION_FAILURES: Record<AuthenticationFailure, string> = {
-  cancelled: 'Unlock with your fingerprint, face or passcode to go on.',
+  cancelled: 'Use your fingerprint, face or passcode.',
   locked_out:
     'There were too many tries. Lock your phone, open it with its passcode, and try again.',
   no_screen_lock: 'Set a screen lock on this phone first, so that your codes are protected.',

@@ -6,10 +6,9 @@ import {
   type FamilySummary,
   type SharedProtection,
 } from '@porchlight/core/schemas/familyLink';
-import {getErrorDetails} from '../../services/backendErrors';
 import type {HeroKind, Tone} from '../../shared/theme/palette';
 import type {IconName} from '../../shared/components/Icon';
-import {describeCodeError} from '../../shared/format/errors';
+import {createErrorDescriber} from '../../shared/format/errors';
 import {formatTimeAgo} from '../../shared/format/time';
 
 export const PROTECTION_NAMES: Record<SharedProtection, string> = {
@@ -50,21 +49,14 @@ export function describeLastContact(
   {last_contact_at: timeMs}: FamilySummary,
   nowMs: number,
 ): string {
-  return timeMs === null ? 'No phone is signed in' : `Last contact ${formatTimeAgo(timeMs, nowMs)}`;
+  return timeMs === null ? 'No phone is signed in' : `Phone seen ${formatTimeAgo(timeMs, nowMs)}`;
 }
 
-const ERROR_DESCRIPTIONS: Record<FamilyErrorReason, string> = {
+export const describeFamilyError = createErrorDescriber<FamilyErrorReason>({
   invitation_invalid: 'That code is wrong, used or too old. Check it, or ask for a new one.',
   own_invitation: 'That is your own code. Your helper enters it, signed in to their own account.',
-  already_linked: 'You are already linked to this person, or waiting for them to confirm.',
+  already_linked: 'You already help this person, or have asked to.',
   helper_limit: `One person can have ${MAX_HELPER_COUNT} helpers. Remove one before adding another.`,
-  relative_limit: `You can help ${MAX_RELATIVE_COUNT} people. End one link before adding another.`,
+  relative_limit: `You can help ${MAX_RELATIVE_COUNT} people. Stop helping one before adding another.`,
   request_not_found: 'That request has ended. Make a new invitation.',
-};
-
-export function describeFamilyError(error: unknown): string {
-  const reason = getErrorDetails(error)?.reason ?? '';
-  return reason in ERROR_DESCRIPTIONS
-    ? ERROR_DESCRIPTIONS[reason as FamilyErrorReason]
-    : describeCodeError(error);
-}
+});

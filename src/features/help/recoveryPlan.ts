@@ -17,7 +17,7 @@ export const EXPOSURES: Record<Exposure, {title: string; icon: IconName}> = {
   card_details: {title: 'My card or bank details', icon: 'credit-card'},
   gift_cards: {title: 'Gift card numbers', icon: 'gift'},
   crypto_or_cash: {title: 'Bitcoin, cash or gold', icon: 'cash-multiple'},
-  password: {title: 'A password or code', icon: 'form-textbox-password'},
+  password: {title: 'A password or code', icon: 'key'},
   remote_access: {title: 'Control of my phone or computer', icon: 'remote-desktop'},
   identity: {title: 'My ID or personal details', icon: 'card-account-details'},
 };
@@ -40,8 +40,7 @@ const RECOVERY_STEPS: RecoveryStep[] = [
   {
     id: 'disconnect',
     title: 'Cut off their access',
-    detail:
-      'Turn off the phone or computer that they controlled, and use another one for the next steps.',
+    detail: 'Turn off the phone or computer they controlled. Use another one for the next steps.',
     exposures: ['remote_access'],
   },
   {
@@ -60,9 +59,9 @@ const RECOVERY_STEPS: RecoveryStep[] = [
   },
   {
     id: 'call_carrier',
-    title: 'Call the company that you sent it through',
+    title: 'Call the company that sent it',
     detail:
-      'Ask the exchange, the machine’s operator or the delivery company to stop it. If someone came to your home, call the police.',
+      'Ask the Bitcoin or delivery company to stop it. If someone came to your home, call the police.',
     exposures: ['crypto_or_cash'],
   },
   {
@@ -75,14 +74,14 @@ const RECOVERY_STEPS: RecoveryStep[] = [
     id: 'remove_software',
     title: 'Remove what they had you install',
     detail:
-      'Keep the device off the internet until it is gone. Ask someone you know, or a local shop, to help.',
+      'Ask someone you know, or a local shop, to help. Stay off the internet until it is gone.',
     exposures: ['remote_access'],
   },
   {
     id: 'freeze_credit',
     title: 'Protect your credit',
     detail:
-      'Ask the credit agencies for a freeze or a fraud alert, and tell the office that issued your ID.',
+      'Ask the credit agencies for a “credit freeze” or “fraud alert”. Tell the office that issued your ID.',
     exposures: ['identity'],
   },
   {

@@ -10,14 +10,14 @@ export interface WarningSignText {
 }
 
 const HANG_UP = 'Hang up, or stop replying. You don’t owe them an explanation.';
-const CALL_BANK = 'If you are worried, call your bank on the number on the back of your card.';
+const CALL_BANK = 'If you are worried, call the number on your bank card.';
 
 export const WARNING_SIGNS = {
   code: {
-    icon: 'form-textbox-password',
+    icon: 'key',
     question: 'Do they want a code, PIN or password?',
     example: 'For example, a code that was just sent to your phone.',
-    reason: 'A code is the key to your account. No real company calls or texts to ask for one.',
+    reason: 'No real company calls or texts to ask for your code.',
     steps: [HANG_UP, 'Don’t read out or forward any code.', CALL_BANK],
   },
   gift_card: {

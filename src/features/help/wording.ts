@@ -10,7 +10,7 @@ export const CONTACT_TEXTS = {
     title: 'My bank',
     icon: 'bank',
     introduction:
-      'With the real number saved, you can hang up on any caller and check for yourself.',
+      'Save the real number. Then you can hang up on any caller and check for yourself.',
     nameLabel: 'Name of the bank',
     warning: 'Copy the number from the back of your bank card, never from a message or a caller.',
   },

@@ -22,7 +22,7 @@ export const NOTIFICATION_LEVEL_OPTIONS = [
   {
     value: 'info',
     title: 'Everything',
-    subtitle: 'Also things that need nothing from you',
+    subtitle: 'Also news that can wait',
     icon: 'bell',
     tone: 'primary',
   },

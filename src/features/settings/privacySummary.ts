@@ -1,4 +1,4 @@
-import type {LineSectionProps} from './components/LineSection';
+import type {LineSectionProps} from '../../shared/components/LineSection';
 
 /** docs/accounts.md names the code behind each statement. Change both with it. */
 export const PRIVACY_SECTIONS: LineSectionProps[] = [
@@ -14,41 +14,41 @@ export const PRIVACY_SECTIONS: LineSectionProps[] = [
     ],
   },
   {
-    label: 'Kept on our servers',
+    label: 'What we keep',
     tone: 'primary',
     lines: [
       {icon: 'account-outline', text: 'Your email address, and your phones with their settings.'},
       {
         icon: 'bell-outline',
-        text: 'Your alerts, such as “A scam website was blocked”. They never name the website.',
+        text: 'Your alerts. They never name a website.',
       },
       {
         icon: 'email-alert-outline',
-        text: 'The address of each connected mailbox. For a suspicious email: its sender, subject and why we flagged it.',
+        text: 'Your mailbox addresses, and the sender and subject of each flagged email, with our reasons.',
       },
       {
         icon: 'at',
-        text: 'Your aliases and the real address or number they forward to. For a year, the addresses that emailed an alias, so that you can reply.',
+        text: 'Your aliases and where they forward to. For a year, who emailed them, so that you can reply.',
       },
       {icon: 'database-alert-outline', text: 'The addresses we watch, and the leaks they were in.'},
       {
         icon: 'account-heart-outline',
-        text: 'Your family links. A helper you confirmed sees your status, which protections are on, and your last contact.',
+        text: 'Who helps you, and who you help. A helper sees your status, which protections are on, and when your phone was last seen.',
       },
     ],
   },
   {
-    label: 'Seen, but not kept',
+    label: 'What we see, but don’t keep',
     tone: 'primary',
     lines: [
       {
         icon: 'cloud-search-outline',
-        text: 'To check an unfamiliar website, this phone sends us a short code that thousands of websites share, never its name.',
+        text: 'To check a new website, we get a short code that thousands of websites share. We never get its name.',
       },
       {icon: 'at', text: 'Emails and texts to your aliases pass through us on their way to you.'},
       {
         icon: 'vpn',
-        text: 'With the VPN on, our VPN server sees your internet address and which websites you connect to. It keeps no record, and holds a blocked name only until this phone collects it.',
+        text: 'Our VPN, while it is on, sees your internet address and which websites you visit. It holds a blocked website’s name only until this phone collects it.',
       },
     ],
   },

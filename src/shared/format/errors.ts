@@ -34,3 +34,13 @@ export function describeCodeError(error: unknown): string {
     ? CODE_ERROR_DESCRIPTIONS[details.reason as CodeErrorReason](details)
     : describeError(error);
 }
+
+/** Returns a function that describes a feature's own error reasons, and others as `describeCodeError`. */
+export function createErrorDescriber<Reason extends string>(
+  descriptions: Record<Reason, string>,
+): (error: unknown) => string {
+  return error => {
+    const reason = getErrorDetails(error)?.reason ?? '';
+    return reason in descriptions ? descriptions[reason as Reason] : describeCodeError(error);
+  };
+}

@@ -12,63 +12,8 @@ import {useAppNavigation} from '../../../shared/navigation/routes';
 import {SPACING} from '../../../shared/theme/metrics';
 import {createStylesHook} from '../../../shared/theme/theme';
 import type {AliasControls} from '../hooks/useAliasControls';
-import {formatContact, getAliasTitle, getSpokenName} from '../wording';
-
-export function AliasStateChip({alias}: {alias: Alias}): ReactElement {
-  return alias.state === 'active' ? (
-    <Chip label="Active" tone="success" />
-  ) : (
-    <Chip label="Paused" tone="warning" />
-  );
-}
-
-interface AliasButtonsProps {
-  alias: Alias;
-  controls: AliasControls;
-  hasCopy?: boolean;
-}
-
-export function AliasButtons({alias, controls, hasCopy}: AliasButtonsProps): ReactElement {
-  const styles = useStyles();
-  const name = getSpokenName(alias);
-  const isActive = alias.state === 'active';
-  const toggleLabel = isActive ? 'Pause' : 'Resume';
-  return (
-    <View style={styles.buttonRow}>
-      {hasCopy && (
-        <Button
-          isCompact
-          style={styles.button}
-          variant="tonal"
-          icon="content-copy"
-          label="Copy"
-          accessibilityLabel={`Copy ${name}`}
-          onPress={() => controls.copy(alias)}
-        />
-      )}
-      <Button
-        isCompact
-        style={styles.button}
-        variant="outlined"
-        tone="neutral"
-        icon={isActive ? 'pause' : 'play'}
-        label={toggleLabel}
-        accessibilityLabel={`${toggleLabel} ${name}`}
-        onPress={() => controls.togglePause(alias)}
-      />
-      <Button
-        isCompact
-        style={styles.button}
-        variant="outlined"
-        tone="neutral"
-        icon="trash-can-outline"
-        label="Delete"
-        accessibilityLabel={`Delete ${name}`}
-        onPress={() => controls.confirmDeletion(alias)}
-      />
-    </View>
-  );
-}
+import {formatContact, getAliasTitle, STATE_CHIPS} from '../wording';
+import {getAliasButtons} from '../aliasButtons';
 
 interface AliasCardProps {
   alias: Alias;
@@ -79,6 +24,7 @@ interface AliasCardProps {
 export function AliasCard({alias, controls, nowMs}: AliasCardProps): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const {copy, toggle, remove} = getAliasButtons(alias, controls);
   const title = getAliasTitle(alias);
   const counts = [
     formatCount(alias.forwarded_count, 'forwarded', 'forwarded'),
@@ -96,7 +42,7 @@ export function AliasCard({alias, controls, nowMs}: AliasCardProps): ReactElemen
           <Text variant="strong" style={styles.title}>
             {title}
           </Text>
-          <AliasStateChip alias={alias} />
+          <Chip {...STATE_CHIPS[alias.state]} />
         </View>
         <Text>{formatContact(alias.type, alias.value)}</Text>
         <View style={styles.countsRow}>
@@ -112,13 +58,15 @@ export function AliasCard({alias, controls, nowMs}: AliasCardProps): ReactElemen
         )}
       </Touchable>
       <View style={styles.buttons}>
-        <AliasButtons alias={alias} controls={controls} hasCopy />
+        <Button {...copy} isCompact variant="tonal" tone="primary" style={styles.copyButton} />
+        <Button {...toggle} isCompact style={styles.button} />
+        <Button {...remove} isCompact style={styles.button} />
       </View>
     </Card>
   );
 }
 
-const useStyles = createStylesHook(({isStacked}) => ({
+const useStyles = createStylesHook(({isStacked, isNarrow}) => ({
   card: {padding: 0, gap: 0, overflow: 'hidden'},
   summary: {padding: SPACING.lg, paddingBottom: SPACING.sm, gap: 2},
   titleRow: {
@@ -129,10 +77,14 @@ const useStyles = createStylesHook(({isStacked}) => ({
   title: isStacked ? {maxWidth: '100%'} : {flex: 1},
   countsRow: {flexDirection: 'row', alignItems: 'center'},
   counts: {flex: 1},
-  // Three equal columns are too narrow for "Resume" on a small phone.
-  buttonRow: isStacked
-    ? {gap: SPACING.sm}
-    : {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  buttons: {
+    flexDirection: isStacked ? 'column' : 'row',
+    flexWrap: isStacked ? 'nowrap' : 'wrap',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.lg,
+  },
+  // Three buttons do not fit one row of a small phone, and Delete must not be the one with a row of its own.
+  copyButton: isNarrow ? {width: '100%'} : {flexGrow: 1},
   button: {flexGrow: 1},
-  buttons: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg},
 }));

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import type {ButtonProps} from '../../../shared/components/Button';
 import {Dialog} from '../../../shared/components/Dialog';
 import {Notice} from '../../../shared/components/Notice';
+import {Text} from '../../../shared/components/Text';
 import {formatContact, TYPE_WORDING} from '../wording';
 
 interface DeleteAliasDialogProps {
@@ -37,10 +38,11 @@ export function DeleteAliasDialog({
       icon="trash-can-outline"
       tone="danger"
       title={alias.label ? `Delete “${alias.label}”?` : 'Delete this alias?'}
-      message={`You can never get ${formatContact(alias.type, alias.value)} back. A paused alias stops messages too, and can be resumed.`}
       actions={isActive ? [pauseAction, deleteAction] : [deleteAction]}
       dismissLabel={isActive ? 'Cancel' : 'Keep it paused'}
       onDismiss={onDismiss}>
+      <Text variant="strong">{formatContact(alias.type, alias.value)}</Text>
+      <Text>You can never get it back. Pausing also stops its messages.</Text>
       <Notice tone="warning" message={TYPE_WORDING[alias.type].deleteWarning} />
     </Dialog>
   );

@@ -18,7 +18,7 @@ import {formatContact, TYPE_WORDING} from '../wording';
 const OFFLINE_TITLES: Record<AliasState, string> = {
   active: 'The alias resumes when you are back online',
   paused: 'The alias pauses when you are back online',
-  deleted: 'The alias is deleted when you are back online',
+  deleted: 'The alias will be deleted when you are back online',
 };
 
 export interface AliasControls {

@@ -6,7 +6,7 @@ import {useStore} from 'zustand';
 import {getLoadedItems} from '../../../services/cachedQuery';
 import {Button} from '../../../shared/components/Button';
 import {Card} from '../../../shared/components/Card';
-import {ChipList} from '../../../shared/components/Chip';
+import {Chip, ChipList} from '../../../shared/components/Chip';
 import {Columns} from '../../../shared/components/Columns';
 import {Heading} from '../../../shared/components/Heading';
 import {ListGroup} from '../../../shared/components/ListGroup';
@@ -21,10 +21,10 @@ import {formatDayAndTime} from '../../../shared/format/time';
 import {useNow} from '../../../shared/hooks/useNow';
 import {useSession} from '../../../shared/hooks/useSession';
 import {useAppNavigation, type ScreenProps} from '../../../shared/navigation/routes';
-import {AliasButtons, AliasStateChip} from '../components/AliasCard';
+import {getAliasButtons} from '../aliasButtons';
 import {getAliasesQuery} from '../queries';
 import {useAliasControls, type AliasControls} from '../hooks/useAliasControls';
-import {formatContact, getAliasTitle, TYPE_WORDING} from '../wording';
+import {formatContact, getAliasTitle, STATE_CHIPS, TYPE_WORDING} from '../wording';
 
 function Counter({label, count}: {label: string; count: number}): ReactElement {
   return (
@@ -42,7 +42,7 @@ function FailureNotice({alias}: {alias: Alias}): ReactElement | null {
     <Notice
       tone="warning"
       title={`We had trouble delivering ${formatCount(count, 'message')}`}
-      message={`Most recent: ${formatDayAndTime(alias.last_failed_at, nowMs)}. ${TYPE_WORDING[alias.type].failureAdvice}`}
+      message={`${TYPE_WORDING[alias.type].failureAdvice}\nLast time: ${formatDayAndTime(alias.last_failed_at, nowMs)}`}
     />
   ) : null;
 }
@@ -50,22 +50,31 @@ function FailureNotice({alias}: {alias: Alias}): ReactElement | null {
 function AliasDetails({alias, controls}: {alias: Alias; controls: AliasControls}): ReactElement {
   const navigation = useAppNavigation();
   const isPhone = alias.type === 'phone';
+  const isPaused = alias.state === 'paused';
+  const {copy, toggle, remove} = getAliasButtons(alias, controls);
   return (
     <>
       <Card>
         <ChipList>
-          <AliasStateChip alias={alias} />
+          <Chip {...STATE_CHIPS[alias.state]} />
         </ChipList>
         <Heading>{formatContact(alias.type, alias.value)}</Heading>
-        {alias.state === 'paused' && (
-          <Text variant="secondary">Messages to this alias are blocked until you resume it.</Text>
+        {isPaused ? (
+          <>
+            <Text variant="secondary">Its messages are blocked until you resume it.</Text>
+            <Button {...toggle} variant="filled" tone="primary" />
+          </>
+        ) : (
+          <Button
+            icon={copy.icon}
+            label={isPhone ? 'Copy number' : 'Copy address'}
+            onPress={copy.onPress}
+          />
         )}
-        <Button
-          icon="content-copy"
-          label={isPhone ? 'Copy number' : 'Copy address'}
-          onPress={() => controls.copy(alias)}
-        />
-        <AliasButtons alias={alias} controls={controls} />
+        <Columns>
+          <Button {...(isPaused ? copy : toggle)} isCompact />
+          <Button {...remove} isCompact />
+        </Columns>
       </Card>
       <FailureNotice alias={alias} />
       <Columns>
@@ -94,8 +103,8 @@ function AliasDetails({alias, controls}: {alias: Alias; controls: AliasControls}
         icon="reply"
         message={
           isPhone
-            ? 'This number only receives texts. If you text a sender back, they see your real number.'
-            : 'You can reply from your inbox as usual. The other person sees this alias, not your real address.'
+            ? 'If you text back, they will see your real number.'
+            : 'Reply from your inbox as usual. They see only this alias.'
         }
       />
     </>

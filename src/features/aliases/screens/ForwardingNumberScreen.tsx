@@ -51,10 +51,7 @@ export function ForwardingNumberScreen({
   );
   return (
     <Screen title="Your real number">
-      <Text tone="neutral">
-        Texts to your phone aliases go to this number. We text it a code first, to be sure that it
-        is yours.
-      </Text>
+      <Text>Where should your texts go? We’ll send a code to check that the number is yours.</Text>
       <FormField
         control={control}
         name="number"
@@ -65,10 +62,7 @@ export function ForwardingNumberScreen({
         onSubmitEditing={() => submit.run()}
       />
       <Button label="Text me a code" isLoading={submit.isPending} onPress={submit.run} />
-      <Notice
-        tone="warning"
-        message="Enter only your own number. If someone is asking you to enter theirs, it is a scam."
-      />
+      <Notice tone="warning" message="If someone asks you to enter their number, it is a scam." />
     </Screen>
   );
 }

@@ -42,7 +42,7 @@ export function VerifyNumberScreen({
           icon="cellphone-remove"
           tone="warning"
           title="We couldn’t create the alias"
-          message={`Your number is confirmed. ${describeAliasError(creationError)}`}
+          message={`${describeAliasError(creationError)} Your number is saved.`}
           action={{
             label: 'Try again',
             isLoading: retry.isPending,
@@ -58,7 +58,7 @@ export function VerifyNumberScreen({
         isCompact
         icon="message-lock"
         title="Enter the code"
-        message={`We texted it to ${formatPhoneNumber(number)}.`}
+        message={`We texted it to\n${formatPhoneNumber(number)}`}
       />
       <CodeForm
         submitLabel={pendingAlias ? 'Confirm and create alias' : 'Confirm'}

@@ -149,7 +149,7 @@ describe('from a file', () => {
     await pickFile(services, SAMPLE_EXPORT_TEXT);
 
     expect(await screen.findByText('3 accounts ready to add')).toBeVisible();
-    expect(screen.getByText('Counter-based (HOTP) codes are not supported: 1')).toBeVisible();
+    expect(screen.getByText('Counter-based (HOTP) codes are not supported (1)')).toBeVisible();
     expect(await readSavedIssuers(services)).toEqual([]);
   });
 

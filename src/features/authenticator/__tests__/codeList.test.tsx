@@ -154,7 +154,7 @@ it('deletes an account only after a confirmation', async () => {
   const {services} = await openCodes([SHOP, BANK]);
   await pressButton('Manage');
   await pressButton('Shop, ann');
-  await pressButton('Delete account');
+  await pressButton('Delete this code');
   expect(await readSavedIssuers(services)).toEqual(['Shop', 'Bank']);
 
   await pressButton('Delete');

@@ -9,15 +9,13 @@ import {RADIUS, SPACING} from '../../../shared/theme/metrics';
 import {useTheme} from '../../../shared/theme/theme';
 
 export const LOSS_WARNING =
-  'These codes live only on this phone. They are lost if you remove the app or turn off your screen lock.';
+  'You lose these codes if you remove the app, turn off your screen lock or lose this phone.';
 
 export function BackupNotice({isBackupCurrent}: {isBackupCurrent: boolean}): ReactElement {
   const navigation = useAppNavigation();
   const {colors, isStacked} = useTheme();
   if (isBackupCurrent) {
-    return (
-      <Notice tone="neutral" message={`${LOSS_WARNING} Keep your backup and its password safe.`} />
-    );
+    return <Notice tone="neutral" message={`${LOSS_WARNING} Keep your backup safe.`} />;
   }
   return (
     <Touchable

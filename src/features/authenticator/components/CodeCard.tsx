@@ -25,7 +25,7 @@ function spellDigits(code = ''): string {
 
 export const CodeCard = memo(function CodeCard({account}: {account: AuthAccount}): ReactElement {
   const styles = useStyles();
-  const {isStacked} = useTheme();
+  const {isStacked, isNarrow} = useTheme();
   const {clipboard, crypto, getNowMs, haptics} = useServices();
   const {currentCode, nextCode, isExpiring} = useCodes(account);
   const tone = isExpiring ? 'warning' : 'primary';
@@ -39,13 +39,13 @@ export const CodeCard = memo(function CodeCard({account}: {account: AuthAccount}
   });
 
   const codeLabel = `Copy code for ${formatAccountName(account)}: ${spellDigits(currentCode)}`;
-  const ring = <CountdownRing period={account.period} tone={tone} />;
+  const ring = <CountdownRing period={account.period} isExpiring={isExpiring} />;
   return (
     <Touchable
       label={isExpiring ? `${codeLabel}. Changing soon to ${spellDigits(nextCode)}` : codeLabel}
       onPress={copyCode.run}
       style={styles.card}>
-      {!isStacked && <AccountInitial name={account} />}
+      {!isNarrow && <AccountInitial name={account} />}
       <View style={styles.fill}>
         <View style={styles.nameRow}>
           <View style={styles.fill}>

@@ -1,16 +1,23 @@
 import {getRemainingMs} from '@porchlight/core/otp/totp';
 import {SECOND_MS} from '@porchlight/core/time';
-import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useEffect, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {Circle} from 'react-native-progress';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
 import {useStore} from 'zustand';
 import {Text} from '../../../shared/components/Text';
 import {useServices} from '../../../shared/hooks/useRuntime';
-import type {Tone} from '../../../shared/theme/palette';
 import {useTheme} from '../../../shared/theme/theme';
 import {getTicker} from '../ticker';
 
 const RING_SIZE = 44;
+const PULSE_SCALE = 1.12;
+const PULSE_TIMING = {duration: 180};
 
 function formatRemainingTime(seconds: number): string {
   if (seconds < 100) {
@@ -19,14 +26,27 @@ function formatRemainingTime(seconds: number): string {
   return seconds < 3600 ? `${Math.ceil(seconds / 60)}m` : `${Math.ceil(seconds / 3600)}h`;
 }
 
-/** The only part of the list that renders each second. */
-export function CountdownRing({period, tone}: {period: number; tone: Tone}): ReactElement {
+interface CountdownRingProps {
+  period: number;
+  isExpiring: boolean;
+}
+
+/** The only part of the list that renders each second. It pulses while the code expires. */
+export function CountdownRing({period, isExpiring}: CountdownRingProps): ReactElement {
   const {colors} = useTheme();
   const seconds = useStore(getTicker(useServices()), nowMs =>
     Math.ceil(getRemainingMs(period, nowMs) / SECOND_MS),
   );
+  const scale = useSharedValue(1);
+  const pulse = useAnimatedStyle(() => ({transform: [{scale: scale.get()}]}));
+  useEffect(() => {
+    if (isExpiring) {
+      scale.set(withSequence(withTiming(PULSE_SCALE, PULSE_TIMING), withTiming(1, PULSE_TIMING)));
+    }
+  }, [isExpiring, scale, seconds]);
+
   return (
-    <View aria-hidden style={styles.ring}>
+    <Animated.View aria-hidden style={[styles.ring, pulse]}>
       <Circle
         animated={false}
         progress={seconds / period}
@@ -34,14 +54,14 @@ export function CountdownRing({period, tone}: {period: number; tone: Tone}): Rea
         thickness={4}
         borderWidth={0}
         strokeCap="round"
-        color={colors.tones[tone].color}
+        color={colors.tones[isExpiring ? 'warning' : 'primary'].color}
         unfilledColor={colors.border}
         style={StyleSheet.absoluteFill}
       />
       <Text variant="label" maxFontSizeMultiplier={1.3}>
         {formatRemainingTime(seconds)}
       </Text>
-    </View>
+    </Animated.View>
   );
 }
 

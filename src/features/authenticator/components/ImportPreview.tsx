@@ -3,7 +3,6 @@ import {planImport, type ImportPlan} from '@porchlight/core/otp/import/importPla
 import type {AccountName, AuthAccount} from '@porchlight/core/schemas/authAccount';
 import {useMemo, type ReactElement} from 'react';
 import {Button} from '../../../shared/components/Button';
-import {Chip} from '../../../shared/components/Chip';
 import {ListGroupItem} from '../../../shared/components/ListGroup';
 import {ListRow} from '../../../shared/components/ListRow';
 import {ListScreen} from '../../../shared/components/ListScreen';
@@ -41,13 +40,13 @@ function listRows({additions, skipped}: ImportPlan): PreviewRow[] {
   ];
 }
 
-/** One line for each reason, such as "Steam codes are not supported: 2". */
+/** One line for each reason, such as "Steam codes are not supported (2)". */
 function summarizeSkipReasons({skipped}: ImportPlan): string {
   const counts = new Map<string, number>();
   for (const description of skipped.map(({reason}) => describeSkipReason(reason))) {
     counts.set(description, (counts.get(description) ?? 0) + 1);
   }
-  return [...counts].map(([description, count]) => `${description}: ${count}`).join('\n');
+  return [...counts].map(([description, count]) => `${description} (${count})`).join('\n');
 }
 
 function PlanList({
@@ -95,7 +94,7 @@ function PlanList({
             subtitle={[getAccountSubtitle(name), note].filter(line => line !== undefined)}
             isMuted={isSkipped}
             leading={<AccountInitial name={name} />}
-            trailing={isSkipped ? <Chip label="Skipped" /> : <Chip label="New" tone="success" />}
+            chip={isSkipped ? {label: 'Skipped'} : {label: 'New', tone: 'success'}}
           />
         </ListGroupItem>
       )}

@@ -29,7 +29,7 @@ export function RestoreForm({backup, onDecrypted}: RestoreFormProps): ReactEleme
     <Screen
       title="Restore a backup"
       footer={<Button label="Open backup" onPress={submit.run} isLoading={submit.isPending} />}>
-      <Text>Enter the password that you chose when you saved this backup.</Text>
+      <Text>Enter the password you chose for this backup.</Text>
       <FormField
         control={control}
         name="password"

@@ -25,14 +25,14 @@ export function UnreadableVault({onRetry}: {onRetry: () => void}): ReactElement 
       icon="lock-alert-outline"
       tone="warning"
       title="Your codes can’t be opened"
-      message="This happens when the phone’s screen lock was turned off, or the saved list is damaged. Porchlight has not changed or deleted it."
+      message="Your screen lock was turned off, or the list is damaged. We haven’t deleted anything."
       action={{label: 'Try again', onPress: onRetry}}>
       <Button variant="text" label="Restore or start again" onPress={() => setIsConfirming(true)} />
       <Dialog
         isVisible={isConfirming}
         icon="backup-restore"
         title="Start a new list?"
-        message="The old list stays on this phone, and you can try it again later under Import. Without a backup, each website can help you set up its codes again."
+        message="We keep the old list, so you can try it again later. No backup? Each website can help you set up a new code."
         actions={[
           {label: 'Restore a backup', onPress: () => startNewList.run(true)},
           {label: 'Start an empty list', variant: 'tonal', onPress: () => startNewList.run(false)},

@@ -30,7 +30,7 @@ function ScreenLockGuide({onReturn}: {onReturn: () => void}): ReactElement {
       icon="cellphone-lock"
       tone="warning"
       title="Set a screen lock first"
-      message="Your codes are protected by your phone’s passcode, and this phone has none. In Settings, look for Screen lock or Passcode, set one, and come back."
+      message="It keeps your codes safe. In your phone’s settings, look for “Screen lock” or “Passcode”."
       action={{label: 'Open settings', onPress: openSettings.run}}
     />
   );

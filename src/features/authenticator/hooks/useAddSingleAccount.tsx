@@ -30,8 +30,8 @@ function findDuplicate(accounts: AccountDraft[], draft: AccountDraft): Duplicate
 
 function describeDuplicate({savedName, hasSameCodes}: Duplicate): string {
   return hasSameCodes
-    ? `${savedName} already shows these same codes, so there is nothing to add.`
-    : `${savedName} is in your list with a different secret. If you have just set it up again, keep both until you know which one works.`;
+    ? `${savedName} already shows these same codes.`
+    : `${savedName} has different codes in your list. Keep both until you know which one works.`;
 }
 
 export function useAddSingleAccount(): SingleAccountAddition {

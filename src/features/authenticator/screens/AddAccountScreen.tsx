@@ -10,7 +10,7 @@ import type {ScreenProps} from '../../../shared/navigation/routes';
 const SETUP_STEPS = [
   'Sign in to the website and open its security settings.',
   'Turn on two-step verification and choose “authenticator app”.',
-  'Scan the QR code that it shows, then type in the code from Porchlight.',
+  'Scan its QR code. Then give it the code that Porchlight shows.',
 ];
 
 export function AddAccountScreen({navigation}: ScreenProps<'CodesAdd'>): ReactElement {
@@ -26,7 +26,7 @@ export function AddAccountScreen({navigation}: ScreenProps<'CodesAdd'>): ReactEl
         <ListRow
           icon="keyboard-outline"
           title="Type a secret key"
-          subtitle="If the website is on this phone"
+          subtitle="If you can’t scan"
           onPress={() => navigation.navigate('CodesManualEntry')}
         />
         <ListRow

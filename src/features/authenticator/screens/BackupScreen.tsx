@@ -44,7 +44,7 @@ export function BackupScreen({navigation}: ScreenProps<'CodesBackup'>): ReactEle
           icon="shield-check-outline"
           tone="success"
           title="Backup made"
-          message="Check that the file arrived where you sent it. Save a new one whenever you add an account."
+          message="Check that the file arrived. Save a new one after you add an account."
           action={{label: 'Done', onPress: () => navigation.popTo('Codes')}}
         />
       </Screen>
@@ -64,14 +64,14 @@ export function BackupScreen({navigation}: ScreenProps<'CodesBackup'>): ReactEle
         <Button label="Choose where to save" onPress={submit.run} isLoading={submit.isPending} />
       }>
       <Text>
-        Your codes go into one file, locked with a password. Keep it away from this phone, such as
-        in your cloud drive.
+        We put your codes in a file, locked with a password. Keep a copy somewhere other than this
+        phone.
       </Text>
       <FormField
         {...passwordProps}
         name="password"
         label="Backup password"
-        hint="Use four unrelated words, and write them down. Nobody can reset this password."
+        hint="Choose four words and write them down. Nobody can reset it."
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('confirmation')}
@@ -84,10 +84,7 @@ export function BackupScreen({navigation}: ScreenProps<'CodesBackup'>): ReactEle
         onSubmitEditing={() => submit.run()}
       />
       <PasswordVisibilityButton isVisible={isVisible} onChange={setIsVisible} />
-      <Notice
-        tone="warning"
-        message="Only a scammer would ask you for this file or its password. Porchlight and your bank never will."
-      />
+      <Notice tone="warning" message="Only a scammer would ask for this file or its password." />
     </Screen>
   );
 }

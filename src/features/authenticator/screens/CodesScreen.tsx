@@ -4,10 +4,10 @@ import {useStore} from 'zustand';
 import {Button} from '../../../shared/components/Button';
 import {Dialog} from '../../../shared/components/Dialog';
 import {ListScreen} from '../../../shared/components/ListScreen';
-import {Notice} from '../../../shared/components/Notice';
 import {Screen} from '../../../shared/components/Screen';
 import {TabHeader} from '../../../shared/components/ScreenHeader';
 import {StateView} from '../../../shared/components/StateView';
+import {Text} from '../../../shared/components/Text';
 import {useIsScreenActive} from '../../../shared/hooks/useIsScreenActive';
 import {useRuntime} from '../../../shared/hooks/useRuntime';
 import {useAppNavigation, type ScreenProps} from '../../../shared/navigation/routes';
@@ -22,6 +22,7 @@ import {useScreenPrivacy} from '../hooks/useScreenPrivacy';
 import {getTicker} from '../ticker';
 
 const TITLE = 'Authenticator';
+const INSTRUCTION = 'Tap a code to copy it.\nNever read a code out to a caller.';
 
 function renderCodeCard({item}: {item: AuthAccount}): ReactElement {
   return <CodeCard account={item} />;
@@ -66,13 +67,14 @@ function CodeList({accounts, isTab}: {accounts: AuthAccount[]; isTab: boolean}):
       placeholder={noMatchesView}
       listHeader={
         <>
-          {isTab && (
-            <TabHeader title={TITLE} subtitle="Tap a code to copy it." action={manageButton} />
+          {isTab ? (
+            <TabHeader title={TITLE} subtitle={INSTRUCTION} action={!isStacked && manageButton} />
+          ) : (
+            <Text variant="secondary">{INSTRUCTION}</Text>
           )}
-          {!isTab && isStacked && manageButton}
+          {isStacked && manageButton}
           <ClockWarning />
           {isNoticeFirst && backupNotice}
-          <Notice icon="phone-off-outline" message="Never read a code out to a caller." />
           {searchField}
         </>
       }
@@ -90,7 +92,7 @@ function EmptyCodeList(): ReactElement {
     <StateView
       icon="key-outline"
       title="No codes yet"
-      message="A code that changes every 30 seconds keeps thieves out of your accounts, even if they learn your password."
+      message="These codes keep thieves out, even if they learn your password."
       action={{label: 'Add account', icon: 'plus', onPress: () => navigation.navigate('CodesAdd')}}>
       <Button
         variant="text"
@@ -131,7 +133,7 @@ export function CodesScreen({navigation, route}: ScreenProps<'Codes'>): ReactEle
         isVisible={route.params?.isBackupOffered === true}
         icon="shield-key-outline"
         title="Keep a backup"
-        message={`${LOSS_WARNING} A backup brings them back.`}
+        message={LOSS_WARNING}
         actions={[{label: 'Save a backup now', onPress: openBackup}]}
         dismissLabel="Not now"
         onDismiss={closeBackupOffer}

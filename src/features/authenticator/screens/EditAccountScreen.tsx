@@ -10,7 +10,6 @@ import {Dialog} from '../../../shared/components/Dialog';
 import {Notice} from '../../../shared/components/Notice';
 import {Screen} from '../../../shared/components/Screen';
 import {Text} from '../../../shared/components/Text';
-import {formatCount} from '../../../shared/format/count';
 import {useServices} from '../../../shared/hooks/useRuntime';
 import {useAppNavigation, type ScreenProps} from '../../../shared/navigation/routes';
 import {deleteAccount, renameAccount} from '../accountChanges';
@@ -53,24 +52,20 @@ function EditForm({form, account, otherAccounts}: EditFormProps): ReactElement {
   });
 
   return (
-    <Screen
-      title={TITLE}
-      footer={<Button label="Save name" onPress={save.run} isLoading={save.isPending} />}>
+    <Screen title={TITLE}>
+      <Text>A new name doesn’t change the codes.</Text>
       <FormProvider {...form}>
         <NameFields onSubmit={save.run} />
       </FormProvider>
       {otherAccounts.some(other => getNameKey(other) === typedNameKey) && (
         <Notice tone="warning" message="Another account has this same name." />
       )}
-      <Text variant="secondary">
-        {account.digits} digits, new every {formatCount(account.period, 'second')} (
-        {account.algorithm}). The name does not change the codes.
-      </Text>
+      <Button label="Save name" onPress={save.run} isLoading={save.isPending} />
       <Button
         variant="outlined"
         tone="danger"
         icon="trash-can-outline"
-        label="Delete account"
+        label="Delete this code"
         onPress={() => setIsConfirming(true)}
         isLoading={remove.isPending}
       />
@@ -78,12 +73,13 @@ function EditForm({form, account, otherAccounts}: EditFormProps): ReactElement {
         isVisible={isConfirming}
         icon="trash-can-outline"
         tone="danger"
-        title={`Delete ${formatAccountName(account)}?`}
-        message="The website will still ask for these codes, so you could be locked out. Turn off two-step verification there first."
+        title="Delete this code?"
         actions={[{label: 'Delete', tone: 'danger', onPress: remove.run}]}
         dismissLabel="Keep it"
-        onDismiss={() => setIsConfirming(false)}
-      />
+        onDismiss={() => setIsConfirming(false)}>
+        <Text variant="strong">{formatAccountName(account)}</Text>
+        <Text>You could be locked out. First turn off two-step verification on that website.</Text>
+      </Dialog>
     </Screen>
   );
 }
@@ -113,7 +109,7 @@ export function EditAccountScreen({route}: ScreenProps<'CodesEdit'>): ReactEleme
             />
           ) : (
             <Screen title={TITLE}>
-              <Text>This account was deleted.</Text>
+              <Text>This code was deleted.</Text>
             </Screen>
           )
         }

@@ -23,8 +23,7 @@ import {useScreenPrivacy} from '../hooks/useScreenPrivacy';
 import {readArchivedAccounts, readArchiveTexts} from '../vaultStorage';
 import {describeVaultError} from '../wording';
 
-const PLAIN_FILE_ADVICE =
-  'Afterwards, delete the exported file: anyone who has it can make your codes.';
+const PLAIN_FILE_ADVICE = 'Delete the file afterwards. Anyone who has it can use your codes.';
 
 type Selection = ImportFile | {source: 'decrypted'; entries: ParsedEntry[]};
 
@@ -81,7 +80,7 @@ export function ImportScreen({navigation}: ScreenProps<'CodesImport'>): ReactEle
   return (
     <Screen title="Restore or import">
       {failure && <Notice tone="danger" message={failure} />}
-      <Text>You will see the accounts before anything is added. None of yours is replaced.</Text>
+      <Text>The codes you already have will stay.</Text>
       <SectionLabel>From Porchlight</SectionLabel>
       <ListGroup>
         <ListRow
@@ -110,7 +109,7 @@ export function ImportScreen({navigation}: ScreenProps<'CodesImport'>): ReactEle
         <ListRow
           icon="file-import-outline"
           title="Aegis, 2FAS or Ente Auth"
-          subtitle="Choose a file that you exported without a password"
+          subtitle="A file exported without a password"
           onPress={pickFile.run}
         />
       </ListGroup>

@@ -54,8 +54,8 @@ export function ManualEntryScreen(): ReactElement {
           onSubmitEditing={() => submit.run()}
         />
         <Text variant="secondary">
-          The website shows it beside the QR code. It has at least {MIN_SECRET_LENGTH} characters:
-          the letters A to Z and the numbers 2 to 7. Spaces don’t matter.
+          Find it beside the website’s QR code. It has at least {MIN_SECRET_LENGTH} characters, A to
+          Z and 2 to 7.
         </Text>
         <CodeSettingsFields />
       </FormProvider>

@@ -16,7 +16,7 @@ import {useAddSingleAccount} from '../hooks/useAddSingleAccount';
 import {useScreenPrivacy} from '../hooks/useScreenPrivacy';
 import {parseScannedText} from '../scanResult';
 
-const SETUP_INSTRUCTION = 'Point the camera at the QR code that the website shows.';
+const SETUP_INSTRUCTION = 'Point the camera at the website’s QR code.';
 const TRANSFER_INSTRUCTION =
   'On your old phone, open Google Authenticator’s menu and choose Transfer accounts, then Export. Point the camera at its QR code.';
 const NEXT_BATCH_INSTRUCTION = 'Point the camera at the next QR code.';
@@ -51,7 +51,7 @@ export function ScanScreen({navigation, route}: ScreenProps<'CodesScan'>): React
     return <ImportPreview entries={entries} advice={advice} />;
   }
 
-  const footer =
+  const alternativeButton =
     batches.length > 0 ? (
       <Button
         variant="tonal"
@@ -69,7 +69,7 @@ export function ScanScreen({navigation, route}: ScreenProps<'CodesScan'>): React
       )
     );
   return (
-    <Screen title="Scan a QR code" footer={footer}>
+    <Screen title="Scan a QR code">
       {rejection && <Notice tone="danger" title={rejection} message="Nothing was saved." />}
       {nextIndex !== undefined && (
         <Notice
@@ -82,6 +82,7 @@ export function ScanScreen({navigation, route}: ScreenProps<'CodesScan'>): React
         onScan={handleScan}
         instruction={batches.length > 0 ? NEXT_BATCH_INSTRUCTION : firstInstruction}
       />
+      {alternativeButton}
       {duplicateDialog}
       <DiscardGuard hasInput={batches.length > 0} />
     </Screen>

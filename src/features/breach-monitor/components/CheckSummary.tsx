@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
-import {Card} from '../../../shared/components/Card';
+import {Hero} from '../../../shared/components/Hero';
 import {Notice} from '../../../shared/components/Notice';
-import {StateView} from '../../../shared/components/StateView';
 import {formatCount} from '../../../shared/format/count';
 import {formatTimeAgo} from '../../../shared/format/time';
 import type {MonitorStatus} from '../monitorStatus';
@@ -32,15 +31,12 @@ export function CheckSummary({
       );
     case 'clear':
       return (
-        <Card>
-          <StateView
-            isCompact
-            icon="shield-check"
-            tone="success"
-            title={status.resolvedCount > 0 ? 'No new leaks' : 'No leaks found'}
-            message={`Checked ${formatTimeAgo(status.checkedAt, nowMs)} against ${formatCount(status.corpusBreachCount, 'known leak')}. We check again every day.`}
-          />
-        </Card>
+        <Hero
+          kind="protected"
+          icon="shield-check"
+          title={status.resolvedCount > 0 ? 'No new leaks' : 'No leaks found'}
+          message={`Checked ${formatTimeAgo(status.checkedAt, nowMs)} against ${formatCount(status.corpusBreachCount, 'known leak')}. We check every day.`}
+        />
       );
     default:
       return null;

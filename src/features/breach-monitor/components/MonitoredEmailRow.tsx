@@ -2,7 +2,6 @@ import {removeMonitoredEmailCallable} from '@porchlight/core/api/breaches';
 import type {MonitoredEmail} from '@porchlight/core/schemas/breach';
 import {useState, type ReactElement} from 'react';
 import type {ButtonProps} from '../../../shared/components/Button';
-import {Chip} from '../../../shared/components/Chip';
 import {Dialog} from '../../../shared/components/Dialog';
 import {ListRow} from '../../../shared/components/ListRow';
 import {Notice} from '../../../shared/components/Notice';
@@ -60,8 +59,6 @@ export function MonitoredEmailRow({email, nowMs}: MonitoredEmailRowProps): React
     onPress: remove.run,
     isLoading: remove.isPending,
   };
-  // The zero-width space lets a long address wrap at its @ and not inside a word.
-  const title = email.address.replace('@', '\u200B@');
   const statusLabel = email.verified ? 'Verified' : 'Not verified';
   const lastCheck = describeLastCheck(email, nowMs);
   const icon = email.verified ? 'email-check' : 'email-alert';
@@ -70,20 +67,20 @@ export function MonitoredEmailRow({email, nowMs}: MonitoredEmailRowProps): React
       <ListRow
         icon={icon}
         tone={email.verified ? 'primary' : 'warning'}
-        title={title}
+        title={email.address}
         subtitle={lastCheck}
         aria-label={`${email.address}, ${statusLabel}, ${lastCheck}`}
-        trailing={<Chip label={statusLabel} tone={email.verified ? 'success' : 'warning'} />}
+        chip={{label: statusLabel, tone: email.verified ? 'success' : 'warning'}}
         onPress={() => setIsDialogOpen(true)}
       />
       <Dialog
         isVisible={isDialogOpen}
         icon={icon}
-        title={title}
+        title={email.address}
         message={
           email.verified
-            ? 'We check this address every day. If you remove it, we stop, and its leaks leave this list.'
-            : 'We check nothing until you enter the code that we email to this address.'
+            ? 'We check it every day. Removing it also removes its leaks from this list.'
+            : 'We can’t check it until you confirm that it is yours.'
         }
         actions={email.verified ? [removeAction] : [confirmAction, removeAction]}
         onDismiss={closeDialog}>

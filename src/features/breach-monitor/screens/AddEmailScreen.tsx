@@ -10,9 +10,7 @@ export function AddEmailScreen(): ReactElement {
   const startMonitoring = useStartMonitoring();
   return (
     <Screen title="Add email">
-      <Text tone="neutral">
-        We email a code first, so that only the owner of an address can see its leaks.
-      </Text>
+      <Text>We’ll email a code to check that the address is yours.</Text>
       <EmailForm
         label="Email address to watch"
         onSubmit={startMonitoring}

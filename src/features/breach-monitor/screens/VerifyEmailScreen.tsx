@@ -33,7 +33,7 @@ export function VerifyEmailScreen({
         isCompact
         icon="email-lock"
         title="Enter the code"
-        message={`We emailed it to ${address}.`}
+        message={`We emailed it to\n${address}`}
       />
       <CodeForm
         submitLabel="Confirm and check"

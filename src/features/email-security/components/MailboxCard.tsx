@@ -2,14 +2,14 @@ import type {Mailbox} from '@porchlight/core/schemas/mailbox';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ProgressBar} from 'react-native-paper';
-import {Chip} from '../../../shared/components/Chip';
 import {ListGroupItem} from '../../../shared/components/ListGroup';
 import {ListRow} from '../../../shared/components/ListRow';
 import {Notice} from '../../../shared/components/Notice';
 import {formatCount} from '../../../shared/format/count';
 import {useSession} from '../../../shared/hooks/useSession';
 import {RADIUS, SPACING} from '../../../shared/theme/metrics';
-import {useMailboxConnection, useMailboxStatus} from '../hooks';
+import {useMailboxConnection} from '../hooks/useMailboxConnection';
+import {useMailboxStatus} from '../hooks/useMailboxStatus';
 import type {MailboxStatus} from '../mailboxStatus';
 import {startScan} from '../store/scanSchedule';
 import {
@@ -47,7 +47,7 @@ function StatusDetail({mailbox, status, unreadableCount}: StatusDetailProps): Re
           <Notice
             tone="warning"
             title="New mail is not being checked"
-            message={`Sign in to ${PROVIDER_TEXTS[mailbox.provider].name} again, and we’ll check what you missed.`}
+            message={`Sign in to ${PROVIDER_TEXTS[mailbox.provider].name} again, and we’ll catch up.`}
             action={{
               label: 'Reconnect',
               onPress: reconnection.run,
@@ -67,7 +67,8 @@ function StatusDetail({mailbox, status, unreadableCount}: StatusDetailProps): Re
         return (
           <Notice
             tone="warning"
-            message="Newer mail has not been checked. We’ll catch up as soon as this phone is online."
+            message="Newer mail has not been checked."
+            action={{...retryAction, label: 'Check it now'}}
           />
         );
       case 'other_phone_stale':
@@ -107,7 +108,7 @@ export function MailboxCard({
         icon={PROVIDER_TEXTS[mailbox.provider].icon}
         title={mailbox.address}
         subtitle={statusLines}
-        trailing={<Chip {...chip} />}
+        chip={chip}
         aria-label={[mailbox.address, chip.label, ...statusLines].join(', ')}
         onPress={onPress}
       />

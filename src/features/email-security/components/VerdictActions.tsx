@@ -64,6 +64,7 @@ export function VerdictActions({finding, mailbox}: VerdictActionsProps): ReactEl
         action={{
           label: 'Undo',
           icon: 'undo',
+          variant: 'outlined',
           onPress: () => verdictChange.run('none'),
         }}
       />

@@ -2,7 +2,6 @@ import type {MailProvider} from '@porchlight/core/schemas/mailbox';
 import {useState, type ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native-paper';
 import {useStore} from 'zustand';
-import {Heading} from '../../../shared/components/Heading';
 import {ListGroup} from '../../../shared/components/ListGroup';
 import {ListRow} from '../../../shared/components/ListRow';
 import {Notice} from '../../../shared/components/Notice';
@@ -11,7 +10,7 @@ import {SectionLabel} from '../../../shared/components/SectionLabel';
 import {useServices} from '../../../shared/hooks/useRuntime';
 import type {ScreenProps} from '../../../shared/navigation/routes';
 import {PrivacyCard} from '../components/PrivacyCard';
-import {useMailboxConnection} from '../hooks';
+import {useMailboxConnection} from '../hooks/useMailboxConnection';
 import {PROVIDER_TEXTS} from '../wording/mailboxText';
 
 const PROVIDER_SUBTITLES: Record<MailProvider, string> = {
@@ -56,8 +55,8 @@ export function ConnectMailboxScreen({navigation}: ScreenProps<'ConnectMailbox'>
 
   return (
     <Screen title="Connect mailbox">
-      <Heading variant="button">Which email do you use?</Heading>
       {failureMessage && <Notice tone="danger" title="Not connected" message={failureMessage} />}
+      <SectionLabel>Which email do you use?</SectionLabel>
       <ListGroup>
         {renderProviderRow('gmail')}
         {renderProviderRow('outlook')}

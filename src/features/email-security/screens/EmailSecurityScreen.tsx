@@ -15,9 +15,11 @@ import {useSession} from '../../../shared/hooks/useSession';
 import {useAppNavigation} from '../../../shared/navigation/routes';
 import {FindingCard} from '../components/FindingCard';
 import {MailboxCard} from '../components/MailboxCard';
-import {useMailboxes, useMarkWarningsRead} from '../hooks';
+import {useMailboxes} from '../hooks/useMailboxes';
+import {useMarkWarningsRead} from '../hooks/useMarkWarningsRead';
 import {getFindingsQuery, getMailboxesQuery} from '../store/queries';
 import {refreshEmailSecurity} from '../store/scanSchedule';
+import {LIMIT_MESSAGE} from '../wording/mailboxText';
 
 const TITLE = 'Email Security';
 const REVIEWED_LABEL = 'Dealt with';
@@ -84,13 +86,17 @@ function FindingList({mailboxes}: {mailboxes: Mailbox[]}): ReactElement {
               onPress={() => navigation.navigate('Mailbox', {mailboxId: mailbox.id})}
             />
           ))}
-          {mailboxes.length < MAX_MAILBOX_COUNT && (
+          {mailboxes.length < MAX_MAILBOX_COUNT ? (
             <Button
               label="Connect mailbox"
               icon="plus"
               variant="tonal"
               onPress={() => navigation.navigate('ConnectMailbox')}
             />
+          ) : (
+            <Text variant="secondary" isCentered>
+              {LIMIT_MESSAGE}
+            </Text>
           )}
           <SectionLabel>Flagged messages</SectionLabel>
         </>
@@ -108,9 +114,9 @@ function FindingList({mailboxes}: {mailboxes: Mailbox[]}): ReactElement {
       }
       listFooter={
         <>
-          <NotificationPermissionNotice message="Without them, we can’t warn you about a scam email while the app is closed." />
+          <NotificationPermissionNotice message="We can’t warn you about a scam email while the app is closed." />
           <Text variant="secondary" isCentered>
-            Checked when you open the app, and in the background when your phone allows.
+            We check when you open Porchlight, and from time to time while it is closed.
           </Text>
         </>
       }

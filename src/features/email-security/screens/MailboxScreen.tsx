@@ -11,7 +11,8 @@ import {useSession} from '../../../shared/hooks/useSession';
 import {useAppNavigation, type ScreenProps} from '../../../shared/navigation/routes';
 import {MailboxCard} from '../components/MailboxCard';
 import {PrivacyCard} from '../components/PrivacyCard';
-import {useMailboxConnection, useMailboxes} from '../hooks';
+import {useMailboxConnection} from '../hooks/useMailboxConnection';
+import {useMailboxes} from '../hooks/useMailboxes';
 import {disconnectMailbox} from '../store/actions';
 import {refreshEmailSecurity} from '../store/scanSchedule';
 
@@ -34,7 +35,7 @@ function MailboxActions({mailbox}: {mailbox: Mailbox}): ReactElement | null {
     <Notice
       icon="cellphone"
       title="Another phone checks this mailbox"
-      message="You see its warnings here too. Only one phone checks a mailbox at a time."
+      message="You see its warnings here too."
       action={{
         label: 'Check on this phone instead',
         onPress: takeover.run,

@@ -7,9 +7,9 @@ import {Steps} from '../../../shared/components/Steps';
 import {openRoute} from '../../../shared/navigation/openRoute';
 
 const STEPS = [
-  'In your mail app, copy the text of the email.',
-  'Open the Check tab here and tap Paste.',
-  'We tell you whether it looks like a scam.',
+  'Copy the text of the email.',
+  'Open Check and tap “Paste”.',
+  'We say if it looks like a scam.',
 ];
 
 export function OtherProviderScreen(): ReactElement {
@@ -20,8 +20,8 @@ export function OtherProviderScreen(): ReactElement {
       <StateView
         isCompact
         icon="email-search"
-        title="We can only connect to Gmail and Outlook"
-        message="You can still check any email that worries you."
+        title="We can’t connect to it yet"
+        message="Only Gmail and Outlook connect. You can still check any email yourself."
       />
       <Card>
         <Steps steps={STEPS} />

@@ -26,7 +26,7 @@ export const REASON_TEXTS: Record<EmailReason, ReasonText> = {
     label: 'Fake invoice',
     icon: 'receipt-text-remove',
     sentence: 'It looks like a bill for something you never ordered.',
-    advice: 'Don’t pay, and don’t call the number in it. Look at your bank statement instead.',
+    advice: 'Don’t pay or call its number. Check your bank statement instead.',
   },
   payment_request: {
     label: 'Asks for payment',
@@ -64,9 +64,8 @@ const SIGNAL_SENTENCES: Record<EmailSignal, string> = {
   government_threat: 'It threatens you in the name of the authorities.',
   stranger_approach: 'It is an unexpected offer from a stranger.',
   scam_wording: 'It is worded like known scams.',
-  callback_number:
-    'It says you were charged and gives a number to call. Scammers answer such numbers.',
-  unverified_invoice: 'It is a bill or order that doesn’t match its sender or its link.',
+  callback_number: 'It says you were charged and gives a number to call.',
+  unverified_invoice: 'The bill doesn’t match its sender or its link.',
   gift_card_request: 'It asks for gift cards. Only scammers ask to be paid that way.',
   transfer_request: 'It asks you to wire or transfer money.',
   crypto_request: 'It asks for cryptocurrency, which you can’t get back.',
@@ -96,23 +95,26 @@ const SIGNAL_SENTENCES: Record<EmailSignal, string> = {
 
 export const RISK_TEXTS: Record<
   EmailFinding['risk'],
-  {label: string; headline: string; tone: Tone; icon: IconName}
+  {label: string; headline: string; instruction: string; tone: Tone; icon: IconName}
 > = {
   high: {
     label: 'High risk',
     headline: 'This looks like a scam',
+    instruction: 'Don’t reply, pay or tap anything in it.',
     tone: 'danger',
     icon: 'alert-octagon',
   },
   medium: {
     label: 'Medium risk',
     headline: 'Be careful with this email',
+    instruction: 'Check who sent it before you do anything.',
     tone: 'warning',
     icon: 'alert',
   },
   low: {
     label: 'Low risk',
-    headline: 'This email is a little unusual',
+    headline: 'This email is unusual',
+    instruction: 'Take care if you didn’t expect it.',
     tone: 'primary',
     icon: 'information',
   },
@@ -127,7 +129,7 @@ export function listAdvice(finding: EmailFinding): string[] {
   const advice = listReasons(finding).map(reason => REASON_TEXTS[reason].advice);
   return finding.risk === 'low'
     ? advice
-    : [...advice, 'Already paid or gave details? Call your bank now, on the number on your card.'];
+    : [...advice, 'Already paid or gave details? Call the number on your bank card now.'];
 }
 
 /** The address is always shown, because the name can claim to be anyone. */

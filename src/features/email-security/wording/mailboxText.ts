@@ -22,6 +22,8 @@ export const PROVIDER_TEXTS: Record<
   outlook: {name: 'Outlook', icon: 'microsoft-outlook', junkName: 'Junk Email'},
 };
 
+export const LIMIT_MESSAGE = `You can connect up to ${MAX_MAILBOX_COUNT} mailboxes. To add another, disconnect one.`;
+
 export const STATUS_CHIPS: Record<MailboxStatus['type'], {label: string; tone: Tone}> = {
   current: {label: 'On', tone: 'success'},
   scanning: {label: 'On', tone: 'success'},
@@ -60,7 +62,7 @@ export function listStatusLines(mailbox: Mailbox, status: MailboxStatus, nowMs: 
 export function describeMailError(error: unknown, provider: MailProvider): string {
   const {name} = PROVIDER_TEXTS[provider];
   if (getErrorDetails(error)?.reason === ('mailbox_limit' satisfies MailboxErrorReason)) {
-    return `You can connect up to ${MAX_MAILBOX_COUNT} mailboxes. Disconnect one first.`;
+    return LIMIT_MESSAGE;
   }
   if (!(error instanceof MailError)) {
     return describeError(error);
@@ -68,12 +70,12 @@ export function describeMailError(error: unknown, provider: MailProvider): strin
   switch (error.kind) {
     case 'consent_denied':
     case 'access_expired':
-      return `Porchlight needs your permission to read your mail. Try again, and allow it when ${name} asks.`;
+      return `We need permission to read your mail. Try again, and allow it when ${name} asks.`;
     case 'network':
     case 'timeout':
       return `We couldn’t reach ${name}. Check your internet connection and try again.`;
     case 'rate_limited':
-      return `${name} asked us to slow down. Try again in a few minutes.`;
+      return `${name} is busy. Try again in a few minutes.`;
     default:
       return `${name} is having trouble. Try again in a few minutes.`;
   }

@@ -38,7 +38,7 @@ function listQueuedReports(session) {
 it('stops showing a relative as protected after three days without contact', async () => {
   await renderFamily([createLink({}, Date.now() - 3 * DAY_MS)]);
 
-  const name = 'You help walter@mail.example, No contact, Last contact 3 days ago';
+  const name = 'You help walter@mail.example, No contact, Phone seen 3 days ago';
   expect(await screen.findByRole('button', {name})).toBeVisible();
 });
 
@@ -84,11 +84,11 @@ it('calls a relative on the number that the helper saved', async () => {
 it('keeps a link, and says why, when ending it fails', async () => {
   await renderFamily([createLink()], {route: LINK_ROUTE});
 
-  await pressButton('End this link');
-  await pressButton('Yes, end the link');
+  await pressButton('Stop helping');
+  await pressButton('Yes, stop helping');
 
   expect(await screen.findByText(/We couldn’t reach Porchlight/)).toBeOnTheScreen();
-  expect(screen.queryByText('This link has ended')).toBeNull();
+  expect(screen.queryByText('Sharing has stopped')).toBeNull();
 });
 
 it('only fills the field from an invitation link', async () => {

@@ -55,7 +55,7 @@ export function RelativeDetails({link, summary}: ActiveLinkProps): ReactElement 
       <SummaryHero summary={summary} />
       <CallRelativeButton linkId={link.id} />
       <LinkAlerts linkId={link.id} />
-      <ProtectionList summary={summary} />
+      <ProtectionList label="Their protection" summary={summary} />
       <EndLinkButton link={link} />
     </Screen>
   );

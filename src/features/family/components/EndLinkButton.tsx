@@ -6,11 +6,28 @@ import {Notice} from '../../../shared/components/Notice';
 import {describeError} from '../../../shared/format/errors';
 import {useEndLink} from '../hooks/useEndLink';
 
+/** The word “link” is avoided, because elsewhere in the app it means a web address. */
+const TEXTS = {
+  protected: {
+    label: 'Remove this helper',
+    question: 'Remove this helper?',
+    confirmLabel: 'Yes, remove them',
+    consequence: 'They will no longer see anything about you.',
+  },
+  helper: {
+    label: 'Stop helping',
+    question: 'Stop helping this person?',
+    confirmLabel: 'Yes, stop helping',
+    consequence: 'You will no longer see anything about them.',
+  },
+};
+
 export function EndLinkButton({link}: {link: FamilyLink}): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const end = useEndLink(link.id, error => setErrorMessage(describeError(error)));
   const isProtected = link.role === 'protected';
+  const {label, question, confirmLabel, consequence} = TEXTS[link.role];
 
   function openDialog(): void {
     setErrorMessage(null);
@@ -22,20 +39,19 @@ export function EndLinkButton({link}: {link: FamilyLink}): ReactElement {
       <Button
         variant="outlined"
         tone="danger"
-        icon="link-off"
-        label="End this link"
+        icon="account-remove"
+        label={label}
         onPress={openDialog}
       />
       <Dialog
         isVisible={isConfirming}
-        icon="link-off"
+        icon="account-remove"
         tone="warning"
-        title="End this link?"
-        message={`We will tell ${link.other_email}. After that, ${isProtected ? 'they see nothing about you' : 'you see nothing about them'}.`}
+        title={question}
+        message={`We will tell ${link.other_email}. ${consequence}`}
         actions={[
-          {label: 'Yes, end the link', tone: 'danger', onPress: end.run, isLoading: end.isPending},
+          {label: confirmLabel, tone: 'danger', onPress: end.run, isLoading: end.isPending},
         ]}
-        dismissLabel="Keep the link"
         onDismiss={() => setIsConfirming(false)}>
         {isProtected && (
           <Notice

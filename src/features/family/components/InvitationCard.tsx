@@ -15,12 +15,13 @@ import {formatClockTime} from '../../../shared/format/time';
 import {useNow} from '../../../shared/hooks/useNow';
 import {RADIUS, SPACING} from '../../../shared/theme/metrics';
 import {createInvitationUrl} from '../invitationUrl';
+import {CallerWarning} from './CallerWarning';
 
 const QR_CODE_SIZE = 200;
 
 const HELPER_STEPS = [
-  'Your helper signs in to Porchlight on their own phone.',
-  'In Settings they tap “Family helpers”, then “Enter an invitation”.',
+  'Your helper opens Porchlight on their own phone.',
+  'They tap “Settings”, “Family helpers”, then “Enter an invitation”.',
   'They scan or type this code. Then you confirm them here.',
 ];
 
@@ -39,7 +40,7 @@ export function InvitationCard({code, requestedAtMs}: Invitation): ReactElement 
         icon="timer-off-outline"
         tone="warning"
         title="This invitation has run out"
-        message={`For your safety, a code works for only ${INVITATION_LIFETIME_MINUTES} minutes.`}
+        message={`A code works for only ${INVITATION_LIFETIME_MINUTES} minutes.`}
       />
     );
   }
@@ -61,6 +62,7 @@ export function InvitationCard({code, requestedAtMs}: Invitation): ReactElement 
           {`It works once, until ${formatClockTime(expiresAtMs)}.`}
         </Text>
       </Card>
+      <CallerWarning />
       <Card>
         <Steps steps={HELPER_STEPS} />
       </Card>

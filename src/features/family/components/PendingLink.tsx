@@ -54,14 +54,14 @@ export function HelperRequest({link}: {link: FamilyLink}): ReactElement {
 
 /** The helper's side. */
 export function AwaitedConfirmation({link}: {link: FamilyLink}): ReactElement {
-  const email = useStore(getUser(useSession()))?.email ?? 'your address';
+  const email = useStore(getUser(useSession()))?.email ?? 'your email address';
   const cancel = useEndLink(link.id);
   return (
     <Screen title="Help a relative">
       <StateView
         icon="timer-sand"
         title="Waiting for your relative"
-        message={`Their phone now asks them to confirm ${email}. They have one day to do it.`}
+        message={`They have one day to confirm you on their phone. They will see\n${email}`}
         action={{
           variant: 'outlined',
           label: 'Cancel my request',

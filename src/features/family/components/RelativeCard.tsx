@@ -7,7 +7,6 @@ import {MINUTE_MS} from '@porchlight/core/time';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {getCardSurface} from '../../../shared/components/Card';
-import {Chip, ChipList} from '../../../shared/components/Chip';
 import {Icon} from '../../../shared/components/Icon';
 import {IconWell} from '../../../shared/components/IconWell';
 import {Text} from '../../../shared/components/Text';
@@ -39,11 +38,13 @@ export function RelativeCard({link, summary}: RelativeCardProps): ReactElement {
   const lastContact = describeLastContact(summary, nowMs);
   const activeProtections = sharedProtectionSchema.options
     .filter(protection => summary.protections[protection] && !isSummaryStale(summary, nowMs))
-    .map(protection => `${PROTECTION_NAMES[protection]} on`);
+    .map(protection => PROTECTION_NAMES[protection]);
+  const protectionText =
+    activeProtections.length > 0 ? `On: ${activeProtections.join(', ')}` : null;
 
   return (
     <Touchable
-      label={[`You help ${name}`, label, lastContact, ...activeProtections].join(', ')}
+      label={[`You help ${name}`, label, lastContact, protectionText].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('FamilyLink', {linkId: link.id})}
       style={styles.card}>
       <View style={styles.header}>
@@ -55,19 +56,13 @@ export function RelativeCard({link, summary}: RelativeCardProps): ReactElement {
         </View>
         <Icon name="chevron-right" />
       </View>
-      {activeProtections.length > 0 && (
-        <ChipList>
-          {activeProtections.map(protection => (
-            <Chip key={protection} label={protection} tone="success" />
-          ))}
-        </ChipList>
-      )}
+      {protectionText && <Text variant="secondary">{protectionText}</Text>}
     </Touchable>
   );
 }
 
 const useStyles = createStylesHook(({colors}) => ({
-  card: {...getCardSurface(colors), padding: SPACING.lg, gap: SPACING.md},
+  card: {...getCardSurface(colors), padding: SPACING.lg, gap: SPACING.sm},
   header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   text: {flex: 1},
 }));

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {LineSection, type LineSectionProps} from '../../settings/components/LineSection';
+import {LineSection, type LineSectionProps} from '../../../shared/components/LineSection';
 
 /** core/schemas/familyLink.ts and core/family/events.ts define what is shared. Change this with them. */
 const SECTIONS: LineSectionProps[] = [
@@ -8,7 +8,7 @@ const SECTIONS: LineSectionProps[] = [
     tone: 'primary',
     lines: [
       {icon: 'shield-check-outline', text: 'Your status, and which protections are on.'},
-      {icon: 'clock-outline', text: 'Your email address, and when your phone last contacted us.'},
+      {icon: 'clock-outline', text: 'Your email address, and when your phone was last seen.'},
     ],
   },
   {
@@ -17,8 +17,8 @@ const SECTIONS: LineSectionProps[] = [
     lines: [
       {icon: 'shield-off-outline', text: 'Safe Mode stops, or you open a blocked scam website.'},
       {icon: 'remote-desktop', text: 'A remote-control app appears, or you get an urgent alert.'},
-      {icon: 'cellphone-off', text: 'Your phone makes no contact for 3 days.'},
-      {icon: 'logout', text: 'You sign out, end the link or delete your data.'},
+      {icon: 'cellphone-off', text: 'We don’t hear from your phone for 3 days.'},
+      {icon: 'logout', text: 'You sign out, remove them or delete your data.'},
     ],
   },
   {

@@ -3,6 +3,7 @@ import {MINUTE_MS} from '@porchlight/core/time';
 import type {ReactElement} from 'react';
 import {Card} from '../../../shared/components/Card';
 import {Hero} from '../../../shared/components/Hero';
+import {SectionLabel} from '../../../shared/components/SectionLabel';
 import {IconLines, type IconLine} from '../../../shared/components/Steps';
 import {Text} from '../../../shared/components/Text';
 import {useNow} from '../../../shared/hooks/useNow';
@@ -21,7 +22,12 @@ export function SummaryHero({summary}: {summary: FamilySummary}): ReactElement {
   );
 }
 
-export function ProtectionList({summary}: {summary: FamilySummary}): ReactElement | null {
+interface ProtectionListProps {
+  summary: FamilySummary;
+  label?: string;
+}
+
+export function ProtectionList({summary, label}: ProtectionListProps): ReactElement | null {
   const isStale = isSummaryStale(summary, useNow(MINUTE_MS));
   const lines = sharedProtectionSchema.options
     .filter(name => name in summary.protections)
@@ -34,9 +40,12 @@ export function ProtectionList({summary}: {summary: FamilySummary}): ReactElemen
       };
     });
   return lines.length === 0 ? null : (
-    <Card>
-      {isStale && <Text variant="secondary">At the last contact:</Text>}
-      <IconLines lines={lines} />
-    </Card>
+    <>
+      {label && <SectionLabel>{label}</SectionLabel>}
+      <Card>
+        {isStale && <Text variant="secondary">When the phone was last seen:</Text>}
+        <IconLines lines={lines} />
+      </Card>
+    </>
   );
 }

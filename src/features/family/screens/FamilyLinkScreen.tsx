@@ -48,9 +48,9 @@ export function FamilyLinkScreen({navigation, route}: ScreenProps<'FamilyLink'>)
     return (
       <Screen title="Family">
         <StateView
-          icon="link-off"
-          title="This link has ended"
-          message="Nothing is shared between you. A new invitation can link you again."
+          icon="account-off"
+          title="Sharing has stopped"
+          message="To start again, use a new invitation."
         />
         <LinkAlerts linkId={linkId} />
         <CallRelativeButton linkId={linkId} />

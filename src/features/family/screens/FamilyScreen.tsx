@@ -24,12 +24,12 @@ const SECTIONS = {
     emptyState: {
       icon: 'account-heart',
       title: 'No helper yet',
-      message: 'Someone you trust can be told when you may need a hand.',
+      message: 'We tell someone you trust when you may need help.',
     },
-    button: {label: 'Invite a helper', icon: 'account-plus', variant: 'filled'},
+    button: {label: 'Invite a helper', icon: 'account-plus'},
     routeName: 'InviteHelper',
     maxCount: MAX_HELPER_COUNT,
-    limitText: `You have ${MAX_HELPER_COUNT} helpers, which is the most you can have.`,
+    limitText: `You have ${MAX_HELPER_COUNT} helpers. To add another, remove one.`,
   },
   helper: {
     label: 'Who you help',
@@ -38,10 +38,10 @@ const SECTIONS = {
       title: 'Look out for a relative',
       message: 'They make an invitation on their phone, and you enter it here.',
     },
-    button: {label: 'Enter an invitation', icon: 'qrcode-scan', variant: 'tonal'},
+    button: {label: 'Enter an invitation', icon: 'qrcode-scan'},
     routeName: 'JoinFamily',
     maxCount: MAX_RELATIVE_COUNT,
-    limitText: `You help ${MAX_RELATIVE_COUNT} people, which is the most you can help.`,
+    limitText: `You help ${MAX_RELATIVE_COUNT} people. To add another, stop helping one.`,
   },
 } as const satisfies Record<FamilyRole, object>;
 
@@ -49,7 +49,13 @@ function RoleSection({role, links}: {role: FamilyRole; links: FamilyLink[]}): Re
   const navigation = useAppNavigation();
   const {label, emptyState, button, routeName, maxCount, limitText} = SECTIONS[role];
   const roleLinks = links.filter(link => link.role === role);
-  const addButton = <Button {...button} onPress={() => navigation.navigate(routeName)} />;
+  const addButton = (
+    <Button
+      {...button}
+      variant={role === 'protected' && links.length === 0 ? 'filled' : 'tonal'}
+      onPress={() => navigation.navigate(routeName)}
+    />
+  );
   return (
     <>
       <SectionLabel>{label}</SectionLabel>

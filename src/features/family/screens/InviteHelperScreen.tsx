@@ -13,6 +13,8 @@ import {SharingRules} from '../components/SharingRules';
 import {isHelperRequest, useFamilyLinks} from '../familyLinks';
 import {describeFamilyError} from '../wording';
 
+const TITLE = 'Invite a helper';
+
 export function InviteHelperScreen({navigation}: ScreenProps<'InviteHelper'>): ReactElement {
   const session = useSession();
   const isFocused = useIsFocused();
@@ -40,25 +42,27 @@ export function InviteHelperScreen({navigation}: ScreenProps<'InviteHelper'>): R
     }
   }, [isFocused, navigation, newRequestId]);
 
-  return (
-    <Screen
-      // The code is at the top, so the scroll position of the explanation must not carry over.
-      key={invitation?.code}
-      title="Invite a helper"
-      footer={
-        <>
-          {errorMessage && <Notice tone="danger" message={errorMessage} />}
-          <Button
-            variant={invitation ? 'tonal' : 'filled'}
-            label={invitation ? 'Make a new code' : 'Make an invitation'}
-            onPress={create.run}
-            isLoading={create.isPending}
-          />
-        </>
-      }>
-      {invitation && <InvitationCard {...invitation} />}
+  const createButton = (
+    <>
+      {errorMessage && <Notice tone="danger" message={errorMessage} />}
+      <Button
+        variant={invitation ? 'tonal' : 'filled'}
+        label={invitation ? 'Make a new code' : 'Make an invitation'}
+        onPress={create.run}
+        isLoading={create.isPending}
+      />
+    </>
+  );
+  return invitation ? (
+    // The code is at the top, so the earlier scroll position must not carry over.
+    <Screen key={invitation.code} title={TITLE}>
+      <InvitationCard {...invitation} />
+      {createButton}
+    </Screen>
+  ) : (
+    <Screen title={TITLE} footer={createButton}>
       <CallerWarning />
-      {!invitation && <SharingRules />}
+      <SharingRules />
     </Screen>
   );
 }

@@ -41,7 +41,7 @@ export function JoinFamilyScreen({navigation, route}: ScreenProps<'JoinFamily'>)
   return (
     <Screen title="Help a relative">
       <Text>
-        On your relative’s phone, open Settings, tap “Family helpers”, then “Invite a helper”.
+        Open Porchlight on their phone. Tap “Settings”, “Family helpers”, then “Invite a helper”.
       </Text>
       <Button
         variant="tonal"

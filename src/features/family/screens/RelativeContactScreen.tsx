@@ -22,7 +22,7 @@ export function RelativeContactScreen({
 
   return (
     <Screen title="Name and number">
-      <Text>Save them, and you can call in one tap when an alert arrives.</Text>
+      <Text>Save their number to call them in one tap.</Text>
       <ContactForm
         savedContact={savedContact}
         nameLabel="What you call them"

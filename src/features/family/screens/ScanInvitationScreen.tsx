@@ -24,7 +24,12 @@ export function ScanInvitationScreen({navigation}: ScreenProps<'ScanInvitation'>
       {hasScannedOtherCode && (
         <Notice tone="danger" message="That code is not a Porchlight invitation." />
       )}
-      <Button variant="text" label="Type the code instead" onPress={() => navigation.goBack()} />
+      <Button
+        variant="tonal"
+        icon="keyboard-outline"
+        label="Type the code instead"
+        onPress={() => navigation.goBack()}
+      />
     </Screen>
   );
 }

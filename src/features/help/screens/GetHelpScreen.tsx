@@ -14,12 +14,12 @@ import {getRecoveryProgress} from '../recoveryProgress';
 export function GetHelpScreen({navigation}: ScreenProps<'GetHelp'>): ReactElement {
   const hasChecklist = useStore(getRecoveryProgress(useSession())) !== null;
   return (
-    <Screen title="Get help" footer={<CallButton role="trusted_person" />}>
+    <Screen title="Get help">
       <Hero
         kind="vpn"
         icon="lifebuoy"
         title="Take your time"
-        message="It is always fine to hang up. Only scammers can’t wait."
+        message="It is always fine to hang up. Only scammers rush you."
       />
       <SectionLabel>What is happening?</SectionLabel>
       <ListGroup>
@@ -38,6 +38,7 @@ export function GetHelpScreen({navigation}: ScreenProps<'GetHelp'>): ReactElemen
           onPress={() => navigation.navigate(hasChecklist ? 'RecoveryChecklist' : 'RecoveryStart')}
         />
       </ListGroup>
+      <CallButton role="trusted_person" />
       <SectionLabel>Your numbers</SectionLabel>
       <ListGroup>
         <ContactRow role="trusted_person" />

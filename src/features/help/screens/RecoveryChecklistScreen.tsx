@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {Button} from '../../../shared/components/Button';
 import {CheckboxRow} from '../../../shared/components/CheckboxRow';
+import {Heading} from '../../../shared/components/Heading';
 import {ListGroup} from '../../../shared/components/ListGroup';
 import {Notice} from '../../../shared/components/Notice';
 import {Screen} from '../../../shared/components/Screen';
@@ -49,9 +50,10 @@ export function RecoveryChecklistScreen({
 
   return (
     <Screen title="Your checklist">
-      <Text variant="secondary" aria-live="polite">
-        {`${completedCount} of ${steps.length} done. Start at the top. We save your progress.`}
-      </Text>
+      <View>
+        <Heading aria-live="polite">{`${completedCount} of ${steps.length} done`}</Heading>
+        <Text variant="secondary">Start at the top. We save your progress.</Text>
+      </View>
       <ListGroup>
         {steps.map(({id, title, detail}, index) => (
           <View key={id}>
@@ -68,14 +70,14 @@ export function RecoveryChecklistScreen({
       <Notice
         tone="warning"
         title="Expect a second scam"
-        message="Anyone who offers to get your money back for a fee is a scammer too, even if they say they are a lawyer or the police."
+        message="Never pay anyone to get your money back, even if they say they are a lawyer or the police."
       />
       {completedCount === steps.length && (
         <Button label="Finish" icon="check" onPress={finish.run} />
       )}
       <Button
         variant="text"
-        label="Change what they got"
+        label="Change my answers"
         onPress={() => navigation.navigate('RecoveryStart')}
       />
     </Screen>

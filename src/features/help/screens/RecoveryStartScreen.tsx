@@ -31,7 +31,7 @@ export function RecoveryStartScreen({navigation}: ScreenProps<'RecoveryStart'>):
       <Notice
         icon="heart"
         title="This is not your fault"
-        message="Scammers are professionals. Acting now can still make a difference."
+        message="Scammers are professionals. Acting now can still help."
       />
       <Heading>What did they get?</Heading>
       <Text variant="secondary">Choose all that apply, or none if you are not sure.</Text>

@@ -11,8 +11,8 @@ import {WARNING_SIGNS} from '../warningSigns';
 
 const CAUTIOUS_STEPS = [
   'Don’t pay today. A real bill can wait until tomorrow.',
-  'Hang up, and call the company on a number that you look up yourself.',
-  'Talk to someone you trust first, above all if you met this person online or they promise a profit.',
+  'Hang up. Look up the company’s number yourself, and call it.',
+  'Met them online, or promised a profit? Talk to someone you trust first.',
 ];
 
 export function RequestAdviceScreen({

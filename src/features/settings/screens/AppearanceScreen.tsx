@@ -23,19 +23,19 @@ export function AppearanceScreen(): ReactElement {
   );
   return (
     <Screen title="Appearance">
-      <SectionLabel>Theme</SectionLabel>
-      <RadioGroup
-        label="Theme"
-        options={COLOR_SCHEME_OPTIONS}
-        value={appearance.color_scheme}
-        onChange={value => save.run({color_scheme: value})}
-      />
       <SectionLabel>Text size</SectionLabel>
       <RadioGroup
         label="Text size"
         options={TEXT_SCALE_OPTIONS}
         value={appearance.text_scale}
         onChange={value => save.run({text_scale: value})}
+      />
+      <SectionLabel>Theme</SectionLabel>
+      <RadioGroup
+        label="Theme"
+        options={COLOR_SCHEME_OPTIONS}
+        value={appearance.color_scheme}
+        onChange={value => save.run({color_scheme: value})}
       />
     </Screen>
   );

@@ -4,31 +4,29 @@ import {Notice} from '../../../shared/components/Notice';
 import {Screen} from '../../../shared/components/Screen';
 import {DeleteDataDialog} from '../components/DeleteDataDialog';
 import {ExportButton} from '../components/ExportButton';
-import {LineSection, type LineSectionProps} from '../components/LineSection';
+import {LineSection, type LineSectionProps} from '../../../shared/components/LineSection';
 
 const CONSEQUENCES: LineSectionProps[] = [
   {
-    label: 'What will stop',
+    label: 'What happens',
     tone: 'danger',
     lines: [
       {
         icon: 'at',
-        text: 'Your aliases stop forwarding, for good. First give a new address or number to anyone who uses one.',
+        text: 'Your aliases stop forwarding for good. Tell anyone who uses one.',
       },
       {
         icon: 'shield-off-outline',
-        text: 'Every phone on this account is signed out. Safe Mode, the VPN and all checks stop.',
+        text: 'All your phones are signed out, and no longer protected.',
       },
-      {icon: 'link-off', text: 'Your family links end, and we tell the people you are linked to.'},
-      {icon: 'database-remove-outline', text: 'Our servers erase your data within 30 days.'},
+      {icon: 'account-off', text: 'Family sharing stops, and we tell your family.'},
+      {icon: 'database-remove-outline', text: 'We erase your data within 30 days.'},
     ],
   },
   {
     label: 'What stays',
     tone: 'success',
-    lines: [
-      {icon: 'key-outline', text: 'Your authenticator codes stay on this phone and keep working.'},
-    ],
+    lines: [{icon: 'key-outline', text: 'Your codes stay on this phone and keep working.'}],
   },
 ];
 

@@ -26,8 +26,7 @@ export function NotificationsScreen(): ReactElement {
         onChange={save.run}
       />
       <Text variant="secondary">
-        Everything still appears under Alerts. Safe Mode always tells you when it blocks a website,
-        so that you know why the page didn’t open.
+        Everything still appears under Alerts. We always tell you when we block a website.
       </Text>
     </Screen>
   );

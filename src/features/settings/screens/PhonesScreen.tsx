@@ -6,7 +6,6 @@ import {useStore} from 'zustand';
 import {getLoadedItems} from '../../../services/cachedQuery';
 import {getDevicesQuery} from '../../../services/devices';
 import {showBanner} from '../../../shared/components/Banner';
-import {Chip} from '../../../shared/components/Chip';
 import {ListGroup} from '../../../shared/components/ListGroup';
 import {ListRow} from '../../../shared/components/ListRow';
 import {Notice} from '../../../shared/components/Notice';
@@ -37,7 +36,7 @@ function PhoneList({label, devices}: {label: string; devices: Device[]}): ReactE
             icon={device.platform === 'ios' ? 'apple' : 'android'}
             title={device.name}
             subtitle={`Seen ${formatTimeAgo(device.last_contact_at, nowMs)}`}
-            trailing={<Chip {...STATUS_CHIPS[getPhoneStatus(device, nowMs)]} />}
+            chip={STATUS_CHIPS[getPhoneStatus(device, nowMs)]}
           />
         ))}
       </ListGroup>
@@ -79,7 +78,7 @@ export function PhonesScreen(): ReactElement {
           <SignOutButton
             label="Sign out other phones"
             question="Sign out your other phones?"
-            consequence="Porchlight will stop protecting them until someone signs in there again. This phone stays signed in."
+            consequence="They won’t be protected until someone signs in again. This phone stays signed in."
             onConfirm={signOutOtherPhones}
           />
         </>

@@ -3,7 +3,7 @@ import {Notice} from '../../../shared/components/Notice';
 import {Screen} from '../../../shared/components/Screen';
 import {Text} from '../../../shared/components/Text';
 import {ExportButton} from '../components/ExportButton';
-import {LineSection} from '../components/LineSection';
+import {LineSection} from '../../../shared/components/LineSection';
 import {PRIVACY_SECTIONS} from '../privacySummary';
 
 export function PrivacyScreen(): ReactElement {
@@ -20,7 +20,7 @@ export function PrivacyScreen(): ReactElement {
       ))}
       <ExportButton />
       <Text variant="secondary" isCentered>
-        Gives you a file with what our servers keep about you.
+        Gives you a file of what we keep about you.
       </Text>
     </Screen>
   );

@@ -53,7 +53,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElem
         <ListRow
           title="Family helpers"
           subtitle="Who helps you, and who you help"
-          icon="account-heart"
+          icon="account-group"
           onPress={() => navigation.navigate('Family')}
         />
         <ListRow
@@ -104,7 +104,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElem
         />
         <ListRow
           title="About"
-          subtitle={`Version ${deviceInfo.appVersion}, and licences`}
+          subtitle={`Version ${deviceInfo.appVersion}`}
           icon="information-outline"
           onPress={() => navigation.navigate('About')}
         />
@@ -119,7 +119,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElem
       <SignOutButton
         label="Sign out"
         question="Sign out of this phone?"
-        consequence="Porchlight will stop protecting this phone until you sign in again. Any family helpers will be told."
+        consequence="This phone won’t be protected until you sign in again. We will tell your family helpers, if you have any."
         onConfirm={() => signOutDevice(session)}
       />
     </Screen>

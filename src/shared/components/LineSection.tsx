@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {Card} from '../../../shared/components/Card';
-import {SectionLabel} from '../../../shared/components/SectionLabel';
-import {IconLines, type IconLine} from '../../../shared/components/Steps';
-import type {Tone} from '../../../shared/theme/palette';
+import {Card} from './Card';
+import {SectionLabel} from './SectionLabel';
+import {IconLines, type IconLine} from './Steps';
+import type {Tone} from '../theme/palette';
 
 export interface LineSectionProps {
   label: string;
