@@ -1,4 +1,5 @@
 import {MINUTE_MS, SECOND_MS} from '@porchlight/core/time';
+import pTimeout from 'p-timeout';
 import {getUnreadAlertsQuery} from '../../../services/alerts';
 import {runDetached} from '../../../services/log';
 import type {Session} from '../../../services/session';
@@ -13,13 +14,8 @@ const BACKGROUND_SCAN_TIMEOUT_MS = 20 * SECOND_MS;
 const REFRESH_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** Resolves when `task` does, or after `timeoutMs` with `task` still running. */
-async function waitWithTimeout(task: Promise<void>, timeoutMs: number): Promise<void> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  try {
-    await Promise.race([task, new Promise(resolve => (timer = setTimeout(resolve, timeoutMs)))]);
-  } finally {
-    clearTimeout(timer);
-  }
+function waitWithTimeout(task: Promise<void>, timeoutMs: number): Promise<void> {
+  return pTimeout(task, {milliseconds: timeoutMs, message: false});
 }
 
 export function startScan(session: Session): void {
