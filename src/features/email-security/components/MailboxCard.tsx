@@ -2,6 +2,7 @@ import type {Mailbox} from '@porchlight/core/schemas/mailbox';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ProgressBar} from 'react-native-paper';
+import {useStore} from 'zustand';
 import {ListGroupItem} from '../../../shared/components/ListGroup';
 import {ListRow} from '../../../shared/components/ListRow';
 import {Notice} from '../../../shared/components/Notice';
@@ -28,6 +29,7 @@ interface StatusDetailProps {
 function StatusDetail({mailbox, status, unreadableCount}: StatusDetailProps): ReactElement | null {
   const session = useSession();
   const reconnection = useMailboxConnection(mailbox.provider, {addressHint: mailbox.address});
+  const {isOnline} = useStore(session.services.connectivity);
   const retryAction = {label: 'Retry', onPress: () => startScan(session)};
 
   function renderDetail(): ReactElement | null {
@@ -67,8 +69,8 @@ function StatusDetail({mailbox, status, unreadableCount}: StatusDetailProps): Re
         return (
           <Notice
             tone="warning"
-            message="Newer mail has not been checked."
-            action={{...retryAction, label: 'Check it now'}}
+            message={`Newer mail has not been checked.${isOnline ? '' : ' We’ll catch up when you are online.'}`}
+            action={isOnline ? {...retryAction, label: 'Check it now'} : undefined}
           />
         );
       case 'other_phone_stale':
