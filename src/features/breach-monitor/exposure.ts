@@ -15,7 +15,7 @@ const EXPOSURES: Exposure[] = [
       /government issued|passport|social security|driver'?s licen[cs]e|tax(ation)? (records|id)/i,
     isSevere: true,
     steps: [
-      'Ask a credit agency to stop anyone borrowing in your name.',
+      'Ask a credit agency to freeze or watch your credit, so nobody can borrow in your name.',
       'Tell the office that issued your ID.',
     ],
   },
@@ -23,7 +23,7 @@ const EXPOSURES: Exposure[] = [
     pattern: /^(credit cards?( cvv)?|bank account numbers|pins)$/i,
     isSevere: true,
     steps: [
-      'Call the number on your bank card. Ask if you need a new card.',
+      'Call your bank on the number on your card. Ask if you need a new one.',
       'Check your statements for payments you don’t know.',
     ],
   },

@@ -5,9 +5,10 @@ import {
   SECRET,
 } from '@porchlight/core/otp/__tests__/fixtures';
 import {act, screen} from '@testing-library/react-native';
+import {pressButton} from '../../../__tests__/support/pressButton';
 import {SAMPLE_EXPORT_TEXT, SAMPLE_QR_CODES} from '../../../../dev/sample-data/authAccounts';
 import {openRoute} from '../../../shared/navigation/openRoute';
-import {fillField, openCodes, pressButton, readSavedIssuers, setForeground} from './support';
+import {fillField, openCodes, readSavedIssuers, setForeground} from './support';
 
 const SHOP = createDraft();
 const PASSWORD = 'maple river quiet harbor';
@@ -127,7 +128,7 @@ describe('by camera', () => {
     await showQrCode(services, SAMPLE_QR_CODES['Transfer QR code 1 of 2']);
     await pressButton('Add 3 accounts');
 
-    await screen.findByText('Tap a code to copy it.');
+    await screen.findByText(/^Tap a code to copy it/);
     expect(await readSavedIssuers(services)).toEqual([
       'Shop',
       'Library',

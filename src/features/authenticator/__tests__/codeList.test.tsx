@@ -1,8 +1,9 @@
 import {createDraft, OTHER_SECRET} from '@porchlight/core/otp/__tests__/fixtures';
 import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {pressButton} from '../../../__tests__/support/pressButton';
 import * as useCodesModule from '../hooks/useCodes';
 import {getTicker} from '../ticker';
-import {fillField, openCodes, pressButton, readSavedIssuers, setForeground} from './support';
+import {fillField, openCodes, readSavedIssuers, setForeground} from './support';
 
 const SHOP = createDraft();
 const BANK = createDraft({issuer: 'Bank', secret_enc: OTHER_SECRET});

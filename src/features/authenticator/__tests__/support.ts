@@ -17,10 +17,6 @@ export async function openCodes(drafts = [], prepareServices = () => {}) {
   return {services, clock};
 }
 
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
-
 export async function fillField(label, text) {
   await userEvent.paste(await screen.findByLabelText(label), text);
 }
