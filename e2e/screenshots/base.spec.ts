@@ -54,11 +54,16 @@ test('Home', async ({phone}) => {
   await expect(phone.getHeading('Protected')).toBeVisible();
   await captureScreen(phone, 'home-protected');
   const alert = createAlert({user_id: userId});
-  await getUserCollection(getDependencies().firestore, userId, 'alerts').doc(alert.id).set(alert);
+  const alertReference = getUserCollection(getDependencies().firestore, userId, 'alerts').doc(
+    alert.id,
+  );
+  await alertReference.set(alert);
   await expect(phone.getHeading('At risk')).toBeVisible();
   await phone.restartApp();
   await expect(phone.getHeading('At risk')).toBeVisible();
   await captureScreen(phone, 'home-at-risk');
+  await alertReference.update({source: 'app', title: 'A dangerous app was found'});
+  await expect(phone.getText('A dangerous app was found.')).toBeVisible();
   await phone.getButton('See what to do').click();
   await expect(phone.getButton('OK')).toBeVisible();
   await captureScreen(phone, 'alerts-item-gone');

@@ -14,6 +14,8 @@ export function getNetworkSummary(session: Session): ProtectionSummary | null {
   const isVpnConnected = getIsVpnConnected(session).getState();
   const finding = check && getActiveFinding(check, isVpnConnected);
   if (finding) {
+    // A changed router is often harmless, and only the report lets the user say so.
+    const opensReport = isVpnConnected || finding === 'gateway_changed';
     return {
       isOn: true,
       label: finding === 'open' ? 'Open Wi-Fi' : 'Risky Wi-Fi',
@@ -22,8 +24,8 @@ export function getNetworkSummary(session: Session): ProtectionSummary | null {
         {
           level: 'attention',
           reason: FINDING_MESSAGES[finding],
-          actionLabel: isVpnConnected ? 'See what to do' : 'Turn on VPN',
-          route: isVpnConnected ? {name: 'NetworkSecurity'} : CONNECT_VPN_ROUTE,
+          actionLabel: opensReport ? 'See what to do' : 'Turn on VPN',
+          route: opensReport ? {name: 'NetworkSecurity'} : CONNECT_VPN_ROUTE,
         },
       ],
     };

@@ -53,14 +53,14 @@ const GATEWAY_RESULTS: Record<CheckOutcomes['gateway'], CheckResult> = {
   changed: ['warn', 'Not the one we saw before'],
   multi_site: ['unknown', 'Each branch has its own'],
   same_address: ['unknown', 'Your phone hides which one it is'],
-  first_visit: ['unknown', 'This is your first visit'],
+  first_visit: ['unknown', 'This Wi-Fi is new to us'],
   unknown: ['unknown', 'Your phone doesn’t say'],
 };
 
 const DOWNGRADE_RESULTS: Record<CheckOutcomes['downgrade'], CheckResult> = {
   same: ['pass', 'As strong as last time'],
   weaker: ['warn', 'Weaker than last time'],
-  first_visit: ['unknown', 'This is your first visit'],
+  first_visit: ['unknown', 'This Wi-Fi is new to us'],
   unknown: ['unknown', 'Your phone doesn’t say'],
 };
 

@@ -13,7 +13,7 @@ const NOTICES_BY_PATTERN: readonly [RegExp, QrNotice][] = [
       tone: 'danger',
       title: 'This code sends cryptocurrency',
       message:
-        'You can’t get that money back. Banks, the police and the government never ask for it. If someone told you to scan it, hang up.',
+        'You can’t get that money back. No bank or official asks to be paid this way. If someone told you to scan it, hang up.',
     },
   ],
   [

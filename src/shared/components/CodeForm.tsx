@@ -3,6 +3,7 @@ import {SECOND_MS} from '@porchlight/core/time';
 import {useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
+import {getErrorDetails} from '../../services/backendErrors';
 import {describeCodeError} from '../format/errors';
 import {formatDuration} from '../format/time';
 import {useAsyncAction} from '../hooks/useAsyncAction';
@@ -37,7 +38,15 @@ export function CodeForm({
   const nowMs = useNow(SECOND_MS);
   const [resendAtMs, setResendAtMs] = useState(nowMs + resendAfterSeconds * SECOND_MS);
   const {control, handleSubmit, setError, reset} = useForm({defaultValues: {code: ''}});
-  const showError = (error: unknown): void => setError('code', {message: describeError(error)});
+
+  function showError(error: unknown): void {
+    setError('code', {message: describeError(error)});
+    // The server sends no new code during a lock either.
+    const retryAfterSeconds = getErrorDetails(error)?.retry_after_seconds;
+    if (retryAfterSeconds) {
+      setResendAtMs(getNowMs() + retryAfterSeconds * SECOND_MS);
+    }
+  }
 
   const submit = useAsyncAction(
     handleSubmit(async values => {

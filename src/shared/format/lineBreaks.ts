@@ -1,4 +1,6 @@
 const ZERO_WIDTH_SPACE = '\u200B';
+/** A word this short fits at every size, and may be a number such as $1,299.99. */
+const MAX_UNBROKEN_LENGTH = 11;
 
 /**
  * Lets an address or link that is longer than `maxWordLength` wrap between its parts. Text engines
@@ -6,6 +8,8 @@ const ZERO_WIDTH_SPACE = '\u200B';
  */
 export function insertLineBreakPoints(text: string, maxWordLength: number): string {
   return text.replace(/\S+/g, word =>
-    word.length > maxWordLength ? word.replace(/[@./_](?=\w)/g, `$&${ZERO_WIDTH_SPACE}`) : word,
+    word.length > Math.max(maxWordLength, MAX_UNBROKEN_LENGTH)
+      ? word.replace(/[@./_](?=\w)/g, `$&${ZERO_WIDTH_SPACE}`)
+      : word,
   );
 }

@@ -21,11 +21,12 @@ export interface Theme {
 }
 
 // These sizes are in units of unscaled text: the window's size divided by `textScale`.
-const MIN_TWO_COLUMN_WIDTH = 280;
+const MIN_TWO_COLUMN_WIDTH = 300;
 const MIN_REGULAR_WIDTH = 350;
 const MIN_REGULAR_HEIGHT = 700;
-/** The window width that one character of body text needs, with its share of margins and icons. */
-const WIDTH_PER_CHARACTER = 14;
+/** What the margins, icon and chevron of a list row take from its text. */
+const ROW_DECORATION_WIDTH = 170;
+const AVERAGE_CHARACTER_WIDTH = 9;
 
 interface ThemeInputs {
   isDark: boolean;
@@ -54,7 +55,7 @@ export function createTheme({
     isStacked,
     isNarrow: width < MIN_REGULAR_WIDTH,
     isShort: isStacked || windowHeight / textScale < MIN_REGULAR_HEIGHT,
-    maxWordLength: width / WIDTH_PER_CHARACTER,
+    maxWordLength: (width - ROW_DECORATION_WIDTH) / AVERAGE_CHARACTER_WIDTH,
   };
 }
 

@@ -56,3 +56,9 @@ it.each([
 
   expect(await screen.findByText(expectedMessage)).toBeVisible();
 });
+
+it('offers no new code until a lock has ended', async () => {
+  await submitCodeRefusedWith({reason: 'code_locked', retry_after_seconds: 541});
+
+  expect(await screen.findByText(/ask again in 10 minutes/)).toBeVisible();
+});

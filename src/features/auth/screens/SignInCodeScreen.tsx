@@ -6,6 +6,7 @@ import {CodeForm} from '../../../shared/components/CodeForm';
 import {Screen} from '../../../shared/components/Screen';
 import {Slot} from '../../../shared/components/Slot';
 import {StateView} from '../../../shared/components/StateView';
+import {Text} from '../../../shared/components/Text';
 import {useServices} from '../../../shared/hooks/useRuntime';
 import type {ScreenProps} from '../../../shared/navigation/routes';
 
@@ -37,8 +38,11 @@ export function SignInCodeScreen({route}: ScreenProps<'SignInCode'>): ReactEleme
         isCompact
         icon="email-fast"
         title="Check your email"
-        message={`We sent a code to ${email}. Not there? Look in Junk or Spam.`}
-      />
+        message={`We sent a code to\n${email}`}>
+        <Text variant="secondary" isCentered>
+          Not there? Look in Junk or Spam.
+        </Text>
+      </StateView>
       <CodeForm
         submitLabel="Sign in"
         resendAfterSeconds={resendAfterSeconds}

@@ -46,11 +46,11 @@ export function ModuleGrid({modules}: {modules: ModuleState[]}): ReactElement {
   );
 }
 
-const useStyles = createStylesHook(({colors, isStacked}) => ({
+const useStyles = createStylesHook(({colors, isStacked, isNarrow}) => ({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md},
   cell: {flexGrow: 1, flexBasis: isStacked ? '100%' : '40%'},
   fill: {flexGrow: 1},
-  tile: {...getCardSurface(colors), padding: SPACING.md + 2},
+  tile: {...getCardSurface(colors), padding: isNarrow ? SPACING.md : SPACING.md + 2},
   tileHeader: {
     flexDirection: 'row',
     alignItems: 'flex-start',

@@ -63,6 +63,15 @@ it.each([
   expect(await screen.findByText(expectedTitle)).toBeVisible();
 });
 
+it('turns on from the empty list of blocks', async () => {
+  await renderApp({route: {name: 'SafeMode'}});
+
+  await userEvent.press(await screen.findByRole('button', {name: 'Turn it on'}));
+  await userEvent.press(await screen.findByRole('button', {name: 'Continue'}));
+
+  expect(await screen.findByText('Safe Mode is on')).toBeVisible();
+});
+
 it('says that a browser’s own secure DNS goes around Safe Mode', async () => {
   await renderApp({route: {name: 'SafeMode'}});
 

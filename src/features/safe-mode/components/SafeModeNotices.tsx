@@ -19,9 +19,12 @@ const RETRYABLE_PROBLEMS = {
   },
   replaced: {
     title: 'Another VPN app turned Safe Mode off',
-    message: 'A phone can run only one at a time. Retry turns the other app off.',
+    message: 'Only one can run at a time. Turning Safe Mode back on stops the other app.',
   },
-  system_error: {title: 'Your phone stopped Safe Mode', message: 'Tap Retry to start it again.'},
+  system_error: {
+    title: 'Your phone stopped Safe Mode',
+    message: 'Scam websites can open until it is back on.',
+  },
 };
 
 function ProblemNotice({
@@ -51,7 +54,10 @@ function ProblemNotice({
     <Notice
       tone="warning"
       {...RETRYABLE_PROBLEMS[safeMode.problem]}
-      action={{label: 'Retry', onPress: onRetry}}
+      action={{
+        label: safeMode.problem === 'denied' ? 'Retry' : 'Turn it back on',
+        onPress: onRetry,
+      }}
     />
   );
 }

@@ -7,7 +7,7 @@ it('accepts Connect while a cancelled attempt still waits for the server', async
   services.backend.call.mockReturnValue(new Promise(() => {}));
   await renderApp({services, route: {name: 'Vpn', params: {shouldConnect: true}}});
   await userEvent.press(await screen.findByRole('button', {name: 'Continue'}));
-  await userEvent.press(await screen.findByRole('button', {name: 'Disconnect'}));
+  await userEvent.press(await screen.findByRole('button', {name: 'Cancel'}));
 
   await userEvent.press(await screen.findByRole('button', {name: 'Connect'}));
 

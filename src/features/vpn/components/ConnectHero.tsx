@@ -21,7 +21,7 @@ function describeState(vpn: VpnView): {title: string; message: string} {
     case 'off':
       return {
         title: 'Not connected',
-        message: 'Connect to stay private, even on public Wi-Fi.',
+        message: 'Connect to keep what you do private.',
       };
     case 'connecting':
       return {title: 'Connecting', message: 'This takes a moment.'};
@@ -45,7 +45,8 @@ export function ConnectHero({vpn, onConnect, onDisconnect}: ConnectHeroProps): R
   const {text, highlight, gradient} = HERO_COLORS[kind];
   const {title, message} = describeState(vpn);
   const isOn = isSwitchedOn(vpn);
-  const label = isOn ? 'Disconnect' : 'Connect';
+  const stopLabel = vpn.state === 'connecting' ? 'Cancel' : 'Disconnect';
+  const label = isOn ? stopLabel : 'Connect';
   return (
     <HeroSurface kind={kind} style={styles.surface}>
       <Halo size={184} color={highlight}>
