@@ -29,6 +29,7 @@ function createNodeProject(displayName, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '50%',
   projects: [
     createNodeProject('unit', ['**/__tests__/**/*.test.ts', '!**/*.(emulator|system).test.ts']),
     createNodeProject('emulator', ['**/*.emulator.test.ts']),

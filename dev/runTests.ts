@@ -28,20 +28,22 @@ async function runSuites(
   const stack = needsStack ? await import('./stack/startStack') : null;
   await stack?.assertStackCanStart();
 
-  // The slow start-ups overlap with the suites that do not need them, and fail where awaited.
-  const stackStart = stack?.startStack(services);
-  const previewStart = browserSuites.length > 0 ? startExportedPreview(services) : undefined;
-  void Promise.allSettled([stackStart, previewStart]);
+  async function runStandaloneSuites(): Promise<TestCounts[]> {
+    return standaloneSuites.length > 0 ? [await runJest(services, standaloneSuites, args)] : [];
+  }
 
-  const results: TestCounts[] = [];
-  if (standaloneSuites.length > 0) {
-    results.push(await runJest(services, standaloneSuites, args));
+  async function startStackAndRunEmulatorSuite(): Promise<TestCounts[]> {
+    await Promise.all([
+      stack?.startStack(services),
+      browserSuites.length > 0 && startExportedPreview(services),
+    ]);
+    return hasEmulatorSuite ? [await runJest(services, ['emulator'], args)] : [];
   }
-  await stackStart;
-  if (hasEmulatorSuite) {
-    results.push(await runJest(services, ['emulator'], args));
-  }
-  await previewStart;
+
+  // Each of the two Jest runs takes half of the cores, and the browser suites then take all.
+  const results = (
+    await Promise.all([runStandaloneSuites(), startStackAndRunEmulatorSuite()])
+  ).flat();
   if (browserSuites.length > 0) {
     results.push(await runPlaywright(services, browserSuites, args));
   }

@@ -11,6 +11,9 @@ export const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache');
 
 const STOP_TIMEOUT_MS = 5 * SECOND_MS;
 
+/** With the default young generation of 16 MB, Babel spends much of its time in garbage collection. */
+const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+
 export interface Command extends Pick<SpawnOptions, 'cwd' | 'env'> {
   program: string;
   args: string[];
@@ -32,7 +35,7 @@ export interface LoggedProcess extends RunningProcess {
 function spawnGroup({program, args, cwd, env}: Command, output: 'inherit' | 'pipe'): ChildProcess {
   return spawn(program, args, {
     cwd: cwd ?? ROOT_DIRECTORY,
-    env: {...process.env, ...env},
+    env: {...process.env, NODE_OPTIONS, ...env},
     stdio: ['ignore', output, output],
     detached: true,
   });

@@ -9,7 +9,9 @@ export interface TestCounts {
   failed: number;
 }
 
-const REPORT_PATH = path.join(CACHE_DIRECTORY, 'test-report.json');
+function getReportPath(projects: string[]): string {
+  return path.join(CACHE_DIRECTORY, `test-report-${projects.join('-')}.json`);
+}
 
 const jestReportSchema = z
   .object({
@@ -30,12 +32,13 @@ const playwrightReportSchema = z
 async function runAndCount(
   services: ServiceGroup,
   command: Command,
+  reportPath: string,
   reportSchema: z.ZodType<TestCounts>,
 ): Promise<TestCounts> {
   await mkdir(CACHE_DIRECTORY, {recursive: true});
-  await rm(REPORT_PATH, {force: true});
+  await rm(reportPath, {force: true});
   const exitCode = await services.add(startProcess(command)).exitCode;
-  const {passed, failed} = await readFile(REPORT_PATH, 'utf8').then(
+  const {passed, failed} = await readFile(reportPath, 'utf8').then(
     json => reportSchema.parse(JSON.parse(json)),
     () => ({passed: 0, failed: 1}),
   );
@@ -47,12 +50,13 @@ export function runJest(
   projects: string[],
   args: string[],
 ): Promise<TestCounts> {
-  const options = ['--json', `--outputFile=${REPORT_PATH}`, '--passWithNoTests'];
+  const reportPath = getReportPath(projects);
+  const options = ['--json', `--outputFile=${reportPath}`, '--passWithNoTests'];
   const command = {
     program: process.execPath,
     args: [require.resolve('jest/bin/jest'), ...args, '--selectProjects', ...projects, ...options],
   };
-  return runAndCount(services, command, jestReportSchema);
+  return runAndCount(services, command, reportPath, jestReportSchema);
 }
 
 export function runPlaywright(
@@ -60,6 +64,7 @@ export function runPlaywright(
   projects: string[],
   args: string[],
 ): Promise<TestCounts> {
+  const reportPath = getReportPath(projects);
   const options = [
     ...projects.map(project => `--project=${project}`),
     '--reporter=list,json',
@@ -68,7 +73,7 @@ export function runPlaywright(
   const command = {
     program: process.execPath,
     args: [require.resolve('@playwright/test/cli'), 'test', ...args, ...options],
-    env: {PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT_PATH},
+    env: {PLAYWRIGHT_JSON_OUTPUT_FILE: reportPath},
   };
-  return runAndCount(services, command, playwrightReportSchema);
+  return runAndCount(services, command, reportPath, playwrightReportSchema);
 }

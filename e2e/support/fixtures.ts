@@ -22,7 +22,10 @@ function collectErrors(page: Page, errors: string[]) {
   });
 }
 
-/** `phone` and `secondPhone` are fresh installs. A console error or an outside request fails the test. */
+/**
+ * `phone` and `secondPhone` are fresh installs. A console error, an outside request or a serious
+ * axe finding on the last screen fails the test.
+ */
 export const test = baseTest.extend<{phone: Preview; secondPhone: Preview}>({
   phone: async ({page}, use) => providePreview(page, use),
   secondPhone: async ({browser}, use) => {
@@ -38,6 +41,8 @@ async function providePreview(page: Page, use: (preview: Preview) => Promise<voi
   const preview = new Preview(page);
   await preview.open();
   await use(preview);
+  // Polled, because text that is still fading in has too little contrast.
+  await expect.poll(() => preview.findAccessibilityViolations()).toEqual([]);
   expect(errors.filter(error => !error.includes(REFUSED_IMAGE_NAME))).toEqual([]);
 }
 

@@ -99,6 +99,9 @@ export class Preview {
   /** Returns axe's serious and critical findings on the app's current screen. */
   async findAccessibilityViolations() {
     const {violations} = await new AxeBuilder({page: this.page})
+      // The frame has the page's origin, so axe needs no second page to join the results.
+      .setLegacyMode()
+      .options({resultTypes: ['violations']})
       .include(['iframe[title="Phone"]', 'body'])
       // A phone scrolls by touch or screen reader; only a browser needs a focusable scroll view.
       .disableRules(['scrollable-region-focusable'])

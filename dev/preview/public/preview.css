@@ -34,9 +34,7 @@ body {
   border: 0;
   border-radius: 28px;
   background: #f8fafd;
-  box-shadow:
-    0 0 0 10px #111827,
-    0 24px 60px #0f172a55;
+  box-shadow: 0 0 0 10px #111827;
 }
 
 #panel {
