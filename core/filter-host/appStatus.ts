@@ -50,7 +50,7 @@ function deriveVpnStatus({config, state, system}: StatusSources): VpnStatus {
     : {state: 'connecting'};
 }
 
-/** The state file outlives the tunnel's process, so it is believed only while that process runs. */
+/** The state file outlives the tunnel's process, so it is valid only while that process runs. */
 export function deriveTunnelStatus(sources: StatusSources): TunnelStatus {
   const {state, system, listBuiltAt} = sources;
   const isRunning = system.process === 'running';

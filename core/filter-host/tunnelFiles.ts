@@ -65,7 +65,7 @@ export const ACKNOWLEDGED_IDS_FILE = {name: 'acknowledged.json', schema: z.array
 export const STATE_FILE = {name: 'state.json', schema: tunnelStateSchema};
 export const EVENTS_FILE = {name: 'events.json', schema: z.array(blockEventSchema)};
 
-/** Either side replaces the list, and then its build time, which spares a status the whole list. */
+/** Either side replaces the list, and then its build time, so that a status need not read the list. */
 export const BLOCKLIST_FILE_NAME = 'blocklist.bin';
 export const LIST_BUILT_AT_FILE = {name: 'list-built-at.json', schema: timestampSchema};
 

@@ -16,7 +16,7 @@ export interface VpnSessionOptions {
   host: TunnelHost;
   peer: VpnPeerConfig;
   getConfig: () => TunnelConfig;
-  /** The gateway forgets the events only after this resolves. */
+  /** The gateway deletes the events only after this resolves. */
   storeEvents: (events: BlockEvent[]) => Promise<void>;
   onUnchecked: (count: number) => void;
   onTraffic: (byteCount: number) => void;

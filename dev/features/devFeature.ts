@@ -20,6 +20,6 @@ export interface DevFeature {
   startService?(dependencies: Dependencies): Promise<Service>;
   /** Data that belongs to no user. It runs once, when the emulators are ready. */
   seedSharedData?(dependencies: Dependencies): Promise<void>;
-  /** Lived-in data for a sample account that has just been created. */
+  /** Sample history for an account that has just been created. */
   seedSampleAccount?(dependencies: Dependencies, account: SampleAccount): Promise<void>;
 }

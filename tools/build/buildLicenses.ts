@@ -1,6 +1,6 @@
 /** Writes the licences of the packages in the phone bundles and the filter, for Settings > About. */
 import {writeFile} from 'node:fs/promises';
-import {resolvePath} from '../checks/repository';
+import {resolvePath} from '../repository';
 import {listFilterModules} from './filterBundle';
 import {listPackageLicenses, PACKAGE_LICENSES_FILE} from './packageLicenses';
 import {buildPhoneBundle, PHONE_PLATFORMS} from './phoneBundle';

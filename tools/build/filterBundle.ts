@@ -1,8 +1,6 @@
 import {readFile} from 'node:fs/promises';
-import path from 'node:path';
 import {build, type BuildOptions, type Plugin} from 'esbuild';
-
-const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+import {REPOSITORY_ROOT} from '../repository';
 
 /** esbuild drops Zod's unused exports, such as its locales, only from a namespace import. */
 const zodNamespaceImport: Plugin = {
@@ -17,7 +15,7 @@ const zodNamespaceImport: Plugin = {
 };
 
 const BUILD_OPTIONS = {
-  absWorkingDir: ROOT_DIRECTORY,
+  absWorkingDir: REPOSITORY_ROOT,
   entryPoints: ['core/filter-host/main.ts'],
   bundle: true,
   format: 'iife',

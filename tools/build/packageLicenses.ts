@@ -1,7 +1,8 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import {z} from 'zod';
-import {resolvePath} from '../checks/repository';
+import appManifest from '../../package.json';
+import {readJson, resolvePath} from '../repository';
 
 export const PACKAGE_LICENSES_FILE = 'src/features/settings/packageLicenses.generated.json';
 
@@ -22,29 +23,23 @@ export interface PackageLicense {
   text: string;
 }
 
-function readJson(...segments: string[]): unknown {
-  return JSON.parse(readFileSync(resolvePath(...segments), 'utf8'));
-}
-
 function readPackageLicense(directory: string): PackageLicense {
   const {name, license, author} = manifestSchema.parse(readJson(directory, 'package.json'));
   const texts = readdirSync(resolvePath(directory))
     .filter(fileName => LICENSE_FILE_PATTERN.test(fileName))
     .sort()
     .map(fileName => readFileSync(resolvePath(directory, fileName), 'utf8').trim());
-  const credit = author ? `By ${author.replace(/\s*[<(].*/, '')}. ` : '';
+  const attribution = author ? `By ${author.replace(/\s*[<(].*/, '')}. ` : '';
   const text =
-    texts.join('\n\n') || `${credit}Licensed under ${license}: spdx.org/licenses/${license}.html`;
+    texts.join('\n\n') ||
+    `${attribution}Licensed under ${license}: spdx.org/licenses/${license}.html`;
   // Licence files are wrapped for a terminal, which reads badly at a phone's width.
   return {name, license, text: text.replace(/(?<=\S)[ \t]*\r?\n[ \t]*(?=\S)/g, ' ')};
 }
 
 /** Some direct dependencies are native code only, and have no module in a bundle. */
 function listDirectDependencyDirectories(): string[] {
-  const {dependencies} = z
-    .object({dependencies: z.record(z.string(), z.string())})
-    .parse(readJson('package.json'));
-  return Object.keys(dependencies)
+  return Object.keys(appManifest.dependencies)
     .filter(name => !name.startsWith('@porchlight/'))
     .map(name => path.posix.join('node_modules', name));
 }

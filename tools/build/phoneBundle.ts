@@ -1,7 +1,7 @@
-import {mkdirSync, readFileSync} from 'node:fs';
+import {mkdirSync} from 'node:fs';
 import path from 'node:path';
 import {z} from 'zod';
-import {REPOSITORY_ROOT, resolvePath, runCommand} from '../checks/repository';
+import {readJson, REPOSITORY_ROOT, resolvePath, runCommand} from '../repository';
 
 export const PHONE_PLATFORMS = ['android', 'ios'];
 
@@ -10,7 +10,7 @@ const sourceMapSchema = z.object({sources: z.array(z.string())});
 
 /** Returns the repository-relative path of each module in the source map at `sourceMapPath`. */
 function listModules(sourceMapPath: string): string[] {
-  const {sources} = sourceMapSchema.parse(JSON.parse(readFileSync(sourceMapPath, 'utf8')));
+  const {sources} = sourceMapSchema.parse(readJson(sourceMapPath));
   const modules = sources.map(source =>
     source.replace(REPOSITORY_ROOT, '').replaceAll(path.sep, '/').replace(/^\//, ''),
   );

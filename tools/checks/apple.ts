@@ -1,6 +1,6 @@
 import {existsSync} from 'node:fs';
 import path from 'node:path';
-import {assertNoProblems, listFiles, REPOSITORY_ROOT, resolvePath, runCommand} from './repository';
+import {assertNoProblems, listFiles, REPOSITORY_ROOT, resolvePath, runCommand} from '../repository';
 import {
   findDanglingIds,
   listCompiledFiles,

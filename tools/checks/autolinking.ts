@@ -1,11 +1,11 @@
-import {existsSync, readFileSync} from 'node:fs';
+import {existsSync} from 'node:fs';
 import path from 'node:path';
 import {z} from 'zod';
-import {assertNoProblems, listFiles, readCommandOutput, resolvePath} from './repository';
+import manifest from '../../package.json';
+import {assertNoProblems, listFiles, readCommandOutput, readJson, resolvePath} from '../repository';
 
 const platformConfigSchema = z.object({modules: z.array(z.string())}).optional();
 const moduleConfigSchema = z.object({android: platformConfigSchema, apple: platformConfigSchema});
-const packageSchema = z.object({dependencies: z.record(z.string(), z.string())});
 const expoModulesSchema = z.object({modules: z.array(z.object({packageName: z.string()}))});
 const reactNativeConfigSchema = z.object({dependencies: z.record(z.string(), z.unknown())});
 
@@ -14,10 +14,6 @@ const PLATFORMS = [
   {name: 'ios', configKey: 'apple', sourceExtension: 'swift'},
 ] as const;
 type Platform = (typeof PLATFORMS)[number];
-
-function readJson(file: string): unknown {
-  return JSON.parse(readFileSync(resolvePath(file), 'utf8'));
-}
 
 function runAutolinking(command: string, platform: string): unknown {
   const options = ['--platform', platform, '--json'];
@@ -32,9 +28,9 @@ function listLinkedPackages({name, configKey}: Platform): string[] {
 
 function findProblems(platform: Platform): string[] {
   const problems: string[] = [];
-  const nativePackages = Object.keys(
-    packageSchema.parse(readJson('package.json')).dependencies,
-  ).filter(name => existsSync(resolvePath('node_modules', name, platform.name)));
+  const nativePackages = Object.keys(manifest.dependencies).filter(name =>
+    existsSync(resolvePath('node_modules', name, platform.name)),
+  );
 
   for (const configFile of listFiles('modules/*/expo-module.config.json')) {
     const config = moduleConfigSchema.parse(readJson(configFile))[platform.configKey];

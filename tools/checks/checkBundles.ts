@@ -2,7 +2,7 @@
 import {statSync} from 'node:fs';
 import {listPackageLicenses, readListedLicenses} from '../build/packageLicenses';
 import {buildPhoneBundle, PHONE_PLATFORMS} from '../build/phoneBundle';
-import {assertNoProblems, resolvePath, runCommand} from './repository';
+import {assertNoProblems, resolvePath, runCommand} from '../repository';
 
 const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',

@@ -4,7 +4,7 @@ import {XML} from 'expo/config-plugins';
 import {checkXcodeProject, parseSwift} from './apple';
 import {checkAutolinking} from './autolinking';
 import {lintKotlin, testKotlin} from './kotlin';
-import {listFiles, resolvePath} from './repository';
+import {listFiles, resolvePath} from '../repository';
 
 async function parseXmlFiles(): Promise<void> {
   const extensions = ['xml', 'plist', 'entitlements', 'xcprivacy', 'storyboard', 'xcscheme'];

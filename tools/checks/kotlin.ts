@@ -1,7 +1,7 @@
 import {existsSync, readFileSync, realpathSync} from 'node:fs';
 import path from 'node:path';
 import which from 'which';
-import {listFiles, resolvePath, runCommand} from './repository';
+import {listFiles, resolvePath, runCommand} from '../repository';
 
 const TEST_JAR = resolvePath('.cache/kotlin-tests.jar');
 

@@ -1,11 +1,15 @@
 import {execFileSync} from 'node:child_process';
-import {existsSync} from 'node:fs';
+import {existsSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 
-export const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
+export const REPOSITORY_ROOT = path.resolve(__dirname, '..');
 
 export function resolvePath(...segments: string[]): string {
   return path.resolve(REPOSITORY_ROOT, ...segments);
+}
+
+export function readJson(...segments: string[]): unknown {
+  return JSON.parse(readFileSync(resolvePath(...segments), 'utf8'));
 }
 
 /** Runs `command` in the repository root with inherited output, and throws when it fails. */
