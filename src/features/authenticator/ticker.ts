@@ -16,12 +16,12 @@ export const getTicker = memoizeByObject(({getNowMs}: Services): Ticker => {
     ...store,
     start() {
       let timer: ReturnType<typeof setTimeout>;
-      function tick(): void {
+      function handleTick(): void {
         const nowMs = getNowMs();
-        timer = setTimeout(tick, SECOND_MS - (nowMs % SECOND_MS));
+        timer = setTimeout(handleTick, SECOND_MS - (nowMs % SECOND_MS));
         store.setState(nowMs);
       }
-      tick();
+      handleTick();
       return () => clearTimeout(timer);
     },
   };

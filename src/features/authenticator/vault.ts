@@ -58,7 +58,7 @@ function createVault(services: VaultServices & Pick<Services, 'appState' | 'getN
   /** One task at a time, so that no write is based on stale accounts. */
   const enqueueTask = createSerialQueue();
 
-  function lock(): void {
+  function lockVault(): void {
     key = null;
     store.setState(LOCKED, true);
   }
@@ -95,7 +95,7 @@ function createVault(services: VaultServices & Pick<Services, 'appState' | 'getN
       isForeground && Math.abs(services.getNowMs() - unlockedAtMs) < RESUME_GRACE_MS;
     // A cancelled prompt stays cancelled: on Android it would otherwise reopen as it closes.
     if (status !== 'unlocking' && status !== 'locked' && !isResumeFromPrompt) {
-      lock();
+      lockVault();
     }
   });
 

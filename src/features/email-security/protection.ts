@@ -29,20 +29,20 @@ export function getEmailSummary(inputs: SummaryInputs): ProtectionSummary {
   const staleMailboxes = mailboxes.filter(
     mailbox => isScanStale(mailbox, nowMs) && activities[mailbox.id]?.type !== 'scanning',
   );
-  const isStaleHere = staleMailboxes.some(mailbox => mailbox.device_id === deviceId);
-  const common = {isOn, concerns: isStaleHere ? [STALE_SCAN_CONCERN] : []};
+  const isStaleOnDevice = staleMailboxes.some(mailbox => mailbox.device_id === deviceId);
+  const baseSummary = {isOn, concerns: isStaleOnDevice ? [STALE_SCAN_CONCERN] : []};
   const openFindings = findings.filter(
     ({user_verdict, risk}) => user_verdict === 'none' && risk !== 'low',
   );
 
   if (mailboxes.some(({status}) => status !== 'connected')) {
-    return {...common, label: 'Reconnect', tone: 'warning'};
+    return {...baseSummary, label: 'Reconnect', tone: 'warning'};
   }
   if (staleMailboxes.length > 0) {
-    return {...common, label: 'Not checked lately', tone: 'warning'};
+    return {...baseSummary, label: 'Not checked lately', tone: 'warning'};
   }
   if (openFindings.length > 0) {
-    return {...common, label: `On · ${openFindings.length} flagged`, tone: 'warning'};
+    return {...baseSummary, label: `On · ${openFindings.length} flagged`, tone: 'warning'};
   }
-  return {...common, label: 'On', tone: 'success'};
+  return {...baseSummary, label: 'On', tone: 'success'};
 }

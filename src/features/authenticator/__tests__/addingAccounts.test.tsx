@@ -5,8 +5,8 @@ import {
   SECRET,
 } from '@porchlight/core/otp/__tests__/fixtures';
 import {act, screen} from '@testing-library/react-native';
-import {pressButton} from '../../../__tests__/support/pressButton';
 import {SAMPLE_EXPORT_TEXT, SAMPLE_QR_CODES} from '../../../../dev/sample-data/authAccounts';
+import {pressButton} from '../../../__tests__/support/pressButton';
 import {openRoute} from '../../../shared/navigation/openRoute';
 import {fillField, openCodes, readSavedIssuers, setForeground} from './support';
 

@@ -216,9 +216,9 @@ describe('an unreadable vault', () => {
     ['it is truncated', editFile(text => text.slice(0, -10))],
     ['it is altered', editFile(text => text.replace('"ciphertext":"', '"ciphertext":"AAAA'))],
     ['a later release wrote it', editFile(text => text.replace('"version":1', '"version":2'))],
-  ])('is never overwritten when %s', async (_, damageVault) => {
+  ])('is never overwritten when %s', async (_, corruptVault) => {
     const {services, vault, storedValues} = await startAppWithAccounts([SHOP]);
-    await damageVault(services);
+    await corruptVault(services);
     const valuesBefore = new Map(storedValues);
 
     await expect(addAccounts(services, [BANK])).rejects.toThrow(VaultUnreadableError);

@@ -19,7 +19,7 @@ import {CountdownRing} from './CountdownRing';
 const MAX_CODE_SCALE = 1.4;
 
 /** Spaces make a screen reader say each digit instead of one large number. */
-function spellDigits(code = ''): string {
+function separateDigits(code = ''): string {
   return [...code].join(' ');
 }
 
@@ -38,11 +38,11 @@ export const CodeCard = memo(function CodeCard({account}: {account: AuthAccount}
     showBanner({title: 'Code copied', tone: 'success'});
   });
 
-  const codeLabel = `Copy code for ${formatAccountName(account)}: ${spellDigits(currentCode)}`;
+  const codeLabel = `Copy code for ${formatAccountName(account)}: ${separateDigits(currentCode)}`;
   const ring = <CountdownRing period={account.period} isExpiring={isExpiring} />;
   return (
     <Touchable
-      label={isExpiring ? `${codeLabel}. Changing soon to ${spellDigits(nextCode)}` : codeLabel}
+      label={isExpiring ? `${codeLabel}. Changing soon to ${separateDigits(nextCode)}` : codeLabel}
       onPress={copyCode.run}
       style={styles.card}>
       {!isNarrow && <AccountInitial name={account} />}

@@ -42,13 +42,16 @@ export function VaultGate({title, header, children}: VaultGateProps): ReactEleme
   const state = useStore(vault);
   const shouldPrompt = useIsScreenActive() && state.status === 'locked' && state.failure === null;
   // The vault's state shows every failure of `unlock`.
-  const unlock = useCallback(() => runDetached('vault_unlock_failed', vault.unlock()), [vault]);
+  const unlockVault = useCallback(
+    () => runDetached('vault_unlock_failed', vault.unlock()),
+    [vault],
+  );
 
   useEffect(() => {
     if (shouldPrompt) {
-      unlock();
+      unlockVault();
     }
-  }, [shouldPrompt, unlock]);
+  }, [shouldPrompt, unlockVault]);
 
   if (state.status === 'unlocked') {
     return children(state.accounts);
@@ -63,11 +66,11 @@ export function VaultGate({title, header, children}: VaultGateProps): ReactEleme
           icon="lock-outline"
           title="Your codes are locked"
           message={AUTHENTICATION_FAILURES[state.failure ?? 'cancelled']}
-          action={{label: 'Unlock', icon: 'fingerprint', onPress: unlock}}
+          action={{label: 'Unlock', icon: 'fingerprint', onPress: unlockVault}}
         />
       )}
-      {state.status === 'no_screen_lock' && <ScreenLockGuide onReturn={unlock} />}
-      {state.status === 'unreadable' && <UnreadableVault onRetry={unlock} />}
+      {state.status === 'no_screen_lock' && <ScreenLockGuide onReturn={unlockVault} />}
+      {state.status === 'unreadable' && <UnreadableVault onRetry={unlockVault} />}
     </Screen>
   );
 }

@@ -18,20 +18,20 @@ export function BreachMonitorScreen(): ReactElement {
   const breachesQuery = getBreachesQuery(session);
   const emails = useStore(emailsQuery);
   const breaches = useStore(breachesQuery);
-  const refresh = (): Promise<unknown> =>
+  const refreshQueries = (): Promise<unknown> =>
     Promise.all([emailsQuery.refresh(), breachesQuery.refresh()]);
 
   if (emails.status !== 'ready' || breaches.status !== 'ready') {
     const status = [emails.status, breaches.status].includes('error') ? 'error' : 'loading';
     return (
       <Screen title={TITLE}>
-        <QueryPlaceholder status={status} subject="your leak checks" onRetry={refresh} />
+        <QueryPlaceholder status={status} subject="your leak checks" onRetry={refreshQueries} />
       </Screen>
     );
   }
   if (emails.items.length === 0) {
     return (
-      <Screen title={TITLE} onRefresh={refresh}>
+      <Screen title={TITLE} onRefresh={refreshQueries}>
         <StateView
           icon="database-search"
           title="No addresses yet"
@@ -47,7 +47,7 @@ export function BreachMonitorScreen(): ReactElement {
       title={TITLE}
       emails={emails.items}
       breaches={breaches.items}
-      onRefresh={refresh}
+      onRefresh={refreshQueries}
     />
   );
 }

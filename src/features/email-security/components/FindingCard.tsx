@@ -8,7 +8,7 @@ import {Touchable} from '../../../shared/components/Touchable';
 import {useAppNavigation} from '../../../shared/navigation/routes';
 import {SPACING} from '../../../shared/theme/metrics';
 import {createStylesHook} from '../../../shared/theme/theme';
-import {getFindingChip, getHeaderTexts, REASON_TEXTS} from '../wording/findingText';
+import {getFindingChip, getHeaderTexts, REASON_TEXTS} from '../wording/findingWording';
 
 export function FindingCard({finding}: {finding: EmailFinding}): ReactElement {
   const styles = useStyles();

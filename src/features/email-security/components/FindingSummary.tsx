@@ -12,7 +12,7 @@ import {formatDayAndTime} from '../../../shared/format/time';
 import {useNow} from '../../../shared/hooks/useNow';
 import {RADIUS, SPACING} from '../../../shared/theme/metrics';
 import {createStylesHook} from '../../../shared/theme/theme';
-import {explainReason, getHeaderTexts, REASON_TEXTS, RISK_TEXTS} from '../wording/findingText';
+import {explainReason, getHeaderTexts, REASON_TEXTS, RISK_TEXTS} from '../wording/findingWording';
 
 /** The sender's own words are plain text, so nothing in them can be tapped. */
 export function FindingSummary({

@@ -18,7 +18,7 @@ import {
   listStatusLines,
   PROVIDER_TEXTS,
   STATUS_CHIPS,
-} from '../wording/mailboxText';
+} from '../wording/mailboxWording';
 
 interface StatusDetailProps {
   mailbox: Mailbox;

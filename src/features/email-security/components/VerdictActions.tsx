@@ -11,7 +11,7 @@ import {SCAM_LABEL_NAME} from '../providers/mailClient';
 import {hasMarkChanges} from '../scanning/messageMarks';
 import {setVerdict} from '../store/actions';
 import {getMarkRecords} from '../store/localState';
-import {PROVIDER_TEXTS} from '../wording/mailboxText';
+import {PROVIDER_TEXTS} from '../wording/mailboxWording';
 
 interface VerdictActionsProps {
   finding: EmailFinding;

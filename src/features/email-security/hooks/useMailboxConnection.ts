@@ -4,7 +4,7 @@ import {showBanner} from '../../../shared/components/Banner';
 import {useAsyncAction, type AsyncAction} from '../../../shared/hooks/useAsyncAction';
 import {useSession} from '../../../shared/hooks/useSession';
 import {connectMailbox} from '../store/actions';
-import {describeMailError} from '../wording/mailboxText';
+import {describeMailError} from '../wording/mailboxWording';
 
 interface ConnectionOptions {
   addressHint?: string;

@@ -9,7 +9,7 @@ import type {MailAuthorizer, MailGrant} from './mailAuthorizer';
 import {MailError} from './mailError';
 
 const RANDOM_BYTE_COUNT = 32;
-const LAPSED_GRANT_ERRORS = ['invalid_grant', 'interaction_required', 'consent_required'];
+const EXPIRED_GRANT_ERRORS = ['invalid_grant', 'interaction_required', 'consent_required'];
 const DENIED_CONSENT_ERRORS = ['access_denied', 'consent_required', 'admin_policy_enforced'];
 
 const tokenResponseSchema = z.object({
@@ -74,7 +74,7 @@ export function createOAuthAuthorizer(options: OAuthAuthorizerOptions): MailAuth
     const response = await postForm(settings.tokenUrl, {...fields, client_id: settings.clientId});
     if (response.status !== 200) {
       const error = decodeJsonBody(response, errorResponseSchema)?.error ?? 'none';
-      const kind = LAPSED_GRANT_ERRORS.includes(error) ? refusalKind : 'provider';
+      const kind = EXPIRED_GRANT_ERRORS.includes(error) ? refusalKind : 'provider';
       throw new MailError(kind, `Token endpoint returned ${response.status} with error ${error}`);
     }
     const tokens = parseJsonBody(response, tokenResponseSchema);

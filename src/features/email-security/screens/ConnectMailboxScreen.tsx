@@ -11,7 +11,7 @@ import {useServices} from '../../../shared/hooks/useRuntime';
 import type {ScreenProps} from '../../../shared/navigation/routes';
 import {PrivacyCard} from '../components/PrivacyCard';
 import {useMailboxConnection} from '../hooks/useMailboxConnection';
-import {PROVIDER_TEXTS} from '../wording/mailboxText';
+import {PROVIDER_TEXTS} from '../wording/mailboxWording';
 
 const PROVIDER_SUBTITLES: Record<MailProvider, string> = {
   gmail: 'Sign in with Google',

@@ -19,7 +19,7 @@ import {useMailboxes} from '../hooks/useMailboxes';
 import {useMarkWarningsRead} from '../hooks/useMarkWarningsRead';
 import {getFindingsQuery, getMailboxesQuery} from '../store/queries';
 import {refreshEmailSecurity} from '../store/scanSchedule';
-import {LIMIT_MESSAGE} from '../wording/mailboxText';
+import {LIMIT_MESSAGE} from '../wording/mailboxWording';
 
 const TITLE = 'Email Security';
 const REVIEWED_LABEL = 'Dealt with';

@@ -17,7 +17,7 @@ import {VerdictActions} from '../components/VerdictActions';
 import {useMailboxes} from '../hooks/useMailboxes';
 import {useMarkWarningsRead} from '../hooks/useMarkWarningsRead';
 import {getFindingsQuery} from '../store/queries';
-import {getHeaderTexts, listAdvice} from '../wording/findingText';
+import {getHeaderTexts, listAdvice} from '../wording/findingWording';
 
 const TITLE = 'Flagged message';
 

@@ -24,7 +24,7 @@ const MICROSOFT_CONSENT_TEXT =
 
 function MailboxActions({mailbox}: {mailbox: Mailbox}): ReactElement | null {
   const session = useSession();
-  const takeover = useMailboxConnection(mailbox.provider, {addressHint: mailbox.address});
+  const reconnection = useMailboxConnection(mailbox.provider, {addressHint: mailbox.address});
   const scan = useAsyncAction(() => refreshEmailSecurity(session));
   if (mailbox.status !== 'connected') {
     return null;
@@ -38,8 +38,8 @@ function MailboxActions({mailbox}: {mailbox: Mailbox}): ReactElement | null {
       message="You see its warnings here too."
       action={{
         label: 'Check on this phone instead',
-        onPress: takeover.run,
-        isLoading: takeover.isPending,
+        onPress: reconnection.run,
+        isLoading: reconnection.isPending,
       }}
     />
   );

@@ -38,9 +38,9 @@ export const getMarkRecords = defineStoredValue<Record<string, MarkRecord>>({
 
 export function filterRecord<Value>(
   record: Record<string, Value>,
-  isKept: (value: NoInfer<Value>, key: string) => boolean,
+  predicate: (value: NoInfer<Value>, key: string) => boolean,
 ): Record<string, Value> {
-  return Object.fromEntries(Object.entries(record).filter(([key, value]) => isKept(value, key)));
+  return Object.fromEntries(Object.entries(record).filter(([key, value]) => predicate(value, key)));
 }
 
 /** Rejects only when the provider was not reached. A refusal would repeat, so it is just logged. */

@@ -1,20 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, screen, userEvent} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
+import {pressButton} from '../../../__tests__/support/pressButton';
 import {renderApp} from '../../../__tests__/support/renderApp';
 import {getContacts} from '../../../services/contacts';
 import {openRoute} from '../../../shared/navigation/openRoute';
 import {recordBlockEvents} from '../../safe-mode/blockEvents';
 import {WARNING_SIGN_ORDER} from '../warningSigns';
 
-const press = async (name: string | RegExp, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, {name}));
+async function selectOption(name, role) {
+  await userEvent.press(await screen.findByRole(role, {name}));
+}
 
 it('calls it a scam at the first yes', async () => {
   await renderApp({route: {name: 'RequestQuestions'}});
 
-  await press('No');
-  await press('Yes');
+  await pressButton('No');
+  await pressButton('Yes');
 
   expect(await screen.findByText('Only scammers ask to be paid in gift cards.')).toBeVisible();
 });
@@ -22,7 +24,7 @@ it('calls it a scam at the first yes', async () => {
 it('still advises caution when every answer is no', async () => {
   await renderApp({route: {name: 'RequestQuestions'}});
 
-  for (let index = 0; index < WARNING_SIGN_ORDER.length; index++) await press('No');
+  for (let index = 0; index < WARNING_SIGN_ORDER.length; index++) await pressButton('No');
 
   expect(await screen.findByText(/it could still be a scam/)).toBeVisible();
 });
@@ -30,23 +32,23 @@ it('still advises caution when every answer is no', async () => {
 it('asks for the number once and then calls', async () => {
   const {services} = await renderApp({route: {name: 'GetHelp'}});
 
-  await press('Call someone I trust');
+  await pressButton('Call someone I trust');
   await userEvent.paste(await screen.findByLabelText('Their name'), 'Anna');
   await userEvent.paste(screen.getByLabelText('Phone number'), '(555) 010-0123');
-  await press('Save and call');
+  await pressButton('Save and call');
 
   expect(services.links.controls.getState().openedUrl).toBe('tel:5550100123');
 });
 
 it('keeps the checklist’s progress after a restart', async () => {
   const {services} = await renderApp({route: {name: 'RecoveryStart'}});
-  await press('Gift card numbers', 'checkbox');
-  await press('Show me what to do');
-  await press(/Call the gift card company/, 'checkbox');
+  await selectOption('Gift card numbers', 'checkbox');
+  await pressButton('Show me what to do');
+  await selectOption(/Call the gift card company/, 'checkbox');
   screen.unmount();
 
   await renderApp({services, route: {name: 'GetHelp'}});
-  await press(/I think I was scammed/);
+  await pressButton(/I think I was scammed/);
 
   expect(await screen.findByRole('checkbox', {name: /Call the gift card company/})).toBeChecked();
 });
@@ -54,7 +56,7 @@ it('keeps the checklist’s progress after a restart', async () => {
 it('shows the contacts of the chosen country', async () => {
   await renderApp({route: {name: 'ReportScam'}});
 
-  await press('United Kingdom', 'radio');
+  await selectOption('United Kingdom', 'radio');
 
   expect(screen.getByText('0300 123 2040')).toBeVisible();
 });
@@ -79,7 +81,7 @@ it('texts the saved contact a blocked address that cannot be tapped', async () =
     openRoute({name: 'Block', params: {eventId: 'e'}});
   });
 
-  await press('Text Anna');
+  await pressButton('Text Anna');
 
   expect(decodeURIComponent(services.links.controls.getState().openedUrl)).toMatch(
     /^sms:5550123\?body=.*bad-site\[\.\]com$/s,
@@ -94,7 +96,7 @@ it('calls although full storage could not save the number', async () => {
   await userEvent.paste(screen.getByLabelText('Phone number'), '159');
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));
 
-  await press('Save and call');
+  await pressButton('Save and call');
 
   expect(services.links.controls.getState().openedUrl).toBe('tel:159');
 });
@@ -102,7 +104,7 @@ it('calls although full storage could not save the number', async () => {
 it('reads the next question to a screen reader', async () => {
   await renderApp({route: {name: 'RequestQuestions'}});
 
-  await press('No');
+  await pressButton('No');
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     'Do they want gift cards?',

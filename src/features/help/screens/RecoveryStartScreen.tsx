@@ -16,13 +16,13 @@ export function RecoveryStartScreen({navigation}: ScreenProps<'RecoveryStart'>):
   const progress = getRecoveryProgress(useSession());
   const [exposures, setExposures] = useState(progress.getState()?.exposures ?? []);
   const showChecklist = useAsyncAction(() => {
-    const saving = progress.update(saved => ({
+    const savePromise = progress.update(saved => ({
       exposures,
       completed_step_ids: saved?.completed_step_ids ?? [],
     }));
     // The checklist is urgent, so it opens even if it could not be saved.
     navigation.popTo('RecoveryChecklist');
-    return saving;
+    return savePromise;
   });
   return (
     <Screen
