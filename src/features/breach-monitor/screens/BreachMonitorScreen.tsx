@@ -1,4 +1,3 @@
-import {type Breach} from '@porchlight/core/schemas/breach';
 import {type ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {QueryPlaceholder} from '../../../shared/components/QueryPlaceholder';

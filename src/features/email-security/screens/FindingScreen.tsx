@@ -1,4 +1,3 @@
-import {type EmailFinding} from '@porchlight/core/schemas/emailFinding';
 import type {ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {getLoadedItems} from '../../../services/cachedQuery';
