@@ -26,7 +26,7 @@ import {getBreachCards, getMonitoredEmails} from './documents';
 import {openCorpus} from './corpus';
 import {createMonitoringCodeMail} from './mails';
 
-/** Bounds the mail that one account can cause to strangers by adding and removing addresses. */
+/** Bounds the mail that one account can cause to third parties by adding and removing addresses. */
 const ADD_LIMIT = {name: 'add_monitored_email', maxCount: 30, windowMs: DAY_MS};
 const CHECK_LIMIT = {name: 'check_my_breaches', maxCount: 20, windowMs: HOUR_MS};
 

@@ -343,7 +343,7 @@ describe('delivery failures', () => {
     ]);
   });
 
-  it('cannot be reported by a stranger', async () => {
+  it('cannot be reported by a third party', async () => {
     const to = alias.value.replace('@', `+bounce-${'0'.repeat(24)}@`);
 
     expect(await deliverMessage(createMessage({to}))).toMatch(/^550 5\.1\.1/);

@@ -11,9 +11,9 @@ import {copyFields, joinMessage, type RawMessage} from './rawMessage';
 type Signature = DKIMResult & {signingHeaders?: {keys: string}};
 
 export interface Sender extends ForwardedSender {
-  /** SPF or DKIM vouches for the From domain, whether or not it publishes a DMARC record. */
+  /** SPF or DKIM authenticates the From domain, whether or not it publishes a DMARC record. */
   isAligned: boolean;
-  /** The header fields that the From domain vouches for, in lowercase. */
+  /** The header fields that the From domain authenticates, in lowercase. */
   authenticatedFieldNames: string[];
   /** DMARC failed, and the domain's policy is `reject`. */
   isRejected: boolean;
@@ -41,7 +41,7 @@ function findAlignedSignatures({dkim, dmarc}: AuthenticateResult, fromDomain: st
   );
 }
 
-/** SPF vouches for a whole message, and DKIM only for the fields that it signs. */
+/** SPF authenticates a whole message, and DKIM only for the fields that it signs. */
 function listAuthenticatedFieldNames(
   result: AuthenticateResult,
   message: RawMessage,

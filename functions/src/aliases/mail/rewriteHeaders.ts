@@ -22,7 +22,7 @@ const MAX_ENCODED_WORD_LENGTH = 52;
 
 /**
  * Every other field is dropped. Cc, a read receipt's address and the like would make the owner's
- * mail app write to a stranger directly, from the real address.
+ * mail app write to a third party directly, from the real address.
  */
 const FORWARDED_FIELD_NAMES = [
   ...CONTENT_FIELD_NAMES,

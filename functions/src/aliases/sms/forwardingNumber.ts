@@ -19,7 +19,7 @@ import {consumeSmsLimits, parseDestination} from './limits';
 import {isPoolNumber} from './numberPool';
 import {smsSettings} from './settings';
 
-/** Bounds the texts that one account can cause to strangers. */
+/** Bounds the texts that one account can cause to third parties. */
 const CODE_REQUEST_LIMIT = {name: 'forwarding_code', maxCount: 10, windowMs: DAY_MS};
 
 function getCodeTarget(userId: string, number: string): CodeTarget {
