@@ -29,7 +29,7 @@ const SERVICE_WORDS = parseWordSet(`
 `);
 const FILLER_WORDS = parseWordSet('com inc ltd llc the my your from of and uk us <number>');
 /** Suffixes that cost little and rarely carry genuine mail. */
-const THROWAWAY_SUFFIXES = parseWordSet(`
+const HIGH_ABUSE_SUFFIXES = parseWordSet(`
   autos beauty best bid boats bond buzz cam cf cfd click cyou fun ga gq hair homes icu lat life live
   lol makeup ml mom monster motorcycles my.id biz.id online pics pw quest rest sbs shop site skin space
   store tk top website win work xyz
@@ -56,7 +56,7 @@ export interface SenderAssessment {
 interface BrandClaim {
   brand: Brand;
   /** True when the name can hardly be anyone else's. */
-  isUnmistakable: boolean;
+  isUnambiguous: boolean;
 }
 
 function findBrandClaim(name: string, words: readonly string[]): BrandClaim | null {
@@ -71,8 +71,8 @@ function findBrandClaim(name: string, words: readonly string[]): BrandClaim | nu
   const isWholeName = otherWords.every(word => SERVICE_WORDS.has(word) || FILLER_WORDS.has(word));
   const isDistinctive = !isAmbiguousToken(mention.token);
   const isAcronym = name.includes(mention.token.toUpperCase()) && mention.token.length <= 4;
-  const isUnmistakable = isWholeName && (isDistinctive || isAcronym || otherWords.length > 0);
-  return isWholeName || isDistinctive ? {brand: mention.brand, isUnmistakable} : null;
+  const isUnambiguous = isWholeName && (isDistinctive || isAcronym || otherWords.length > 0);
+  return isWholeName || isDistinctive ? {brand: mention.brand, isUnambiguous} : null;
 }
 
 /** Detects generated labels such as `qzvkxtrmw`: long, with few vowels and unusual letters. */
@@ -102,7 +102,7 @@ function findAddressFindings(host: string | null, name: string): Finding[] {
   const isNamed = name.toLowerCase().includes(parts.label.slice(0, 3));
   if ((!isNamed && isRandomLabel(parts.label)) || classifyHost(parts.registrableDomain) !== null) {
     findings.push({signal: 'irregular_address', points: 2.5});
-  } else if (TENANT_MAIL_HOST.test(host) || THROWAWAY_SUFFIXES.has(parts.suffix)) {
+  } else if (TENANT_MAIL_HOST.test(host) || HIGH_ABUSE_SUFFIXES.has(parts.suffix)) {
     findings.push({signal: 'irregular_address', points: 1.5});
   }
   const imitation = findBrandImitation(host);
@@ -143,7 +143,7 @@ function findReplyToFindings(sender: ForwardedSender, host: string | null): Find
 }
 
 /** True when the name shows a domain, as in `"service@bank.com" <x@other.net>`, that is not `host`. */
-function namesOtherDomain(name: string, host: string): boolean {
+function containsOtherDomain(name: string, host: string): boolean {
   const namedHost = EMBEDDED_DOMAIN.exec(name.toLowerCase())?.[0];
   const isDomain = namedHost !== undefined && /@|\.(?:com|net|org|gov)\b/i.test(name);
   return isDomain && !areRelatedHosts(namedHost, host);
@@ -185,9 +185,9 @@ export function assessSender(sender: ForwardedSender, email: ParsedEmail): Sende
   if (claim !== null && claim.brand !== owner && !mayOwnDomain) {
     findings.push({
       signal: 'brand_name_mismatch',
-      points: claim.isUnmistakable ? (type === 'established' ? 2.5 : 4) : 2,
+      points: claim.isUnambiguous ? (type === 'established' ? 2.5 : 4) : 2,
     });
-  } else if (host !== null && !isRelayed && namesOtherDomain(name, host)) {
+  } else if (host !== null && !isRelayed && containsOtherDomain(name, host)) {
     findings.push({signal: 'brand_name_mismatch', points: 1.5});
   } else if (type === 'webmail' && hasServiceName) {
     findings.push({signal: 'personal_address', points: 2});

@@ -6,7 +6,7 @@ import type {EmailSignal} from './emailVerdict';
 import type {Finding} from './finding';
 import {isInvoicingHost} from './mailDomains';
 
-/** Pretexts that genuine mail shares. They explain a doubtful sender or link but prove nothing. */
+/** Pretexts that genuine mail shares. They explain an untrusted sender or link but prove nothing. */
 const PRETEXTS: [EmailSignal, points: number, ...Concept[]][] = [
   ['credential_request', 1, 'credential_request'],
   ['credential_request', 1.5, 'wallet_request'],

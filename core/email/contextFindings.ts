@@ -28,7 +28,7 @@ const NOTICE_CONCEPTS: Concept[] = [
 ];
 
 function getUnrelatedLinkPoints(evidence: EmailEvidence, hasScamWording: boolean): number {
-  const {sender, links, concepts, echoesRecipient} = evidence;
+  const {sender, links, concepts, containsRecipientAddress} = evidence;
   // A mail administrator has no reason to send users to another site, whatever its own domain.
   const isUnknownSender =
     sender.type !== 'established' ||
@@ -40,17 +40,18 @@ function getUnrelatedLinkPoints(evidence: EmailEvidence, hasScamWording: boolean
   if (!links.hasUnrelatedAction) {
     return links.hasForeignAction && isStranger ? 1 : 0;
   }
-  const echoPoints = echoesRecipient && hasAnyConcept(concepts, SIGN_IN_CONCEPTS) ? 1.5 : 0;
+  const recipientAddressPoints =
+    containsRecipientAddress && hasAnyConcept(concepts, SIGN_IN_CONCEPTS) ? 1.5 : 0;
   if (sender.owner !== null) {
     // Without a DMARC pass, anyone can write a brand's address.
     const unverifiedPoints = links.findings.length > 0 ? 2.5 : 1.5;
-    return (sender.isVerified ? 0.5 : unverifiedPoints) + echoPoints;
+    return (sender.isVerified ? 0.5 : unverifiedPoints) + recipientAddressPoints;
   }
-  return (isStranger ? 1.5 : 0.5) + echoPoints;
+  return (isStranger ? 1.5 : 0.5) + recipientAddressPoints;
 }
 
 /** True when the heading names a brand that neither sent the message nor receives its links. */
-function borrowsBrand({tokens, sender, links, concepts}: EmailEvidence): boolean {
+function hasUnrelatedBrandInHeading({tokens, sender, links, concepts}: EmailEvidence): boolean {
   const isNotice = hasAnyConcept(concepts, NOTICE_CONCEPTS);
   if (!isNotice || sender.type === 'established' || !links.hasUnrelatedAction) {
     return false;
@@ -93,13 +94,13 @@ function getUnsupportedNamePoints({sender, links, tokens, concepts}: EmailEviden
   return sender.type === 'other' && nameWords.length > 0 && links.hasOwnLink ? 1 : 0;
 }
 
-/** Circumstances that are common in honest mail, and count only when something else is wrong. */
+/** Circumstances that are common in legitimate mail, and count only when something else is wrong. */
 export function findContextFindings(evidence: EmailEvidence, hasScamWording: boolean): Finding[] {
   const {sender, concepts} = evidence;
-  const speaksForService =
+  const claimsServiceIdentity =
     hasAnyConcept(concepts, ['generic_greeting', 'mail_administrator']) ||
     (concepts.has('click_request') && hasAnyConcept(concepts, NOTICE_CONCEPTS));
-  const webmailPoints = speaksForService ? 2 : 0.5;
+  const webmailPoints = claimsServiceIdentity ? 2 : 0.5;
   const isBareLink =
     evidence.isLinkOnly && sender.type === 'other' && !evidence.links.hasOnlyEstablishedLinks;
   const isArchivedDocument =
@@ -107,7 +108,7 @@ export function findContextFindings(evidence: EmailEvidence, hasScamWording: boo
     hasAnyConcept(concepts, ['invoice_notice', ...NOTICE_CONCEPTS]);
   const findings: Finding[] = [
     {signal: 'unrelated_link', points: getUnrelatedLinkPoints(evidence, hasScamWording)},
-    {signal: 'brand_name_mismatch', points: borrowsBrand(evidence) ? 1.5 : 0},
+    {signal: 'brand_name_mismatch', points: hasUnrelatedBrandInHeading(evidence) ? 1.5 : 0},
     {signal: 'irregular_address', points: getUnsupportedNamePoints(evidence)},
     {signal: 'personal_address', points: sender.type === 'webmail' ? webmailPoints : 0},
     {signal: 'hidden_recipients', points: evidence.hasHiddenRecipients ? 1.5 : 0},

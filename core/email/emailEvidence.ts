@@ -14,8 +14,8 @@ import {resolveSender, type SenderOptions} from './resolveSender';
 export type EmailAnalysisOptions = SenderOptions & LinkOptions;
 
 /** A scam makes its request early. Reading further mostly adds chance matches in newsletters. */
-export const MAX_WORDING_LENGTH = 2000;
-export const MAX_PLAIN_TEXT_LENGTH = 256 * 1024;
+const MAX_WORDING_LENGTH = 2000;
+const MAX_PLAIN_TEXT_LENGTH = 256 * 1024;
 /** The wording model also learns from texts, so it reads a comparable length. */
 const MODEL_TOKEN_COUNT = 120;
 const MAX_PADDED_OPENING_LENGTH = 10 * MAX_WORDING_LENGTH;
@@ -44,7 +44,7 @@ export interface EmailEvidence {
   /** A bounce, whose talk of full mailboxes and failed delivery is no pretext. */
   isDeliveryReport: boolean;
   /** The subject, the display name or a link carries the recipient's address, as kits insert it. */
-  echoesRecipient: boolean;
+  containsRecipientAddress: boolean;
   isPartlyChecked: boolean;
 }
 
@@ -81,7 +81,7 @@ function readBody(email: ParsedEmail): HtmlContent {
   };
 }
 
-function echoesRecipient(email: ParsedEmail, anchors: readonly Anchor[]): boolean {
+function containsRecipientAddress(email: ParsedEmail, anchors: readonly Anchor[]): boolean {
   const recipient = /[\w.+-]{1,64}@[\w.-]{1,255}/
     .exec(getHeader(email, 'to')?.slice(0, 500) ?? '')?.[0]
     .toLowerCase();
@@ -134,7 +134,7 @@ export async function collectEmailEvidence(
     isDeliveryReport:
       /mailer-daemon|^postmaster@/i.test(email.from.address || email.from.name) &&
       (email.html === '' || /^multipart\/report/i.test(getHeader(email, 'content-type') ?? '')),
-    echoesRecipient: echoesRecipient(email, body.anchors),
+    containsRecipientAddress: containsRecipientAddress(email, body.anchors),
     isPartlyChecked: email.isTruncated || body.isTruncated || links.isTruncated,
   };
 }

@@ -6,7 +6,7 @@ export interface Finding {
   points: number;
 }
 
-/** Sums the highest points of each signal, so that repeating one trick adds nothing. */
+/** Sums the highest points of each signal, so that repeating one signal adds nothing. */
 export function sumPoints(findings: readonly Finding[]): number {
   const pointsBySignal = new Map<EmailSignal, number>();
   for (const {signal, points} of findings) {

@@ -8,7 +8,7 @@ import type {EmailSignal} from './emailVerdict';
 import {sumPoints, type Finding} from './finding';
 
 // Points are set by judgement: the development mail is too narrow to fit them. One point is a
-// hint, two or three are an irregularity that honest mail sometimes shows, and four are decisive.
+// hint, two or three are an irregularity that legitimate mail sometimes shows, and four are decisive.
 export const MEDIUM_EMAIL_SCORE = 3.75;
 const DECISIVE_POINTS = 4;
 const LOW_EMAIL_SCORE = 3.25;
@@ -19,6 +19,8 @@ const PRESSURE_POINTS = 0.5;
 const MIN_WORDING_POINTS = -1;
 const MAX_WORDING_POINTS = 2;
 const WORDING_POINTS_PER_LOG_ODDS = 0.5;
+/** In a shorter message, one word dominates the model's score. */
+const RELIABLE_WORDING_TOKEN_COUNT = 8;
 /** From these wording points, a message counts as having a pretext. */
 const SUSPICIOUS_WORDING_POINTS = 0.5;
 /** From these sender points, the context counts even without a pretext. */
@@ -46,7 +48,8 @@ export interface EmailScore {
 
 function getWordingPoints(evidence: EmailEvidence, wordingModel: LinearModel): number {
   const logOdds = scoreLinearModel(wordingModel, evidence.wordingHashes);
-  const points = logOdds * WORDING_POINTS_PER_LOG_ODDS;
+  const reliability = Math.min(1, evidence.tokens.length / RELIABLE_WORDING_TOKEN_COUNT);
+  const points = logOdds * reliability * WORDING_POINTS_PER_LOG_ODDS;
   return Math.max(MIN_WORDING_POINTS, Math.min(MAX_WORDING_POINTS, points));
 }
 
@@ -87,8 +90,8 @@ export function scoreEmail(evidence: EmailEvidence, wordingModel: LinearModel): 
   const pretextPoints = Math.min(MAX_PRETEXT_POINTS, sumPoints(pretextFindings) + pressurePoints);
   let score = supportPoints + pretextPoints + wordingPoints;
   const invitesReply = sender.findings.some(finding => finding.signal === 'reply_to_mismatch');
-  const isHarmlessDestination = links.hasOnlyEstablishedLinks && !links.hasForeignAction;
-  if (isHarmlessDestination && payloadFindings.length === 0 && !invitesReply) {
+  const isTrustedDestination = links.hasOnlyEstablishedLinks && !links.hasForeignAction;
+  if (isTrustedDestination && payloadFindings.length === 0 && !invitesReply) {
     score += ESTABLISHED_LINKS_POINTS;
   }
   if (supportPoints < MIN_SUPPORT_POINTS) {
@@ -96,8 +99,8 @@ export function scoreEmail(evidence: EmailEvidence, wordingModel: LinearModel): 
   }
   // Harmless wording does not excuse a decisive finding.
   for (const {signal, points} of supportFindings) {
-    const isExcused = signal === 'brand_name_mismatch' && isHarmlessDestination;
-    score = points >= DECISIVE_POINTS && !isExcused ? Math.max(score, points) : score;
+    const isExempt = signal === 'brand_name_mismatch' && isTrustedDestination;
+    score = points >= DECISIVE_POINTS && !isExempt ? Math.max(score, points) : score;
   }
 
   const findings = [...supportFindings, ...pretextFindings];

@@ -53,7 +53,7 @@ function isPlainSite(host: string): boolean {
  * Returns a verdict without running the link models, which are the largest cost per message, for
  * the sender's own site and for a popular site that the reader is not asked to visit.
  */
-function judgeByOrigin(
+function getOriginVerdict(
   origin: string,
   role: LinkRole,
   isOwnHost: (host: string) => boolean,
@@ -97,7 +97,7 @@ export function selectLinks(
       isListed(url, options);
     const target = isDistinct ? url : `${origin} ${role === 'action'}`;
     if (!verdictsByTarget.has(target)) {
-      const originVerdict = isDistinct ? null : judgeByOrigin(origin, role, isOwnHost);
+      const originVerdict = isDistinct ? null : getOriginVerdict(origin, role, isOwnHost);
       verdictsByTarget.set(target, originVerdict ?? analyzeLink(url, options));
     }
     const verdict = verdictsByTarget.get(target);

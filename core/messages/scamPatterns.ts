@@ -5,12 +5,14 @@ export interface ScamPattern {
   kind: ScamKind;
   condition: ConceptCondition;
   /**
-   * - `conclusive`: no honest sender writes this.
-   * - `strong`: honest senders rarely do.
-   * - `pretext`: genuine notices say the same, so it counts only with a doubtful link or sender.
+   * - `conclusive`: no legitimate sender writes this.
+   * - `strong`: legitimate senders rarely do.
+   * - `demand`: a pretext with the request that it justifies. Genuine notices that read so point
+   *   to their own site or app.
+   * - `pretext`: genuine notices say the same, so it counts only with an untrusted link or sender.
    * - `dispute`: an invitation to dispute a charge or a sign-in, as genuine alerts have.
    */
-  strength: 'conclusive' | 'strong' | 'pretext' | 'dispute';
+  strength: 'conclusive' | 'strong' | 'demand' | 'pretext' | 'dispute';
 }
 
 const PAYMENT: Concept[] = [
@@ -20,6 +22,9 @@ const PAYMENT: Concept[] = [
   'crypto_request',
 ];
 const CALLBACK: Concept[] = ['dispute_callback', 'cancel_callback'];
+const ACCOUNT_PROBLEM: Concept[] = ['account_locked', 'security_alert', 'payment_failed'];
+const DETAILS: Concept[] = ['credential_request', 'personal_data_request'];
+const CONTACT: Concept[] = ['call_request', 'click_request', 'short_code_request'];
 const PRESSURE: Concept[] = ['urgency', 'consequence'];
 
 function definePatterns(
@@ -73,24 +78,36 @@ const SCAM_PATTERNS = [
     ['investment', ['investment_offer'], ['switch_app_request', 'crypto_request', 'fee_request']],
     ['fake_invoice', ['callback_product'], ['charge_notice'], CALLBACK],
   ]),
+  ...definePatterns('demand', [
+    ['toll_fee', ['toll_notice'], [...PRESSURE, 'legal_threat']],
+    ['delivery_fee', ['delivery_problem'], DETAILS],
+    ['delivery_fee', ['delivery_problem', 'service_topic'], ['fee_request']],
+    ['government_threat', ['utility_cutoff'], [...PRESSURE, ...PAYMENT]],
+    ['refund', ['refund_offer'], ['government_agency', ...DETAILS, ...CONTACT]],
+    ['prize', ['prize_offer'], ['premium_rate_terms', 'large_sum', ...CONTACT]],
+    ['romance', ['dating_lure'], ['premium_rate_terms', ...CONTACT]],
+    ['account_phishing', ACCOUNT_PROBLEM, DETAILS],
+    ['account_phishing', ['account_locked'], ['generic_greeting', ...PRESSURE]],
+    ['account_phishing', DETAILS, [...PRESSURE, 'generic_greeting']],
+    ['family_emergency', ['personal_trouble', 'new_number'], PAYMENT],
+    ['gift_card', ['favor_request'], ['secrecy']],
+    ['other', ['premium_rate_terms'], CONTACT],
+  ]),
   ...definePatterns('pretext', [
     ['toll_fee', ['toll_notice']],
-    ['delivery_fee', ['delivery_problem']],
+    ['delivery_fee', ['delivery_problem', 'link_activation_request']],
     ['government_threat', ['legal_threat', 'utility_cutoff']],
     ['tech_support', ['device_problem']],
     ['fake_invoice', ['callback_product'], CALLBACK],
     ['investment', ['investment_offer', 'crypto_request']],
     ['job_offer', ['job_offer']],
     ['advance_fee', ['windfall_story', 'loan_offer']],
-    [
-      'account_phishing',
-      ['account_locked', 'security_alert', 'payment_failed', 'mailbox_problem', 'wallet_request'],
-    ],
+    ['account_phishing', [...ACCOUNT_PROBLEM, 'mailbox_problem', 'wallet_request']],
     ['refund', ['refund_offer']],
     ['prize', ['prize_offer']],
     ['romance', ['dating_lure']],
-    ['romance', ['romance'], PAYMENT],
-    ['account_phishing', ['credential_request', 'personal_data_request']],
+    ['romance', ['romance'], [...PAYMENT, 'personal_trouble']],
+    ['account_phishing', DETAILS],
     ['government_threat', ['government_agency'], PRESSURE],
     ['other', ['exposure_notice', 'miracle_cure', 'fee_request', 'changed_bank_details']],
   ]),

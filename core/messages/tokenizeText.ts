@@ -11,12 +11,14 @@ export interface TokenizedText {
    * `<masked>`, which is a partly hidden account number such as `XX1234`.
    */
   tokens: string[];
+  /** The digits of each `<phone>` token. */
+  phoneNumbers: string[];
   /** The number of words spelled to evade filters: `P a y P a l`, `acc0unt`, `wal-let`. */
   disguisedWordCount: number;
 }
 
 /** The smallest amount that is `<fortune>` rather than `<money>`. */
-const MIN_FORTUNE_AMOUNT = 500_000;
+const MIN_LARGE_AMOUNT = 500_000;
 
 const LINK_MARKER = '\ue000';
 const EMAIL_MARKER = '\ue001';
@@ -99,15 +101,15 @@ function revealText(text: string): {plainText: string; disguisedWordCount: numbe
   return {plainText, disguisedWordCount};
 }
 
-function isFortune(amount: string): boolean {
+function isLargeAmount(amount: string): boolean {
   const wholeUnits = Number(amount.replace(/[.,]\d{1,2}(?!\d)/, '').replace(/\D/g, ''));
-  return wholeUnits >= MIN_FORTUNE_AMOUNT || /(?:million|m)$/.test(amount);
+  return wholeUnits >= MIN_LARGE_AMOUNT || /(?:million|m)$/.test(amount);
 }
 
 function toToken(match: RegExpMatchArray): string {
   const {0: text, 1: amount, 2: digitRun, 3: number, 4: maskedNumber, 5: sentenceEnd} = match;
   if (amount) {
-    return isFortune(amount) ? '<fortune>' : '<money>';
+    return isLargeAmount(amount) ? '<fortune>' : '<money>';
   }
   if (digitRun) {
     const isDate = /^(?:\d{4}-\d\d-\d\d|\d\d[-.]\d\d[-.]\d{2,4}) /.test(digitRun);
@@ -132,13 +134,17 @@ function toToken(match: RegExpMatchArray): string {
 export function tokenizeText(text: string, links: readonly ExtractedLink[] = []): TokenizedText {
   const {plainText, disguisedWordCount} = revealText(maskLinks(text, links));
   const tokens: string[] = [];
+  const phoneNumbers: string[] = [];
   let previousToken = SENTENCE_END;
   for (const match of plainText.matchAll(TOKEN)) {
     const token = toToken(match);
+    if (token === '<phone>') {
+      phoneNumbers.push(match[0].replace(/o/g, '0').replace(/\D/g, ''));
+    }
     if (token !== SENTENCE_END || !TOKEN_BEFORE_IGNORED_STOP.test(previousToken)) {
       tokens.push(token);
       previousToken = token;
     }
   }
-  return {tokens, disguisedWordCount};
+  return {tokens, phoneNumbers, disguisedWordCount};
 }

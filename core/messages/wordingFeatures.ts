@@ -4,9 +4,9 @@ import type {Concepts} from './findConcepts';
 const WORD_NAMESPACE = 1;
 const CONCEPT_NAMESPACE = 3;
 /** Hashing a concept under several namespaces weakens its regularisation relative to a word's. */
-const CONCEPT_COPY_COUNT = 3;
+const CONCEPT_COPY_COUNT = 2;
 /** Truncation stands in for stemming, in any language. */
-const STEM_LENGTH = 6;
+const STEM_LENGTH = 5;
 /** Order numbers and similar codes never recur, so they share one feature. */
 const REFERENCE = /\d\d/;
 

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {getRunParameters} from '../../../dev/testing/properties';
 import {createSignInCodeMail} from '../../../functions/src/auth/mails';
 import {renderMail} from '../../../functions/src/shared/mailTemplate';
 import {analyzeEmail} from '../analyzeEmail';
@@ -12,7 +13,7 @@ function buildLockedAccountHtml(url) {
   return `<p>Your account has been locked. Verify your identity within 24 hours.</p><a href="${url}">Sign in</a>`;
 }
 
-function analyze(fields, options = {}) {
+function analyzeTestEmail(fields, options = {}) {
   return analyzeEmail(buildEmail(fields), {...OPTIONS, ...options});
 }
 
@@ -80,7 +81,7 @@ describe('analyzeEmail', () => {
       },
     ],
   ])('reports %s with the signal %s', async (reason, signal, fields) => {
-    expect(await analyze(fields)).toMatchObject({
+    expect(await analyzeTestEmail(fields)).toMatchObject({
       risk: FLAGGED,
       reasons: expect.arrayContaining([reason]),
       signals: expect.arrayContaining([signal]),
@@ -96,7 +97,7 @@ describe('analyzeEmail', () => {
     ['disguised_attachment', {name: 'photo.jpg', content: 'MZ\x90\x00\x03'}],
     ['disguised_attachment', {name: 'bill.pdf', content: '<!DOCTYPE html><form>'}],
   ])('reports %s for %j', async (signal, attachment) => {
-    expect(await analyze({attachments: [attachment]})).toMatchObject({
+    expect(await analyzeTestEmail({attachments: [attachment]})).toMatchObject({
       risk: FLAGGED,
       reasons: ['bad_attachment'],
       signals: [signal],
@@ -137,7 +138,7 @@ describe('analyzeEmail', () => {
     ],
     ['a Reply-To on a subdomain', {from: 'a@shop.co.uk', headers: ['Reply-To: a@help.shop.co.uk']}],
   ])('passes %s', async (_, fields) => {
-    expect(await analyze(fields)).toMatchObject({risk: 'none', reasons: [], signals: []});
+    expect(await analyzeTestEmail(fields)).toMatchObject({risk: 'none', reasons: [], signals: []});
   });
 
   it.each([
@@ -162,14 +163,14 @@ describe('analyzeEmail', () => {
       {html: 'Your mailbox is full. <a href="https://other.example">Confirm the new terms</a>'},
     ],
   ])('flags %s', async (_, signal, fields) => {
-    expect(await analyze(fields)).toMatchObject({
+    expect(await analyzeTestEmail(fields)).toMatchObject({
       risk: FLAGGED,
       signals: expect.arrayContaining([signal]),
     });
   });
 
   it("does not read a newsletter's footer as a mailbox threat", async () => {
-    const verdict = await analyze({
+    const verdict = await analyzeTestEmail({
       html: 'Spring fair on Sunday. <a href="https://other.example">View the programme</a> To stop receiving these emails, unsubscribe.',
     });
 
@@ -177,7 +178,7 @@ describe('analyzeEmail', () => {
   });
 
   it('decodes a brand name behind a comment and reports the real address', async () => {
-    const verdict = await analyze({from: '(junk) =?utf-8?B?VVBT?= <x@free.test>'});
+    const verdict = await analyzeTestEmail({from: '(junk) =?utf-8?B?VVBT?= <x@free.test>'});
 
     expect(verdict).toMatchObject({
       sender: {address: 'x@free.test'},
@@ -186,7 +187,7 @@ describe('analyzeEmail', () => {
   });
 
   it('flags a callback invoice that a genuine service delivered', async () => {
-    const verdict = await analyze({
+    const verdict = await analyzeTestEmail({
       from: 'PayPal <service@paypal.com>',
       headers: PASSED,
       html: 'You were charged $699. If you did not make this purchase, call 1-888-555-0199. <a href="https://www.paypal.com/invoice">View invoice</a>',
@@ -203,7 +204,7 @@ describe('analyzeEmail', () => {
       .map(path => `<a href="https://shop.example/${path}">x</a>`)
       .join('');
 
-    const verdict = await analyze(
+    const verdict = await analyzeTestEmail(
       {html},
       {lookupBlocklist: url => (url.path === '/bad' ? 'phishing' : null)},
     );
@@ -216,13 +217,15 @@ describe('analyzeEmail', () => {
       path => `https://www.google.com/${path}`,
     );
 
-    const verdict = await analyze({html: urls.map(url => `<a href="${url}">Open</a>`).join('')});
+    const verdict = await analyzeTestEmail({
+      html: urls.map(url => `<a href="${url}">Open</a>`).join(''),
+    });
 
     expect(verdict.signals).toContain('risky_link');
   });
 
   it("reports a brand's address as the text of an impostor's own link", async () => {
-    const verdict = await analyze({
+    const verdict = await analyzeTestEmail({
       from: 'PayPal <a@login.example>',
       html: '<a href="https://login.example/a">https://www.paypal.com/signin</a>',
     });
@@ -233,7 +236,7 @@ describe('analyzeEmail', () => {
   it("passes Porchlight's own sign-in code", async () => {
     const {subject, html} = renderMail(createSignInCodeMail('481516'));
 
-    const verdict = await analyze({
+    const verdict = await analyzeTestEmail({
       from: 'Porchlight <no-reply@porchlight.example>',
       subject,
       html,
@@ -245,13 +248,13 @@ describe('analyzeEmail', () => {
   it('reads past hidden filler text', async () => {
     const filler = `<div style="display:none">${'Minutes of the garden club. '.repeat(500)}</div>`;
 
-    const verdict = await analyze({html: `${filler}Our bank details have changed.`});
+    const verdict = await analyzeTestEmail({html: `${filler}Our bank details have changed.`});
 
     expect(verdict.signals).toContain('changed_bank_details');
   });
 
   it('returns no body text', async () => {
-    const verdict = await analyze({
+    const verdict = await analyzeTestEmail({
       from: 'PayPal <a@b.example>',
       html: `canary ${buildLockedAccountHtml('https://canary.example')}`,
       attachments: [{name: 'canary.exe'}],
@@ -276,7 +279,7 @@ describe('analyzeEmail', () => {
 
         expect(reasons.length === 0).toBe(risk === 'none');
       }),
-      {seed: 1},
+      getRunParameters(),
     );
   });
 });

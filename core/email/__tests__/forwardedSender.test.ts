@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {getRunParameters} from '../../../dev/testing/properties';
 import {analyzeEmail} from '../analyzeEmail';
 import {
   formatForwardedSender,
@@ -37,7 +38,7 @@ describe('the forwarded sender header', () => {
           name,
         });
       }),
-      {seed: 1},
+      getRunParameters(),
     );
   });
 

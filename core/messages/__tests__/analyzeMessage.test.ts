@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {getRunParameters} from '../../../dev/testing/properties';
 import {analyzeMessage} from '../analyzeMessage';
 import {MAX_MESSAGE_LENGTH} from '../messageVerdict';
 
@@ -111,6 +112,14 @@ describe('analyzeMessage', () => {
       'a transfer record with a masked account and a dispute number',
       'Rs.900 sent from A/c XX4410 to Corner Shop. Not you? Call 18005550199',
     ],
+    [
+      'a locked card with the advice to use the app',
+      'Your card is locked. Verify your identity in the app to use it again.',
+    ],
+    [
+      'a failed payment with a link to the real site',
+      'Netflix: your payment failed. Update your payment details at netflix.com/account',
+    ],
     ['an empty text', ''],
   ])('passes %s', (_, text) => {
     expect(analyzeMessage(text)).toMatchObject({risk: 'none', kind: null, reasons: []});
@@ -135,6 +144,13 @@ describe('analyzeMessage', () => {
       'Your amazon.com order of $1,299 is placed. To cancel it, call 1-800-555-0199 now.';
 
     expect(analyzeMessage(text)).toMatchObject({risk: FLAGGED, kind: 'fake_invoice'});
+  });
+
+  it.each([
+    ['account_phishing', 'Your account is on hold. Confirm your identity to keep it open:'],
+    ['delivery_fee', 'Your parcel is waiting. Please pay the shipping fee of 1.99 via'],
+  ])('recognises %s that was pasted without its link', (kind, text) => {
+    expect(analyzeMessage(text)).toMatchObject({risk: FLAGGED, kind});
   });
 
   it('finds a request at the end of a long chat', () => {
@@ -162,7 +178,7 @@ describe('analyzeMessage', () => {
 
         expect([kind === null, reasons.length === 0]).toEqual([risk === 'none', risk === 'none']);
       }),
-      {seed: 1},
+      getRunParameters(),
     );
   });
 });

@@ -1,9 +1,9 @@
 import type {Phrase} from '../phraseMatcher';
 
 const ACCOUNT =
-  'account|accounts|acct|acc|ac|a_c|card|debit|wallet|access|id|profile|banking|netbanking|yono|sim|membership|subscription|service|services|mailbox|kyc|line|page';
+  'account|accounts|acct|acc|ac|a_c|card|debit|wallet|access|id|profile|banking|netbanking|yono|sim|membership|subscription|service|services|mailbox|kyc|line|page|atm|login';
 const DISABLED =
-  'suspend*|suspension|locked|block|blocked|restrict*|limited|disabl*|deactivat*|de_activat*|frozen|freeze|terminat*|closed|closure|on_hold|compromised|flagged|paused|inactive|expired|expire|deleted|deletion|revoked|disconnect*|shut_down|shutdown';
+  'suspend*|suspension|locked|block|blocked|restrict*|limited|disabl*|deactivat*|de_activat*|frozen|freeze|terminat*|closed|closure|on_hold|compromised|flagged|paused|inactive|expired|expire|deleted|deletion|revoked|disconnect*|shut_down|shutdown|stopped|be_close|be_removed';
 const PARCEL = 'package|packages|parcel|parcels|shipment|delivery|item|goods|consignment|order';
 const FAILED =
   'unable|couldnt|could_not|cannot|cant|can_not|failed|fail|not_able|werent_able|wasnt_able|trouble';
@@ -17,8 +17,11 @@ const DOCUMENT =
 export const ACCOUNT_PHRASES = {
   account_locked: [
     `${ACCOUNT} ~6 ${DISABLED}`,
-    `suspended|locked|blocked|restricted|limited|limit|disabled|deactivated|frozen|suspend|deactivate|terminate|suspension|termination|deactivation|closure|hold ~3 ${ACCOUNT}`,
+    `suspended|locked|blocked|restricted|limited|limit|disabled|deactivated|frozen|suspend|deactivate|terminate|suspension|termination|deactivation|closure|hold|freeze|closing|restriction* ~3 ${ACCOUNT}`,
     'lose|losing|loss_of ~2 access',
+    'limit|limited|restricted ~2 features',
+    'no_longer ~1 verified',
+    `we ~3 stop|close|lock|block your|the ${ACCOUNT}`,
   ],
   security_alert: [
     'unusual|suspicious|unauthori*|irregular|unrecogni*|fraudulent|abnormal|unknown ~2 activit*|login*|log_in|sign_in|signin|access|transaction*|attempt*|device*|payment*|charge*|ip|location|purchase',
@@ -27,15 +30,20 @@ export const ACCOUNT_PHRASES = {
     'payment|withdrawal|login|transfer|transaction ~3 attempted|requested',
     'violat*|infring*|against ~4 policy|policies|terms|standards|copyright|guidelines',
     'to stop|cancel|decline|reject|reverse ~2 it|this|payment|transfer|transaction|request ~3 <link>',
+    `${ACCOUNT} ~3 accessed|breached|hacked`,
+    'login|log_in|logged_in|logged_into|sign_in|signed_in ~4 another|different|new|unknown device|location|phone',
   ],
   not_you: [
     'not_you|wasnt_you|isnt_you|not_u|not_yours',
-    'if ~2 not|didnt|dont ~2 recogni*|authori*|make|made|initiate*|done',
+    'if ~2 not|didnt|dont ~2 recogni*|authori*|make|made|initiate*|done|do_this|send',
+    'without your knowledge|permission|consent',
+    'if ~1 unauthori*',
   ],
   payment_failed: [
     `${FAILED} ~4 process|renew|charge|validate|authori*|bill|collect ~5 payment|subscription|billing|card|membership|bill|account`,
     'payment|billing|renewal|card ~4 failed|failure|declined|unsuccessful|rejected|expired|issue|problem|error',
     'problem|issue|trouble|error ~4 payment|billing',
+    'affected|update ~3 payment_method',
   ],
   mailbox_problem: [
     `${MAILBOX} ~5 full|exceeded|quota|limit_reached|out_of_space|deactivation|termination|upgrade_required|validation|revalidat*`,
@@ -74,12 +82,16 @@ export const ACCOUNT_PHRASES = {
     'to receive|release|claim your package|parcel|shipment',
     'still on_hold',
     'parcel|package|shipment ~10 fee|is_due|unpaid|surcharge|postage',
-    `missed ~2 ${PARCEL}|you`,
+    `missed ~2 ${PARCEL}`,
+    'we|driver|courier ~1 missed you',
     'reschedule|rebook|schedule|arrange ~3 delivery',
     'update|confirm|correct|verify|fill_in|complete ~2 your|the|delivery|shipping|full|correct address',
     `courier|driver|carrier|postman ~3 ${FAILED}`,
     `${PARCEL} ~6 pending|waiting ~3 distribution|terminal|confirmation|payment`,
     `pay ~8 receive|release ~2 ${PARCEL}`,
+    `${PARCEL} ~4 awaiting|waiting ~~8 confirm|set|complete`,
+    'confirm|update|verify ~2 shipping|delivery information|details|preferences',
+    `${PARCEL} ~~10 confirm here|<link>`,
   ],
   service_topic: [
     'your ~2 account|password|mailbox|storage|subscription|membership|plan|balance|wallet|session|fax|voicemail|package|parcel',
@@ -116,6 +128,8 @@ export const ACCOUNT_PHRASES = {
     'unpaid|outstanding|overdue ~3 ticket|fine|fines|citation|violation|penalty|infringement',
     'toll|tolls|turnpike|speeding|citation ~~14 pay|settle*|fee|penalty|owe|owed',
     'parking|traffic|speeding ~1 fine|ticket|penalty|violation|citation|charge_notice|offence',
+    'trip|journey|toll ~4 not_paid|unpaid|failed',
+    'vehicle|car ~3 no_longer|not taxed',
   ],
   government_agency: [
     'irs|hmrc|cra|ato|dvla|dmv|dwp|ssa|fbi|mygov|centrelink|medicare|nhs|interpol|europol|police|sheriff|government|govuk|gov_uk|incometax|homeland_security',
@@ -132,9 +146,13 @@ export const ACCOUNT_PHRASES = {
   ],
   utility_cutoff: [
     'electricity|power|gas|water|electric ~6 disconnect*|cut_off|shut_off|cut ~4 tonight|today|minutes|hour|hours',
+    'electricity|power will ~1 disconnect*|cut',
+    'shut_off|cut_off|disconnect your gas|power|electricity|water',
   ],
   exposure_notice: [
     'close_contact|close_proximity|been_in_contact|been_near ~~20 test|testkit|kit|pcr',
+    'contact ~6 tested_positive|covid|omicron ~~14 order|apply|book',
+    'order|apply ~5 test_kit|testing_kit|pcr|covid_pass*|vaccine_pass*',
   ],
   urgency: [
     'urgent|urgently|immediately|immediate|asap|right_away|act_now|without_delay|promptly',
@@ -145,7 +163,7 @@ export const ACCOUNT_PHRASES = {
     '24hrs|48hrs|24h|48h|12hrs|24hours|48hours',
   ],
   consequence: [
-    'avoid|prevent ~4 suspen*|closure|terminat*|deactivat*|penalt*|fine|fines|fee|fees|interruption|loss|losing|delet*|block*|restrict*|disconnect*|charges|cancel*|being',
+    'avoid|prevent ~4 suspen*|closure|terminat*|deactivat*|penalt*|fine|fines|fee|fees|interruption|loss|losing|delet*|block*|restrict*|disconnect*|charges|cancel*|being|issues',
     'failure_to|fail_to|if_you_do_not|if_you_dont|if_unpaid|otherwise|or_your|or_else ~12 suspen*|clos*|terminat*|deactivat*|delet*|block*|lock*|return*|lose|loss|penalt*|result|disabl*',
     'permanently ~1 suspended|closed|locked|deleted|disabled|blocked|lost',
   ],

@@ -3,7 +3,7 @@ import type {Phrase} from '../phraseMatcher';
 const VERIFY =
   'verify|reverify|confirm|reconfirm|validate|revalidate|update|authenticate|reauthenticate|reactivate|restore|unlock|unblock|recover|regain|secure|upgrade|rectify|resubmit|reenter';
 const CREDENTIAL =
-  'account|accounts|acct|ac|a_c|identity|details|detail|information|info|credentials|password|card|billing|payment|profile|wallet|access|ownership|mailbox|kyc|pan|pancard|aadhaar|aadhar|ssn|login|records|id|banking|netbanking|device|date_of_birth|medicare';
+  'account|accounts|acct|ac|a_c|identity|details|detail|information|info|credentials|password|card|billing|payment|profile|wallet|access|ownership|mailbox|kyc|pan|pancard|aadhaar|aadhar|ssn|login|records|id|banking|netbanking|device|date_of_birth|medicare|membership|document|documents|data';
 const SEND = 'send|give|tell|text|forward|read|share|provide';
 const CODE = 'code|codes|otp|pin|passcode|digits';
 const GIFT_CARD =
@@ -13,7 +13,7 @@ const FUNDS = 'money|funds|savings|balance|cash|<money>';
 const CALL =
   'call|calling|dial|ring|phone|contact|contacting|reach|helpline|helpdesk|hotline|toll_free';
 const DISPUTE =
-  'dispute|unauthori*|not_authori*|didnt_authori*|not_make|didnt_make|not_made|not_place|didnt_place|not_recogni*|dont_recogni*|not_request|didnt_request|not_expecting|not_you|wasnt_you|not_order|not_initiate*|not_done|not_approve|stop_this|reverse';
+  'dispute|unauthori*|not_authori*|didnt_authori*|not_make|didnt_make|not_made|not_place|didnt_place|not_start|not_correct|is_wrong|not_recogni*|dont_recogni*|not_request|didnt_request|not_expecting|not_you|wasnt_you|not_order|not_initiate*|not_done|not_approve|stop_this|reverse';
 const CANCEL = 'cancel|cancellation|cancelation|refund|discontinue|terminate';
 const CHAT_APP = 'whatsapp|whats_app|telegram|wechat|hangouts|google_chat|viber|kik|signal_app';
 
@@ -26,6 +26,13 @@ export const REQUEST_PHRASES = {
     'log_in|login|sign_in|signin|logon|log_on ~4 to verify|confirm|restore|unlock|avoid|reactivate|resolve|validate|keep|cancel',
     'verification|validation|authentication ~2 required|needed|pending|incomplete',
     'keep|retain|use ~2 same|current|my password',
+    'verify|reverify|validate here|now|its_you|yourself',
+    'requires|needs ~1 verification',
+    'unlock*|verification|reactivation process|procedure',
+    'to unlock|unblock|reactivate|regain|reregister|re_register ~4 <link>|visit|click|call',
+    'give|send us ~3 details|information',
+    'failure|fail to verify|update|confirm|validate',
+    'incomplete|pending|expired ~1 kyc',
   ],
   wallet_request: [
     'enter|provide|confirm|verify|submit|send|import|validate ~5 seed_phrase|recovery_phrase|secret_phrase|private_key|passphrase',
@@ -51,6 +58,7 @@ export const REQUEST_PHRASES = {
     `pay|paid|payment|settle ~6 with|using|in|by|via ~3 ${GIFT_CARD}`,
     `${GIFT_CARD} ~~16 scratch|send_me|text_me|email_me|read_me|send_us ~6 code*|number*|back|picture*|photo*|pin|pins`,
     `send|buy|get me ~5 ${GIFT_CARD}`,
+    'scratch ~4 back|card|cards ~8 picture*|photo*|code|codes',
   ],
   safe_account_request: [
     'move|transfer|moved|transferred|send|deposit|moving ~9 safe|secure|protected|holding|safety|safekeeping|secured ~1 account|wallet|locker|vault',
@@ -60,6 +68,7 @@ export const REQUEST_PHRASES = {
     'courier|officer|agent ~6 collect|pick_up ~3 cash|card|cards|gold|money',
     'withdraw ~~10 give|hand ~4 courier|officer|agent',
     'hand|give ~3 cash|card|cards|gold ~4 courier|officer|agent',
+    'investigator|officer|agent ~4 you to buy|withdraw ~1 gold|cash',
   ],
   transfer_request: [
     'send|pay|wire|transfer ~8 western_union|moneygram|money_gram',
@@ -68,6 +77,7 @@ export const REQUEST_PHRASES = {
   ],
   money_request: [
     `send|lend|loan|transfer|wire|zelle|venmo|etransfer ~1 me|us ~3 ${FUNDS}|<number>`,
+    `send|put|transfer ~2 ${FUNDS}|<number> to|in|into this account`,
     'can|could|would|will you|u ~3 pay|cover|transfer|settle ~6 bill|bills|invoice|rent|for_me|<money>|fee|fees',
     `can|could|would|please|pls ~4 send|transfer|wire ~2 ${FUNDS}`,
     `i|im|we|and ~2 need|needs|borrow|short ~3 ${FUNDS}|bail`,
@@ -89,6 +99,13 @@ export const REQUEST_PHRASES = {
     'pay|settle|confirm ~3 fee|fees|postage|settlement',
     'pay ~4 tax|deposit|commission ~3 to release|unlock|withdraw',
     'fee|fees ~4 to release|receive|claim|unlock|withdraw|redeliver|reschedule',
+    'pay|paid|confirm|requires ~4 shipping|delivery|redelivery|transit|customs|postage fee|fees|charge',
+    'pay the registration|clearance|security_deposit',
+    'first pay ~3 tax|fee',
+    'only ~2 pay ~3 postage|shipping|clearance',
+    'not_paid ~5 fee|postage',
+    'delivery|redelivery|shipping|customs fee ~3 required|due|unpaid|outstanding',
+    'pay ~1 <money> ~3 to receive|release',
   ],
   changed_bank_details: [
     'our|my ~2 bank|banking|remittance|wire|ach ~1 details|account|information|instructions ~4 changed|updated|change|audit',
@@ -100,6 +117,8 @@ export const REQUEST_PHRASES = {
     'send|provide|forward|reconfirm|furnish ~5 full_name|full_names|bank_details|banking_details|private_phone|private_telephone|direct_phone|copy_of_your',
     'send|provide|reply|give|drop|share|let_me_have ~3 your ~1 cell|whatsapp|mobile|personal ~1 number',
     'reply|text|send|respond ~6 ssn|social_security_number|medicare_number|date_of_birth|dob|card_number',
+    'send|email|reply|text ~3 name ~2 address|age',
+    'reply|text|send|respond ~3 your medicare|card|pin',
   ],
   remote_access_request: [
     'install|download|open|run ~4 anydesk|any_desk|teamviewer|team_viewer|quicksupport|ultraviewer|logmein|rustdesk|supremo',
@@ -109,6 +128,7 @@ export const REQUEST_PHRASES = {
     'refunded|sent|paid|credited|transferred ~8 by_mistake|too_much|in_error|accidentally ~~8 return|send_back|send_it_back|pay_back',
   ],
   call_request: [`${CALL}|callback|whatsapp ~7 <phone>`],
+  short_code_request: ['text|txt|send|reply ~4 to|2 ~1 <number>'],
   cancel_callback: [
     `${CANCEL} ~~16 ${CALL}|support|billing ~~10 <phone>`,
     `${CALL} ~8 <phone> ~10 ${CANCEL}`,
@@ -148,5 +168,6 @@ export const REQUEST_PHRASES = {
     'in_a_meeting|in_a_conference ~~10 cant|cannot|unable|no_calls ~3 talk|call|calls|text|email',
     'do_you ~2 order|shop ~2 amazon',
     'need you to ~2 handle|complete|run|do ~3 task|errand',
+    'discreet|confidential task|errand|assignment',
   ],
 } as const satisfies Record<string, readonly Phrase[]>;

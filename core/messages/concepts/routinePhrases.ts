@@ -31,6 +31,8 @@ export const ROUTINE_PHRASES = {
     '<masked>',
     'card|a_c|acct ~1 <number>',
     '<money> ~2 spent|debited|credited|refunded|withdrawn|deducted|reversed',
+    '<money> ~1 paid|sent|received from|to|in',
+    'you|youve paid|spent|sent <money>',
   ],
   delivery_update: [
     'out_for_delivery|has_shipped|shipped|dispatched|on_its_way|on_the_way|was_delivered|been_delivered|arriving|arrives|ready_for_pickup|ready_for_collection|ready_to_collect',
@@ -40,8 +42,10 @@ export const ROUTINE_PHRASES = {
   appointment: ['appointment|appt|reservation|booking|prescription|flight|check_in'],
   keyword_reply: ['reply|text|txt|sms ~1 help|yes|no|c|block', 'msg|message ~2 data rates'],
   official_channel: [
-    'number ~2 back_of your card',
-    'in|open|use|via|through ~4 app',
-    'visit ~3 branch',
+    'number ~3 back_of|on your card|bill|statement|debit_card|member',
+    'in|open|use|via|through|using ~4 app',
+    'visit ~3 branch|store',
+    'sms block',
+    'sms ~7 to_block',
   ],
 } as const satisfies Record<string, readonly Phrase[]>;

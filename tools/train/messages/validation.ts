@@ -50,6 +50,17 @@ function splitBySource<Example extends LabelledMessage>(examples: Example[]): Fo
   }));
 }
 
+/** Trains each fold on its unreserved examples and validates on its reserved ones. */
+function restrictToReserved<Example>(
+  folds: Fold<Example>[],
+  isReserved: (example: Example) => boolean,
+): Fold<Example>[] {
+  return folds.map(({training, validation}) => ({
+    training: training.filter(example => !isReserved(example)),
+    validation: validation.filter(isReserved),
+  }));
+}
+
 function scoreFolds<Example extends LabelledMessage>(
   folds: Fold<Example>[],
   fit: Fit<Example>,
@@ -75,18 +86,18 @@ function fitBaseline(training: BaselineExample[]): (example: BaselineExample) =>
 
 function printComparison(
   title: string,
-  ours: {scored: ScoredMessage[]; threshold: number},
+  model: {scored: ScoredMessage[]; threshold: number},
   baseline: {scored: ScoredMessage[]; threshold: number},
 ): void {
   function summarizeGroup(isMember: (message: ScoredMessage) => boolean): Record<string, unknown> {
-    const [flagged, baselineFlagged] = [ours, baseline].map(({scored, threshold}) => {
+    const [flagged, baselineFlagged] = [model, baseline].map(({scored, threshold}) => {
       const members = scored.filter(isMember);
       return formatPercent(members.filter(({score}) => score >= threshold).length / members.length);
     });
-    return {count: ours.scored.filter(isMember).length, flagged, baseline: baselineFlagged};
+    return {count: model.scored.filter(isMember).length, flagged, baseline: baselineFlagged};
   }
 
-  const groupNames = [...new Set(ours.scored.map(getGroupName))].sort();
+  const groupNames = [...new Set(model.scored.map(getGroupName))].sort();
   console.log(title);
   console.table({
     ...Object.fromEntries(
@@ -101,6 +112,8 @@ interface Validation<Example> {
   publicExamples: Example[];
   /** Written examples that no model is trained on. */
   checkExamples: Example[];
+  /** Selects public examples that are not read when rules are tuned, for two further tables. */
+  isReserved?: (example: Example) => boolean;
   fit: Fit<Example>;
   threshold: number;
 }
@@ -112,7 +125,7 @@ interface Validation<Example> {
 export function printValidation<Example extends BaselineExample>(
   validation: Validation<Example>,
 ): void {
-  const {publicExamples, checkExamples, fit, threshold} = validation;
+  const {publicExamples, checkExamples, isReserved, fit, threshold} = validation;
   function compareOnFolds(title: string, folds: Fold<Example>[], fixedThreshold?: number): number {
     const baselineScored = scoreFolds(folds, fitBaseline);
     const baselineThreshold =
@@ -127,6 +140,14 @@ export function printValidation<Example extends BaselineExample>(
 
   const baselineThreshold = compareOnFolds('Five random folds', splitRandomly(publicExamples));
   compareOnFolds('Each source left out', splitBySource(publicExamples));
+  if (isReserved) {
+    const singleFold = {training: publicExamples, validation: publicExamples};
+    compareOnFolds('Reserved part', restrictToReserved([singleFold], isReserved));
+    compareOnFolds(
+      'Reserved part, each source left out',
+      restrictToReserved(splitBySource(publicExamples), isReserved),
+    );
+  }
   compareOnFolds(
     'Written check set',
     [{training: publicExamples, validation: checkExamples}],

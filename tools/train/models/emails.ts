@@ -45,7 +45,10 @@ async function prepareExamples(messages: LabelledMessage[]): Promise<EmailExampl
   return examples;
 }
 
-function weighExample({isPositive, source}: LabelledMessage, hashes: number[]): HashedExample {
+function createWeightedExample(
+  {isPositive, source}: LabelledMessage,
+  hashes: number[],
+): HashedExample {
   return {hashes, isPositive, weight: WEIGHT_BY_SOURCE[source] ?? 1};
 }
 
@@ -57,13 +60,13 @@ function readExtraBodies(dataDirectory: string): HashedExample[] {
     ...readWrittenExamples('emails-train'),
     ...readWrittenExamples('texts-train'),
   ].map(message =>
-    weighExample(message, collectMessageEvidence(message.content, {}).wordingHashes),
+    createWeightedExample(message, collectMessageEvidence(message.content, {}).wordingHashes),
   );
 }
 
 function trainWordingModel(examples: EmailExample[], extraBodies: HashedExample[]): LinearModel {
   const publicBodies = examples.map(example =>
-    weighExample(example, example.evidence.wordingHashes),
+    createWeightedExample(example, example.evidence.wordingHashes),
   );
   return trainLogisticRegression([...publicBodies, ...extraBodies], WORDING_OPTIONS);
 }

@@ -9,6 +9,7 @@ import {
   scoreMessage,
 } from '@porchlight/core/messages/scoreMessage';
 import type {LinearModel} from '@porchlight/core/models/linearModel';
+import {getFoldIndex} from '../dataset';
 import {writeGeneratedModule} from '../generatedModule';
 import {trainLogisticRegression, type HashedExample} from '../logisticRegression';
 import {readTextCorpus, readWrittenExamples, type LabelledMessage} from '../messages/corpus';
@@ -23,18 +24,23 @@ type TextExample = BaselineExample & {evidence: MessageEvidence};
 
 /** Genuine service texts are scarce in the data and are what the model must learn to pass. */
 const WEIGHT_BY_SOURCE: Record<string, number> = {
-  'bank-sms-parser': 2,
+  'bank-sms-parser': 3,
   'parse-otp-message': 2,
-  smishx: 3,
-  'texts-train': 4,
+  smishx: 4,
+  'texts-train': 5,
 };
+/** One source's personal chat is 93% of the genuine texts, and would otherwise define the label. */
+const PERSONAL_CHAT_WEIGHT = 0.3;
 
 /** Many user reports without any pretext are genuine service texts with a wrong label. */
-const UNCERTAIN_REPORT_WEIGHT = 0.6;
+const UNCERTAIN_REPORT_WEIGHT = 0.5;
 const NO_CHANNEL_REPORT_WEIGHT = 0.2;
 
+/** One text in this many is reserved: do not read it when changing rules or thresholds. */
+const RESERVED_FOLD_COUNT = 4;
+
 /** The stronger penalty gave the best recall on sources that were left out. */
-const TEXT_WORDING_OPTIONS = {...WORDING_OPTIONS, l2Penalty: 0.004};
+const TEXT_WORDING_OPTIONS = {...WORDING_OPTIONS, l2Penalty: 0.006};
 
 function prepareExample(message: LabelledMessage): TextExample {
   return {
@@ -44,8 +50,14 @@ function prepareExample(message: LabelledMessage): TextExample {
   };
 }
 
-function getWeight({evidence, source}: TextExample): number {
-  if (source !== 'imc25' || evidence.patterns.some(pattern => pattern.strength !== 'dispute')) {
+function getWeight({evidence, source, isPositive}: TextExample): number {
+  if (source === 'mishra-soni' && !isPositive) {
+    return PERSONAL_CHAT_WEIGHT;
+  }
+  const hasPretext = evidence.patterns.some(
+    pattern => pattern.strength !== 'dispute' || evidence.linkTrust !== null,
+  );
+  if (source !== 'imc25' || hasPretext) {
     return WEIGHT_BY_SOURCE[source] ?? 1;
   }
   if (hasAnyConcept(evidence.concepts, ROUTINE_CONCEPTS)) {
@@ -90,6 +102,7 @@ export function train(dataDirectory: string): void {
   printValidation({
     publicExamples,
     checkExamples: readWrittenExamples('texts-check').map(prepareExample),
+    isReserved: ({content}) => getFoldIndex(`reserved ${content}`, RESERVED_FOLD_COUNT) === 0,
     threshold: MEDIUM_MESSAGE_SCORE,
     fit(training) {
       const model = trainWordingModel([...training, ...writtenExamples]);
