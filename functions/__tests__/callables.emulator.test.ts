@@ -47,6 +47,7 @@ const REQUESTS = {
   },
   signOutDevice: {device_id: 'id'},
   exportMyData: {},
+  markAlertsRead: {ids: ['id'], notices_until: 0},
   deleteMyData: {confirmation: 'DELETE'},
   addMonitoredEmail: {address: 'ann@mail.example'},
   verifyMonitoredEmail: {address: 'ann@mail.example', code: '123456'},

@@ -9,3 +9,4 @@ export * from './vpn/entryPoints';
 export * from './email-security/entryPoints';
 export * from './family/entryPoints';
 export * from './aliases/entryPoints';
+export * from './alerts/entryPoints';

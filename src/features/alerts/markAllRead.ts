@@ -1,36 +1,21 @@
-import {alertSchema} from '@porchlight/core/schemas/alert';
-import {getDocsFromServer, query, runTransaction, where} from 'firebase/firestore';
+import {markAlertsReadCallable, MAX_MARKED_ID_COUNT} from '@porchlight/core/api/alerts';
+import {MINUTE_MS} from '@porchlight/core/time';
 import {z} from 'zod';
 import {getActionQueue, type ActionHandler} from '../../services/actionQueue';
 import {getInboxQuery, listUnreadAlerts} from '../../services/alerts';
 import {getLoadedItems} from '../../services/cachedQuery';
-import {getUserCollection, type Session} from '../../services/session';
+import type {Session} from '../../services/session';
 
-const WRITES_PER_TRANSACTION = 400;
-
-/**
- * The phone holds only the newest notices, so older ones are matched by time. A warning is matched
- * only by id, so that one which this phone has not received stays unread.
- */
 const selectionSchema = z.object({ids: z.array(z.string()), notices_until: z.number()});
 
+/** It needs no idempotency key, because a repeat finds nothing left to mark. */
 export const markAllReadHandler: ActionHandler<z.infer<typeof selectionSchema>> = {
   kind: 'mark_all_alerts_read',
   payloadSchema: selectionSchema,
-  async apply(session, {ids, notices_until: noticesUntil}) {
-    const selectedIds = new Set(ids);
-    const unreadQuery = query(getUserCollection(session, 'alerts'), where('read', '==', false));
-    const documents = (await getDocsFromServer(unreadQuery)).docs.filter(document => {
-      const alert = alertSchema.safeParse(document.data()).data;
-      return (
-        selectedIds.has(document.id) || (alert?.severity === 'info' && alert.at <= noticesUntil)
-      );
-    });
-    while (documents.length > 0) {
-      const batch = documents.splice(0, WRITES_PER_TRANSACTION);
-      await runTransaction(session.services.backend.firestore, transaction =>
-        Promise.resolve(batch.forEach(({ref}) => transaction.update(ref, {read: true}))),
-      );
+  async apply(session, {ids, notices_until}) {
+    for (let index = 0; index < ids.length; index += MAX_MARKED_ID_COUNT) {
+      const request = {ids: ids.slice(index, index + MAX_MARKED_ID_COUNT), notices_until};
+      await session.call(markAlertsReadCallable, request, {timeoutMs: MINUTE_MS});
     }
   },
 };
