@@ -2,7 +2,9 @@ import {SECOND_MS} from '@porchlight/core/time';
 import {getDocsFromServer, onSnapshot, type Query, type QuerySnapshot} from 'firebase/firestore';
 import {z} from 'zod';
 import {createStore} from 'zustand';
-import {getActionQueue} from './actionQueue';
+import {shallow} from 'zustand/shallow';
+import {getActionQueue, type DocumentPatch} from './actionQueue';
+import {limitRequestTime, REQUEST_TIMEOUT_MS} from './backend';
 import {logFailure, runDetached} from './log';
 import {memoizeByObject} from './memoize';
 import {
@@ -15,7 +17,6 @@ import {listenWhileOnline, type Session} from './session';
 import {defineStoredValue} from './storage';
 import type {ReadonlyStore} from './store';
 
-const LOAD_TIMEOUT_MS = 20 * SECOND_MS;
 const LISTENER_RETRY_DELAY_MS = 30 * SECOND_MS;
 const PATCH_CONFIRMATION_TIMEOUT_MS = 5 * SECOND_MS;
 
@@ -70,10 +71,17 @@ export function defineCachedQuery<Item extends Identified>(
     let maxItemCount = definition.pageSize;
     // It counts the documents that failed validation too, or one of them would end the paging.
     let documentCount = serverItems?.length ?? 0;
+    let patches = listPatches();
     let hasFailed = false;
     let timer: ReturnType<typeof setTimeout> | undefined;
 
     const hasMore = (): boolean => documentCount >= (maxItemCount ?? Infinity);
+
+    function listPatches(): DocumentPatch[] {
+      return pendingActions
+        .getState()
+        .flatMap(({patch}) => (patch?.collection === definition.collection ? patch : []));
+    }
 
     /** Runs `callback` unless a result from the server, or a later call, comes first. */
     function runUnlessAnswered(callback: () => void, delayMs: number): void {
@@ -85,7 +93,6 @@ export function defineCachedQuery<Item extends Identified>(
       if (!serverItems) {
         return {status: hasFailed || !connectivity.getState().isOnline ? 'error' : 'loading'};
       }
-      const patches = pendingActions.getState().flatMap(({patch}) => patch ?? []);
       return {
         status: 'ready',
         items: applyPatches(definition, serverItems, patches),
@@ -132,11 +139,19 @@ export function defineCachedQuery<Item extends Identified>(
     const createQuery = (): Query => createFirestoreQuery(session, definition, maxItemCount);
     const restartListener = listenWhileOnline(session, () => {
       hasFailed = false;
-      runUnlessAnswered(reportFailure, LOAD_TIMEOUT_MS);
+      runUnlessAnswered(reportFailure, REQUEST_TIMEOUT_MS);
       return onSnapshot(createQuery(), {includeMetadataChanges: true}, handleSnapshot, handleError);
     });
     session.addCleanup(() => clearTimeout(timer));
-    session.addCleanup(pendingActions.subscribe(publishState));
+    session.addCleanup(
+      pendingActions.subscribe(() => {
+        const previousPatches = patches;
+        patches = listPatches();
+        if (!shallow(patches, previousPatches)) {
+          publishState();
+        }
+      }),
+    );
     session.addCleanup(connectivity.subscribe(publishState));
     // The listener reports a write later than the write's reply, and the old value must not reappear.
     session.addCleanup(
@@ -160,7 +175,7 @@ export function defineCachedQuery<Item extends Identified>(
           restartListener();
         }
         const requestedCount = maxItemCount;
-        const snapshot = await getDocsFromServer(createQuery());
+        const snapshot = await limitRequestTime(getDocsFromServer(createQuery()));
         if (requestedCount === maxItemCount) {
           saveSnapshot(snapshot);
         }

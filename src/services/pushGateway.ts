@@ -27,6 +27,16 @@ const getDeliveredAlertIds = defineStoredValue<string[] | null>({
   initialValue: null,
 });
 
+/** Reading an alert moves an older notice into the full page of unread alerts, and it is not new. */
+function isOlderNotice(session: Session, alert: Alert, knownIds: Set<string>): boolean {
+  const page = getUnreadAlertsQuery(session).getState();
+  if (alert.severity !== 'info' || page.status !== 'ready' || !page.hasMore) {
+    return false;
+  }
+  const oldestKnownAlert = page.items.filter(({id}) => knownIds.has(id)).at(-1);
+  return oldestKnownAlert !== undefined && alert.at < oldestKnownAlert.at;
+}
+
 /** Delivers each unread alert once, from Firestore listeners and polls, with no push vendor. */
 export function createFirestorePushGateway(session: Session): PushGateway {
   const queries = [getUnreadAlertsQuery(session), getUnreadWarningsQuery(session)];
@@ -47,11 +57,11 @@ export function createFirestorePushGateway(session: Session): PushGateway {
       return;
     }
     const ids = [...new Set([...unreadAlerts.map(alert => alert.id), ...knownIds])];
-    const keptIds = ids.slice(0, Math.max(MAX_DELIVERED_ID_COUNT, unreadAlerts.length));
-    runDetached('delivered_alerts_save_failed', deliveredIds.write(keptIds));
+    const retainedIds = ids.slice(0, Math.max(MAX_DELIVERED_ID_COUNT, unreadAlerts.length));
+    runDetached('delivered_alerts_save_failed', deliveredIds.write(retainedIds));
     // This phone can raise an alert between sign-in and the first result.
     const newAlerts = previousIds
-      ? alerts
+      ? alerts.filter(alert => !isOlderNotice(session, alert, knownIds))
       : alerts.filter(
           ({device_id: deviceId, at}) => deviceId === session.device.id && at >= createdAtMs,
         );

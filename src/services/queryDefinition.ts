@@ -42,18 +42,17 @@ export function createFirestoreQuery<Item extends Identified>(
   );
 }
 
-/** Returns the result that the query will have once the server has applied `patches`. */
+/** Returns the result that the query will have once the server has applied `patches` to its collection. */
 export function applyPatches<Item extends Identified>(
   definition: QueryDefinition<Item>,
   items: Item[],
   patches: readonly DocumentPatch[],
 ): Item[] {
-  const ownPatches = patches.filter(({collection}) => collection === definition.collection);
-  if (ownPatches.length === 0) {
+  if (patches.length === 0) {
     return items;
   }
   const itemsById = new Map(items.map(item => [item.id, item]));
-  for (const {id: firstId, other_ids: otherIds = [], fields} of ownPatches) {
+  for (const {id: firstId, other_ids: otherIds = [], fields} of patches) {
     for (const id of [firstId, ...otherIds.filter(otherId => itemsById.has(otherId))]) {
       const patchedItem = definition.schema.safeParse({...itemsById.get(id), ...fields});
       if (patchedItem.success) {

@@ -1,4 +1,5 @@
 import {signOutDeviceCallable} from '@porchlight/core/api/auth';
+import {createSerialQueue} from '@porchlight/core/serialQueue';
 import {FirebaseError} from 'firebase/app';
 import {onAuthStateChanged, signOut} from 'firebase/auth';
 import {z} from 'zod';
@@ -78,11 +79,10 @@ export async function createRuntime(
     await openSession(storedUserId);
   }
 
-  let lastSwitch = Promise.resolve();
+  const enqueueSwitch = createSerialQueue();
   onAuthStateChanged(services.backend.auth, user => {
-    lastSwitch = lastSwitch
-      .then(() => switchUser(user?.uid ?? null))
-      .catch((error: unknown) => logFailure('user_switch_failed', error));
+    const userSwitch = enqueueSwitch(() => switchUser(user?.uid ?? null));
+    runDetached('user_switch_failed', userSwitch);
   });
 
   return {services, features, storage, currentSession};

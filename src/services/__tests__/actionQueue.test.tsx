@@ -165,6 +165,6 @@ it('applies 500 actions once each, in order, through failures, lost replies and 
     current = await openQueue(apply, current.services);
   }
 
-  const byDocument = (first: number, second: number) => (first % 10) - (second % 10);
-  expect([...appliedByKey.values()].sort(byDocument)).toEqual(payloads.sort(byDocument));
+  const compareByDocument = (first: number, second: number) => (first % 10) - (second % 10);
+  expect([...appliedByKey.values()].sort(compareByDocument)).toEqual(payloads.sort(byDocument));
 });

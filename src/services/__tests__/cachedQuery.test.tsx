@@ -119,6 +119,26 @@ it('keeps a later page when an earlier refresh answers last', async () => {
   expect(query.getState()).toMatchObject({items: [FIRST, SECOND, THIRD]});
 });
 
+it('rejects a refresh that is never answered', async () => {
+  const {query} = await openQuery();
+  jest.mocked(getDocsFromServer).mockReturnValue(new Promise(() => {}));
+
+  const refreshing = query.refresh();
+  jest.advanceTimersByTime(20_000);
+
+  await expect(refreshing).rejects.toMatchObject({code: 'deadline-exceeded'});
+});
+
+it('publishes no state for an action on another collection', async () => {
+  const {query, session, sendSnapshot} = await openQuery();
+  sendSnapshot([FIRST]);
+  const state = query.getState();
+
+  await getActionQueue(session).enqueue(HANDLER, null, {collection: 'other', id: 'a', fields: {}});
+
+  expect(query.getState()).toBe(state);
+});
+
 describe('after an action was applied', () => {
   async function applyCreation() {
     const result = await openQuery();

@@ -1,3 +1,4 @@
+import {createAlert} from '../../__tests__/support/createAlert';
 import {
   createTestServices,
   openTestSession,
@@ -19,4 +20,22 @@ it('delivers only the alerts raised since sign-in from the first result', async 
   await gateway.register();
 
   expect(listener.mock.calls).toMatchObject([[{alerts: [{id: 'new'}]}]]);
+});
+
+it('does not deliver an older notice that moves into a full page', async () => {
+  const alerts = Array.from({length: 100}, (_, index) =>
+    createAlert({id: `alert-${index}`, severity: 'info', at: 1000 - index}),
+  );
+  await seedCachedQuery('unread_alerts', alerts);
+  await seedCachedQuery('unread_warnings', []);
+  const session = await openTestSession(createTestServices());
+  const gateway = createFirestorePushGateway(session);
+  const listener = jest.fn();
+  gateway.onMessage(listener);
+  await gateway.register();
+
+  await raiseDeviceAlert(session, 'scamBlocked', {id: 'older', refId: 'older', at: 1});
+  await raiseDeviceAlert(session, 'scamBlocked', {id: 'newer', refId: 'newer'});
+
+  expect(listener.mock.calls).toMatchObject([[{alerts: [{id: 'newer'}]}]]);
 });

@@ -132,8 +132,11 @@ it('keeps both switches equal to the real tunnel through any order of events', a
     await waitFor(
       async () => {
         const status = await services.tunnel.getStatus();
-        const real = {safeMode: status.safe_mode.state !== 'off', vpn: status.vpn.state !== 'off'};
-        expect([getSwitches(), real]).toEqual([expected, expected]);
+        const actual = {
+          safeMode: status.safe_mode.state !== 'off',
+          vpn: status.vpn.state !== 'off',
+        };
+        expect([getSwitches(), actual]).toEqual([expected, expected]);
       },
       {interval: 5},
     );
