@@ -8,7 +8,11 @@ describe('tokenizeText', () => {
     ['p\u0430ssword', 'password'],
     ['𝗡𝗼𝗿𝘁𝗼𝗻', 'norton'],
   ])('reads %s as a disguise of %s', (text, word) => {
-    expect(tokenizeText(text)).toEqual({tokens: [word], disguisedWordCount: 1});
+    expect(tokenizeText(text)).toEqual({tokens: [word], phoneNumbers: [], disguisedWordCount: 1});
+  });
+
+  it('returns the digits of each phone number', () => {
+    expect(tokenizeText('Call 1 (8OO) 555-0199 by 5').phoneNumbers).toEqual(['18005550199']);
   });
 
   it.each(['Bestätigung', 'follow-up', 'привет', 'B2B'])(
