@@ -71,7 +71,7 @@ export function createBlocklistUpdater(options: BlocklistUpdaterOptions): Blockl
     blocklist = storedBytes === newerList.bytes ? newerList : openBlocklist(storedBytes);
   }
 
-  function update(): Promise<void> {
+  function startUpdate(): Promise<void> {
     pendingUpdate ??= replaceList().finally(() => {
       pendingUpdate = null;
     });
@@ -95,8 +95,8 @@ export function createBlocklistUpdater(options: BlocklistUpdaterOptions): Blockl
       const bytes = await store.read();
       if (bytes !== null) blocklist = ignoreFormatError(() => openBlocklist(bytes)) ?? blocklist;
     },
-    update,
-    updateIfDue: () => (isUpdateDue() ? update() : Promise.resolve()),
+    update: startUpdate,
+    updateIfDue: () => (isUpdateDue() ? startUpdate() : Promise.resolve()),
   };
 }
 
