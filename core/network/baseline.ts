@@ -68,7 +68,7 @@ export function extendBaseline(baseline: NetworkBaseline, check: NetworkCheck): 
   return {
     ...baseline,
     security: check.security === 'unknown' ? baseline.security : check.security,
-    // An unknown router of a multi-site SSID raises no warning, but nothing has vouched for it.
+    // An unknown router of a multi-site SSID raises no warning, but the user has not confirmed it.
     gateways:
       check.outcomes.gateway === 'multi_site'
         ? baseline.gateways

@@ -9,7 +9,7 @@ import type {CheckOptions, CheckOutcome} from './checkResult';
 
 const MAX_CLOUD_LOOKUP_COUNT = 10;
 
-/** A well-known site is not looked up, unless strangers can publish on it. */
+/** A well-known site is not looked up, unless third parties can publish on it. */
 function needsCloudLookup({host}: ParsedUrl): boolean {
   return !isWellKnownHost(host) || isSharedHost(host) || servesUserContent(host);
 }

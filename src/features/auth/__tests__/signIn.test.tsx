@@ -58,7 +58,7 @@ it.each([
 });
 
 it('offers no new code until a lock has ended', async () => {
-  await submitCodeRefusedWith({reason: 'code_locked', retry_after_seconds: 541});
+  await submitCodeRefusedWith({reason: 'code_locked', retry_after_seconds: 590});
 
   expect(await screen.findByText(/ask again in 10 minutes/)).toBeVisible();
 });

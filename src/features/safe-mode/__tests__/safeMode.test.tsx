@@ -169,13 +169,17 @@ it('blocks a site again that was allowed under its www name', async () => {
 
 it('counts a second tap on the adult filter while the first is being applied', async () => {
   const {services} = await renderWithSafeModeOn();
-  jest.spyOn(services.tunnel, 'applyConfig').mockReturnValue(new Promise(() => {}));
+  let finishApplication;
+  const application = new Promise(resolve => (finishApplication = resolve));
+  jest.spyOn(services.tunnel, 'applyConfig').mockReturnValue(application);
   const getSwitch = () => screen.getByRole('switch', {name: 'Adult & illegal content'});
 
   await userEvent.press(getSwitch());
   await userEvent.press(getSwitch());
 
   expect(getSwitch()).not.toBeChecked();
+  // A pending call would time out after the suite has ended.
+  await act(async () => finishApplication());
 });
 
 it('explains the permission when Turn on reaches a screen that is already open', async () => {
