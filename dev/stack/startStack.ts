@@ -2,6 +2,7 @@ import {getDependencies} from '../../functions/src/shared/dependencies';
 import {DEV_FEATURES} from '../features';
 import {DEV_PORTS} from '../ports';
 import {startDevServer} from '../servers/devServer';
+import {retryClosedTransactions} from '../testing/retryClosedTransactions';
 import {EMULATOR_ENVIRONMENT, startEmulators} from './emulators';
 import {assertEmulatorsInstalled, assertPortsFree} from './prerequisites';
 import type {ServiceGroup} from './serviceGroup';
@@ -19,6 +20,7 @@ export async function startStack(services: ServiceGroup): Promise<void> {
   );
   Object.assign(process.env, EMULATOR_ENVIRONMENT, settings);
   const dependencies = getDependencies();
+  retryClosedTransactions(dependencies.firestore);
 
   async function startLocalServers(): Promise<void> {
     services.add(await startDevServer(dependencies));
