@@ -14,14 +14,22 @@ async function setFrameHeight({page}: Preview, height: number) {
   }, height);
 }
 
-/** Returns the height of the content that is scrolled out of view. */
-function measureOverflow({app}: Preview) {
-  return app.locator('body').evaluate(body => {
-    const overflows = [...body.querySelectorAll('div')]
-      .filter(element => getComputedStyle(element).overflowY === 'auto')
-      .map(element => element.scrollHeight - element.clientHeight);
-    return Math.max(0, ...overflows);
-  });
+/** Scrolls the dialog or top screen to one end, and returns the height that is out of view. */
+function scrollContent({app}: Preview, edge: 'start' | 'end') {
+  return app.locator('body').evaluate((body, value) => {
+    const root = body.querySelector('[role="dialog"]') ?? body;
+    const view = [...root.querySelectorAll('div')].findLast(
+      element =>
+        getComputedStyle(element).overflowY === 'auto' &&
+        element.checkVisibility() &&
+        !element.closest('[aria-hidden="true"]'),
+    );
+    if (!view) {
+      return 0;
+    }
+    view.scrollTop = value === 'end' ? view.scrollHeight : 0;
+    return view.scrollHeight - view.clientHeight;
+  }, edge);
 }
 
 async function saveScreenshot(phone: Preview, fileName: string, height: number) {
@@ -35,8 +43,9 @@ async function saveScreenshot(phone: Preview, fileName: string, height: number) 
 }
 
 /**
- * Saves the current screen in light and in dark, which it checks with axe, on a small phone, and at
- * 320 pt with 200% text. The last is as tall as its content. A greater `height` does the same for the first two.
+ * Saves the current screen in light and in dark, which it checks with axe, on a small phone (both
+ * ends of it), and at 320 pt with 200% text. The last is as tall as its content.
+ * A greater `height` does the same for the first two.
  */
 export async function captureScreen(phone: Preview, name: string, {height = PHONE_HEIGHT} = {}) {
   for (const colorScheme of ['dark', 'light'] as const) {
@@ -46,9 +55,12 @@ export async function captureScreen(phone: Preview, name: string, {height = PHON
   }
   await phone.selectControl('Screen width', '320 pt');
   await saveScreenshot(phone, `${name}.small`, SMALL_PHONE_HEIGHT);
+  if ((await scrollContent(phone, 'end')) > 0) {
+    await saveScreenshot(phone, `${name}.small-end`, SMALL_PHONE_HEIGHT);
+  }
   await phone.selectControl('Text size', '200%');
   await setFrameHeight(phone, PHONE_HEIGHT);
-  const contentHeight = PHONE_HEIGHT + (await measureOverflow(phone));
+  const contentHeight = PHONE_HEIGHT + (await scrollContent(phone, 'start'));
   await saveScreenshot(phone, `${name}.large`, Math.min(contentHeight, MAX_HEIGHT));
   await phone.selectControl('Text size', '100%');
   await phone.selectControl('Screen width', '390 pt');
