@@ -1,8 +1,12 @@
 /** Usage: npm run bench:backend. Times warm functions on the emulators, as the app calls them. */
 import {randomBytes} from 'node:crypto';
+import {exportMyDataCallable} from '@porchlight/core/api/account';
+import {markAlertsReadCallable} from '@porchlight/core/api/alerts';
 import {checkUrlCallable} from '@porchlight/core/api/blocklist';
 import {listVpnRegionsCallable} from '@porchlight/core/api/vpn';
-import {getPercentile} from '../tools/bench/suite';
+import {getPercentile, measureMedianMs} from '../tools/bench/suite';
+import {createUserData, SCALES} from '../tools/bench/userData';
+import {disableTriggers} from './measurement/disableTriggers';
 import {runWithServices} from './stack/serviceGroup';
 import {assertStackCanStart, startStack} from './stack/startStack';
 
@@ -30,6 +34,21 @@ async function measureDurationsMs({
   return durationsMs;
 }
 
+async function measureLargeAccount(scale: number): Promise<string> {
+  const {createSignedInClient} = await import('./testing/clients');
+  const {writeUserDocuments} = await import('./measurement/writeUserDocuments');
+  const client = await createSignedInClient();
+  const {alerts, findings} = createUserData(client.userId, scale);
+  await writeUserDocuments(client.userId, {alerts, email_findings: findings});
+  const exportMs = await measureMedianMs(3, () => client.call(exportMyDataCallable, {}));
+  const ids = alerts.filter(({severity}) => severity !== 'info').map(({id}) => id);
+  await client.call(markAlertsReadCallable, {ids: [], notices_until: 0});
+  const markMs = await measureMedianMs(1, () =>
+    client.call(markAlertsReadCallable, {ids, notices_until: Date.now()}),
+  );
+  return `${alerts.length} alerts: exportMyData ${exportMs.toFixed(0)} ms, markAlertsRead ${markMs.toFixed(0)} ms`;
+}
+
 runWithServices(async services => {
   await assertStackCanStart();
   await startStack(services);
@@ -54,6 +73,11 @@ runWithServices(async services => {
     const durationsMs = await measureDurationsMs(scenario);
     const [p50, p99] = [50, 99].map(rank => getPercentile(durationsMs, rank).toFixed(0));
     console.log(`${scenario.name}, ${scenario.callerCount} at once: p50 ${p50} ms, p99 ${p99} ms`);
+  }
+
+  await disableTriggers();
+  for (const scale of SCALES) {
+    console.log(await measureLargeAccount(scale));
   }
   return 0;
 });
