@@ -3,10 +3,8 @@ import {signInWithoutCode} from '../../../../dev/sample-data/accounts';
 import {createTestDependencies} from '../../../../dev/testing/dependencies';
 import {findCode} from '../../../../dev/testing/mail';
 import {createTestUser, createUniqueEmail} from '../../../../dev/testing/users';
-import {waitUntil} from '../../../../dev/testing/waitUntil';
 import {readUserCollection} from '../../../__tests__/fixtures';
-import {getDependencies} from '../../shared/dependencies';
-import {breachCheckQueue, enqueueBreachChecks} from '../dailyCheck';
+import {breachCheckQueue, checkAddressBatch, enqueueBreachChecks} from '../dailyCheck';
 import {addAddress, checkUserAddresses, removeAddress, verifyAddress} from '../monitoredEmails';
 import {publishBreach} from './fixtures';
 
@@ -146,17 +144,15 @@ describe('a check', () => {
     expect(remaining.flat()).toEqual([]);
   });
 
-  it('runs daily through the task queue', async () => {
+  it('runs in the task that the daily job enqueues', async () => {
     await enqueueBreachChecks(dependencies);
     const emails = dependencies.enqueuedTasks
       .flatMap(task => task.payload.emails)
       .filter(email => email.user_id === user.userId);
 
-    await getDependencies().tasks.enqueue(breachCheckQueue, {emails});
+    await checkAddressBatch(dependencies, breachCheckQueue.payloadSchema.parse({emails}));
 
-    expect(await waitUntil(async () => (await readCollection('breaches'))[0])).toMatchObject({
-      name: 'Test Shop',
-    });
+    expect(await readCollection('breaches')).toMatchObject([{name: 'Test Shop'}]);
   });
 });
 
