@@ -20,6 +20,14 @@ const AMBIGUOUS_TOKENS = parseWordSet(`
   ups vanguard visa yodel
 `);
 
+/** Tokens of brands that run a site under many countries' suffixes, which the table cannot list. */
+const MULTINATIONAL_TOKENS = parseWordSet(`
+  airbnb amazon americanexpress aramex bankofamerica bankofscotland barclaycard barclays bbva
+  citibank costco creditagricole dhl ebay fedex google homedepot hsbc mastercard microsoft moneygram
+  paypal rakuten scotiabank tdbank tesco tmobile vinted vodafone walmart westernunion westpac
+  woolworths yahoo youtube
+`);
+
 const BRANDS_BY_TOKEN = new Map(
   BRANDS.flatMap(brand => brand.tokens.map(token => [token, brand] as const)),
 );
@@ -36,6 +44,10 @@ const BRANDS_BY_NAME = new Map(BRANDS.map(brand => [convertNameToToken(brand.nam
 /** True when `token` alone does not show that the brand is meant. */
 export function isAmbiguousToken(token: string): boolean {
   return AMBIGUOUS_TOKENS.has(token);
+}
+
+export function isMultinationalToken(token: string): boolean {
+  return MULTINATIONAL_TOKENS.has(token);
 }
 
 /** Finds a brand by name or token, ignoring case, spaces and punctuation: `Wells Fargo`, `AT&T`. */

@@ -13,7 +13,7 @@ import {
   servesUserContent,
   splitHost,
 } from './host';
-import {isBrandLure, isInconclusiveImitation, isNationalBrandSite} from './hostRules';
+import {getImitationRisk, isInconclusiveImitation} from './imitationRules';
 import {isIpAddress, isPrivateIpv4} from './ipAddress';
 import type {LinkFinding, LinkReason} from './linkVerdict';
 import {countLureWords} from './lureWords';
@@ -33,7 +33,7 @@ export interface LinkAssessment {
 }
 
 /** The paths of mailing services' click counters, which senders run under their own domains. */
-const CLICK_PATH_PATTERN = /^\/(?:(?:ls|wf|uni\/ls|track)\/click|e3t\/|ss\/c\/|f\/a\/|CL0\/|\?qs=)/;
+const CLICK_PATH_PATTERN = /^\/(?:(?:ls|wf|uni\/ls|track)\/click|e3t\/|ss\/c\/|f\/a\/|CL0\/|\?qs=)/i;
 
 function describeImitation(imitation: BrandImitation, domain: string): LinkReason {
   const {brand, type} = imitation;
@@ -46,24 +46,6 @@ function describeImitation(imitation: BrandImitation, domain: string): LinkReaso
   return imitation.isInSubdomain
     ? {code: 'brand_in_subdomain', brand, domain}
     : {code: 'brand_name', brand};
-}
-
-function getImitationRisk(evidence: HostEvidence, {brand, token, type}: BrandImitation): Risk {
-  const {subdomain, label} = evidence.parts;
-  if (isNationalBrandSite(evidence)) {
-    return 'none';
-  }
-  const name = `.${subdomain}.${label}`.replace(/-/g, '.');
-  const spellsOfficialDomain = brand.domains.some(
-    domain => domain.includes('.') && `${name}.`.includes(`.${domain}.`),
-  );
-  if (isBrandLure(evidence) || spellsOfficialDomain) {
-    return 'high';
-  }
-  if (isAmbiguousToken(token) || type === 'fragment') {
-    return 'none';
-  }
-  return type === 'typo' ? 'low' : 'medium';
 }
 
 function findNameFindings(host: string, evidence: HostEvidence): LinkFinding[] {

@@ -29,6 +29,7 @@ const PARAMETER_WRAPPER_PATTERN = new RegExp(
   ]
     .map(pattern => pattern.source)
     .join('|')})`,
+  'i',
 );
 const REDIRECT_PARAMETER_PATTERN =
   /^(?:a|u|q|r|to|go|goto|url|uri|uddg|link|adurl|next|dest|destination|target|continue|re(?:dir|turn)\w*)$/i;
@@ -50,7 +51,7 @@ function findParameter(
 
 /** Proofpoint URL Defense v2 writes `-` for `%` and `_` for `/`. */
 function decodeProofpointParameter(url: ParsedUrl): string | null {
-  const encoded = findParameter(url, name => name === 'u');
+  const encoded = findParameter(url, name => name.toLowerCase() === 'u');
   return encoded && decodePercentText(encoded.replace(/-/g, '%').replace(/_/g, '/'));
 }
 
@@ -61,7 +62,7 @@ function decodeTranslateHost(label: string): string {
 
 /** Returns the destination of wrappers that do not carry it as a plain query parameter. */
 function decodeEmbeddedDestination(url: ParsedUrl, location: string): string | null {
-  if (location.startsWith('urldefense.proofpoint.com/v2/')) {
+  if (location.toLowerCase().startsWith('urldefense.proofpoint.com/v2/')) {
     return decodeProofpointParameter(url);
   }
   const translateLabel = /^([a-z0-9-]+)\.translate\.goog$/.exec(url.host)?.[1];
@@ -69,10 +70,10 @@ function decodeEmbeddedDestination(url: ParsedUrl, location: string): string | n
     return decodeTranslateHost(translateLabel) + url.path;
   }
   const pathMatch =
-    /^urldefense\.(?:com|us)\/v3\/__(.+?)(?:__;|$)/.exec(location) ??
-    /^google\.(?:com?\.)?[a-z]{2,3}\/amp\/(?:s\/)?(.+)/.exec(location) ??
-    /^[a-z0-9-]+\.cdn\.ampproject\.org\/[cv]\/(?:s\/)?(.+)/.exec(location) ??
-    /^[a-z0-9.-]+\.awstrack\.me\/L0\/(.+)/.exec(location);
+    /^urldefense\.(?:com|us)\/v3\/__(.+?)(?:__;|$)/i.exec(location) ??
+    /^google\.(?:com?\.)?[a-z]{2,3}\/amp\/(?:s\/)?(.+)/i.exec(location) ??
+    /^[a-z0-9-]+\.cdn\.ampproject\.org\/[cv]\/(?:s\/)?(.+)/i.exec(location) ??
+    /^[a-z0-9.-]+\.awstrack\.me\/L0\/(.+)/i.exec(location);
   return pathMatch?.[1] ?? null;
 }
 
