@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {getRunParameters} from '../../../dev/testing/properties';
 import {analyzeLink} from '../analyzeLink';
 import type {ParsedUrl} from '../url';
 
@@ -128,7 +129,7 @@ it('gives a reason for every risk and never throws', () => {
       );
     },
   );
-  fc.assert(property, {seed: 1, numRuns: 500});
+  fc.assert(property, getRunParameters(500));
 });
 
 it('does not name a brand as the owner when its link forwards to a stranger', () => {

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {getRunParameters} from '../../../dev/testing/properties';
 import {defangLinks} from '../defangLinks';
 import {extractLinks} from '../extractLinks';
 
@@ -115,7 +116,7 @@ it('returns ordered ranges that do not overlap, for any text', () => {
     const bounds = extractLinks(text).flatMap(link => [link.start, link.end]);
     expect([0, ...bounds, text.length]).toEqual([0, ...bounds, text.length].sort((a, b) => a - b));
   });
-  fc.assert(property, {seed: 1, numRuns: 2000});
+  fc.assert(property, getRunParameters(2000));
 });
 
 it('makes every link in a text untappable', () => {

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {getRunParameters} from '../../../dev/testing/properties';
 import {formatCanonicalUrl, parseUrl} from '../url';
 
 function canonicalize(input: string) {
@@ -51,5 +52,5 @@ it('leaves a canonical URL unchanged', () => {
     fc.pre(canonicalUrl !== null && !/%3f|%5c/i.test(input));
     expect(canonicalize(canonicalUrl!)).toBe(canonicalUrl);
   });
-  fc.assert(property, {seed: 1});
+  fc.assert(property, getRunParameters());
 });
