@@ -1,9 +1,10 @@
 import {cleanLinkText} from './cleanText';
+import {findExecutableFile} from './downloads';
 import {isInternetName, splitHost} from './host';
 import {isIpAddress} from './ipAddress';
 import {parseUrl} from './url';
 import {parseWordSet} from './wordSet';
-import {hasAccidentalSuffix, isHostSplitMidWord} from './wrappedHost';
+import {hasAccidentalSuffix, isHostSplitMidWord, isUnspacedContinuation} from './wrappedHost';
 
 export interface ExtractedLink {
   /** The link with obfuscation, line breaks and trailing punctuation removed. */
@@ -126,17 +127,16 @@ function isWrappedLink(
     return true;
   }
   if (hasCompleteHost(head)) {
+    const isLinkText =
+      URL_PUNCTUATION_PATTERN.test(trimmedTail) ||
+      (isUnspacedContinuation(trimmedTail, hasProse) && findExecutableFile(previousLine) === null);
     return (
-      (URL_PUNCTUATION_PATTERN.test(trimmedTail) && !hasCompleteHost(trimmedTail)) ||
+      (isLinkText && !hasCompleteHost(trimmedTail)) ||
       (!isInPath && hasAccidentalSuffix(head, trimmedTail))
     );
   }
   const isExplicit = SCHEME_PATTERN.test(head) || /^www\./i.test(head) || tail.startsWith('.');
-  return (
-    isExplicit ||
-    (head.endsWith('.') && /^[a-z]{2,6}\//.test(tail)) ||
-    isHostSplitMidWord(head, tail, hasProse)
-  );
+  return isExplicit || isHostSplitMidWord(head, tail, hasProse);
 }
 
 /** Reads the link candidate that `match` starts, following it over line breaks. */

@@ -4,6 +4,10 @@ import {LURE_WORDS} from './lureWords';
 /** Shorter terms span a line break by chance: "toll" in "go to\nlloydsbank.com". */
 const MIN_SPLIT_TERM_LENGTH = 5;
 const SEPARATOR_PATTERN = /[.-]/;
+const CAPITALIZED_WORD_PATTERN = /[A-Z][a-z]/;
+/** A dot inside a word, other than in an abbreviation or a price: "auth.r", but not "p.m". */
+const INNER_DOT_PATTERN = /[a-z][a-z0-9-]{2}\.[a-z0-9]/i;
+const BARE_SUFFIX_PATTERN = /^(?:(?:com|net|org)\b|co\.[a-z]{2}\b|[a-z]{2,6}\/)/i;
 
 const BRAND_TOKENS = BRANDS.flatMap(brand => brand.tokens);
 const DISTINCTIVE_TOKENS = new Set(BRAND_TOKENS.filter(token => !isAmbiguousToken(token)));
@@ -20,19 +24,27 @@ function splitsKnownTerm(head: string, tail: string): boolean {
   );
 }
 
+/** In text without spaces, every `line` but a capitalized word ("Thanks") is part of an address. */
+export function isUnspacedContinuation(line: string, hasProse: boolean): boolean {
+  return !hasProse && !CAPITALIZED_WORD_PATTERN.test(line);
+}
+
 /**
  * Decides whether `head`, which ends a line and has no scheme, is the start of the host that `tail`
  * completes, rather than the last word of a sentence. `hasProse` is false for text without spaces.
  */
 export function isHostSplitMidWord(head: string, tail: string, hasProse: boolean): boolean {
   // A name above its own link is a caption: "T-Mobile\nt-mobile.com".
-  if (head.includes('@') || tail.toLowerCase().startsWith(head.toLowerCase())) {
+  const isCaption = head.length > 2 && tail.toLowerCase().startsWith(head.toLowerCase());
+  if (head.includes('@') || isCaption) {
     return false;
   }
   const leadingWords = head.toLowerCase().split(SEPARATOR_PATTERN).slice(0, -1);
   return (
-    (!hasProse && leadingWords.length > 0 && !/[A-Z][a-z]/.test(head)) ||
-    (!head.endsWith('.') && leadingWords.some(word => DISTINCTIVE_TOKENS.has(word))) ||
+    isUnspacedContinuation(head, hasProse) ||
+    (head.endsWith('.')
+      ? BARE_SUFFIX_PATTERN.test(tail)
+      : INNER_DOT_PATTERN.test(head) || leadingWords.some(word => DISTINCTIVE_TOKENS.has(word))) ||
     splitsKnownTerm(head, tail)
   );
 }
