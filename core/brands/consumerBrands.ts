@@ -30,7 +30,7 @@ Discord | discord | discord.com discord.gg discordapp.com discordapp.net
 const RETAILERS = `
 Amazon | amazon | amazon.com amazon.co.uk amazon.ca amazon.com.au amazon.de amazon.fr amazon.it amazon.es amazon.in amazon.co.jp amazon.com.br amazon.com.mx amazon.dev a.co amzn.to amzn.eu primevideo.com media-amazon.com payments-amazon.com amazonpay.com
 eBay | ebay | ebay.com ebay.co.uk ebay.ca ebay.com.au ebay.de ebay.fr ebay.it ebay.us
-Walmart | walmart | walmart.com walmart.ca
+Walmart | walmart | walmart.com walmart.ca w-mt.co
 Costco | costco | costco.com costco.ca costco.co.uk costco.com.au
 Best Buy | bestbuy geeksquad | bestbuy.com bestbuy.ca geeksquad.com
 The Home Depot | homedepot | homedepot.com homedepot.ca
@@ -48,7 +48,7 @@ Vinted | vinted | vinted.com vinted.co.uk vinted.fr
 const TELECOM_OPERATORS = `
 AT&T | att | att.com att.net currently.com
 Verizon | verizon | verizon.com verizonwireless.com verizon.net vzw.com
-T-Mobile | tmobile | t-mobile.com tmobile.com t-mobilemoney.com
+T-Mobile | tmobile | t-mobile.com tmobile.com t-mobilemoney.com t-mo.co
 Xfinity | xfinity comcast | xfinity.com comcast.com comcast.net
 Spectrum | spectrum | spectrum.com spectrum.net
 Cox | cox | cox.com cox.net

@@ -44,6 +44,8 @@ function buildTables(): TokenTables {
   const tokens = BRANDS.flatMap(brand => brand.tokens);
   const tokensBySkeleton = new Map(
     tokens
+      // The skeleton of a leading number is an unrelated word: 53bank and sebank.
+      .filter(token => !/^\d/.test(token))
       .map(token => [getSkeleton(token), token] as const)
       .filter(([skeleton]) => skeleton.length >= MIN_SKELETON_LENGTH),
   );

@@ -44,12 +44,12 @@ function getReplacement(match: RegExpExecArray, source: string): string {
 
 /** Undoes `hxxp`, `[.]`, full-width forms and invisible characters. */
 export function cleanLinkText(source: string): CleanText {
-  const pieces: string[] = [];
+  const segments: string[] = [];
   const offsets: number[] = [];
   let sourceIndex = 0;
 
   function copyUntil(endIndex: number): void {
-    pieces.push(source.slice(sourceIndex, endIndex));
+    segments.push(source.slice(sourceIndex, endIndex));
     while (sourceIndex < endIndex) {
       offsets.push(sourceIndex++);
     }
@@ -58,11 +58,11 @@ export function cleanLinkText(source: string): CleanText {
   for (const match of source.matchAll(OBFUSCATION_PATTERN)) {
     copyUntil(match.index);
     const replacement = getReplacement(match, source);
-    pieces.push(replacement);
+    segments.push(replacement);
     offsets.push(...Array.from({length: replacement.length}, () => match.index));
     sourceIndex += match[0].length;
   }
   copyUntil(source.length);
   offsets.push(source.length);
-  return {text: pieces.join(''), offsets};
+  return {text: segments.join(''), offsets};
 }

@@ -133,7 +133,7 @@ export function isUserContentHost(host: string): boolean {
   return USER_CONTENT_HOSTS.has(removeWwwPrefix(host));
 }
 
-/** True when the owner of `host` does not vouch for the page: a user-content host or domain. */
+/** True when the owner of `host` does not control the page: a user-content host or domain. */
 export function servesUserContent(host: string): boolean {
   return isUserContentHost(host) || USER_CONTENT_DOMAINS.has(getRegistrableDomain(host));
 }

@@ -33,7 +33,8 @@ export interface LinkAssessment {
 }
 
 /** The paths of mailing services' click counters, which senders run under their own domains. */
-const CLICK_PATH_PATTERN = /^\/(?:(?:ls|wf|uni\/ls|track)\/click|e3t\/|ss\/c\/|f\/a\/|CL0\/|\?qs=)/i;
+const CLICK_PATH_PATTERN =
+  /^\/(?:(?:ls|wf|uni\/ls|track)\/click|e3t\/|ss\/c\/|f\/a\/|CL0\/|\?qs=)/i;
 
 function describeImitation(imitation: BrandImitation, domain: string): LinkReason {
   const {brand, type} = imitation;
@@ -88,17 +89,17 @@ function findAuthorityFindings(url: ParsedUrl, host: string): LinkFinding[] {
 
 function findPathFindings(url: ParsedUrl, evidence: LinkEvidence): LinkFinding[] {
   const findings: LinkFinding[] = [];
-  const isVouchedFor = evidence.isWellKnown && !evidence.servesUserContent;
+  const isTrustedHost = evidence.isWellKnown && !evidence.servesUserContent;
   const file = findExecutableFile(url.path);
   if (file?.hasDoubleExtension) {
     findings.push({reason: {code: 'double_extension', extension: file.extension}, risk: 'high'});
   } else if (file !== null) {
-    const risk = isVouchedFor ? 'low' : evidence.isWellKnown ? 'medium' : 'high';
+    const risk = isTrustedHost ? 'low' : evidence.isWellKnown ? 'medium' : 'high';
     findings.push({reason: {code: 'executable_download', extension: file.extension}, risk});
   }
   const {brandMatch} = evidence.path;
   const brand = brandMatch?.type === 'word' ? findBrandByName(brandMatch.token) : null;
-  if (brand !== null && !isVouchedFor && brand !== evidence.host.imitation?.brand) {
+  if (brand !== null && !isTrustedHost && brand !== evidence.host.imitation?.brand) {
     findings.push({reason: {code: 'brand_in_path', brand}, risk: 'none'});
   }
   return findings;

@@ -47,7 +47,7 @@ export interface LinkVerdict {
   category: BlockCategory | null;
   /** The most important first. Empty when `risk` is none. */
   reasons: LinkReason[];
-  /** The brand that operates the destination and vouches for its content. */
+  /** The brand that operates the destination and controls its content. */
   officialBrand: Brand | null;
 }
 

@@ -12,9 +12,11 @@ function getInitialState(namespace: number): number {
 
 /** Hashes `text` with FNV-1a. Equal texts in different `namespace`s are different features. */
 export function hashFeature(text: string, namespace: number): number {
+  const {imul} = Math;
+  const textLength = text.length;
   let state = getInitialState(namespace);
-  for (let index = 0; index < text.length; index++) {
-    state = Math.imul(state ^ text.charCodeAt(index), FNV_PRIME);
+  for (let index = 0; index < textLength; index++) {
+    state = imul(state ^ text.charCodeAt(index), FNV_PRIME);
   }
   return finalizeHash(state);
 }

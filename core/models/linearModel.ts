@@ -24,6 +24,31 @@ export function sumWeights(model: LinearModel, hashes: ArrayLike<number>): numbe
   return (codeSum - ZERO_WEIGHT_CODE * hashCount) * model.scale;
 }
 
+export interface WeightSummary {
+  sum: number;
+  /** At most 0. */
+  min: number;
+  /** At least 0. */
+  max: number;
+}
+
+/** `sumWeights` with the extreme weights, which show one strong feature among neutral ones. */
+export function summarizeWeights(model: LinearModel, hashes: ArrayLike<number>): WeightSummary {
+  const {weights, scale} = model;
+  const bucketCount = weights.length;
+  const hashCount = hashes.length;
+  let sum = 0;
+  let min = 0;
+  let max = 0;
+  for (let index = 0; index < hashCount; index++) {
+    const level = weights.charCodeAt(hashes[index]! % bucketCount) - ZERO_WEIGHT_CODE;
+    sum += level;
+    min = level < min ? level : min;
+    max = level > max ? level : max;
+  }
+  return {sum: sum * scale, min: min * scale, max: max * scale};
+}
+
 /** The value of each of `hashCount` features, which gives the feature vector unit length. */
 export function getFeatureValue(hashCount: number): number {
   return 1 / Math.sqrt(Math.max(1, hashCount));

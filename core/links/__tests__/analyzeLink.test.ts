@@ -23,6 +23,8 @@ it.each([
   ['http://203.0.113.9/', 'ip_host'],
   ['http://0xcb007109/', 'ip_host'],
   ['https://gаrden.test/', 'homoglyphs'],
+  ['https://wellsfargo.ru/', 'brand_name'],
+  ['https://medicare-newcard.org/', 'brand_name'],
   ['https://netflix-billing.pages.dev/', 'free_hosting'],
   ['https://github.com/a/b/releases/download/v1/setup.exe', 'executable_download'],
 ])('warns about %s for %s', (url, code) => {
@@ -60,7 +62,7 @@ it.each([
   ['https://www.paypal.com/signin', 'PayPal'],
   ['https://sites.google.com/view/recipes', undefined],
   ['https://storage.googleapis.com/bucket/page', undefined],
-])('names the brand that vouches for %s', (url, expectedName) => {
+])('names the brand that controls %s', (url, expectedName) => {
   expect(analyzeLink(url)?.officialBrand?.name).toBe(expectedName);
 });
 
@@ -132,10 +134,29 @@ it('gives a reason for every risk and never throws', () => {
   fc.assert(property, getRunParameters(500));
 });
 
-it('does not name a brand as the owner when its link forwards to a stranger', () => {
+it('does not name a brand as the owner when its link forwards to a third party', () => {
   const verdict = analyzeLink('https://www.paypal.com/out?redirect=https://garden.test/');
 
   expect(verdict?.officialBrand).toBeNull();
+});
+
+it.each(['rbconlinebanking.com', 'rogers-security.com'])(
+  'warns about the plausible business name %s without calling it a scam',
+  url => {
+    expect(analyzeLink(url)?.risk).toBe('medium');
+  },
+);
+
+it.each([
+  'https://maplestreetbakery.com/aB3x/Qz9k.php?utm_source=mail',
+  'https://news.maplestreetbakery.com/ls/click?upn=abc',
+  'https://www.google.com/url?q=https://hsbc-verify.test/a',
+  'https://www.google.com/amp/s/hsbc-verify.test/a',
+  'https://urldefense.proofpoint.com/v2/url?u=https-3A__hsbc-2Dverify.test_a&d=Dw',
+])('gives %s the same verdict in capitals', url => {
+  const {risk, reasons} = analyzeLink(url);
+
+  expect(analyzeLink(url.toUpperCase())).toMatchObject({risk, reasons});
 });
 
 it('ignores campaign parameters', () => {

@@ -49,9 +49,25 @@ it.each([
   'auth.anzrewards.com',
   'santandercards.co.uk',
   'macquariebank.com.au',
+  'lloydscardnet.com',
+  'rbconlinebanking.com',
 ])('lets the bank product domain %s pass', host => {
   expect(classifyHost(host)).toBeNull();
 });
+
+it.each(['rogers-security.com', 'shawlimited.co.uk', 'cox-recovery.com'])(
+  'lets %s pass, which a namesake of the brand may own',
+  host => {
+    expect(classifyHost(host)).toBeNull();
+  },
+);
+
+it.each(['rogers-security.top', 'rogers-security-login.com', 'paypal-security.com'])(
+  'blocks %s, which only resembles the name of a namesake',
+  host => {
+    expect(classifyHost(host)).toBe('phishing');
+  },
+);
 
 it.each(['rbc-rewards.com', 'rbcrewards.top', 'rbcrewards.com.evil-login.top'])(
   'blocks %s, which only resembles a bank product domain',

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {getRunParameters} from '../../../dev/testing/properties';
 import {formatCanonicalUrl, parseUrl} from '../url';
 
-function canonicalize(input: string) {
+function canonicalizeUrl(input: string) {
   const url = parseUrl(input);
   return url && formatCanonicalUrl(url);
 }
@@ -24,7 +24,7 @@ it.each([
   ['HTTPS://user:secret@Example.com:8443/é', 'https://example.com/%C3%A9'],
   ['example.com:8080/a', 'http://example.com/a'],
 ])('canonicalizes %s', (input, expected) => {
-  expect(canonicalize(input)).toBe(expected);
+  expect(canonicalizeUrl(input)).toBe(expected);
 });
 
 it.each([
@@ -48,9 +48,9 @@ it.each(['javascript:alert(1)', 'mailto:a@example.com', 'https://', 'https://a.t
 
 it('leaves a canonical URL unchanged', () => {
   const property = fc.property(fc.webUrl({withQueryParameters: true}), input => {
-    const canonicalUrl = canonicalize(input);
+    const canonicalUrl = canonicalizeUrl(input);
     fc.pre(canonicalUrl !== null && !/%3f|%5c/i.test(input));
-    expect(canonicalize(canonicalUrl!)).toBe(canonicalUrl);
+    expect(canonicalizeUrl(canonicalUrl!)).toBe(canonicalUrl);
   });
   fc.assert(property, getRunParameters());
 });

@@ -6,6 +6,7 @@ export const NAMESPACES = {
   subdomain: 4,
   path: 5,
   pathStructure: 6,
-  /** This value and the following ones. */
-  firstDescription: 7,
+  /** Each of these starts a range with one namespace per description. */
+  firstMainDescription: 100,
+  firstDetailDescription: 200,
 } as const;

@@ -3,42 +3,33 @@ import {hashCharacterNgrams, hashFeature} from '../../models/featureHashing';
 import {countLureWords, type LureWordCounts} from '../lureWords';
 import type {ParsedUrl} from '../url';
 import {measureSurprisal} from './characterModel';
+import {coarsenShape, countMatches, getShape, measureLongestMatch} from './nameShape';
 import {NAMESPACES} from './namespaces';
 
 export interface PathEvidence extends LureWordCounts {
-  /** The start of the path, query and fragment, without the leading slash. */
+  /** The start of the path, query and fragment, in lower case and without the leading slash. */
   text: string;
   path: string;
   brandMatch: TokenMatch | null;
 }
 
 const MAX_TEXT_LENGTH = 200;
-const PATH_NGRAMS = {minLength: 3, maxLength: 5};
+const PATH_NGRAMS = {minLength: 3, maxLength: 4};
+const MAX_SHAPE_LENGTH = 8;
+const STATIC_FILE_PATTERN = /\.(?:csv|docx?|gif|jpe?g|json|pdf|png|svg|txt|xlsx?|xml)$/;
+const YEAR_PATTERN = /(?:^|[^a-z0-9])(?:19|20)\d\d(?![a-z])/;
 
 /** Campaign parameters, which any link in an email or an advertisement can carry. */
 const TRACKING_PARAMETER_PATTERN =
-  /^(?:utm_\w+|[a-z]{1,3}clid|mc_[ce]id|_hs\w+|_g[al]|mkt_tok|igsh\w*|srsltid|gad_\w+|[gw]braid|mibextid|si)=/;
+  /^(?:utm_\w+|[a-z]{1,3}clid|mc_[ce]id|_hs\w+|_g[al]|mkt_tok|igsh\w*|srsltid|gad_\w+|[gw]braid|mibextid|si)=/i;
 
 export function collectPathEvidence(url: ParsedUrl): PathEvidence {
   const parameters = url.query?.split('&').filter(pair => !TRACKING_PARAMETER_PATTERN.test(pair));
   const query = parameters?.length ? `?${parameters.join('&')}` : '';
   const fragment = url.fragment ? `#${url.fragment}` : '';
-  const text = (url.path + query + fragment).slice(1, MAX_TEXT_LENGTH);
-  const path = url.path.slice(1, MAX_TEXT_LENGTH);
-  return {
-    text,
-    path,
-    brandMatch: findBrandToken(path.toLowerCase()),
-    ...countLureWords(text.toLowerCase()),
-  };
-}
-
-function getShape(segment: string): string {
-  return segment
-    .replace(/[a-z]+/g, 'a')
-    .replace(/[A-Z]+/g, 'A')
-    .replace(/\d+/g, '0')
-    .slice(0, 8);
+  const text = (url.path + query + fragment).slice(1, MAX_TEXT_LENGTH).toLowerCase();
+  const path = url.path.slice(1, MAX_TEXT_LENGTH).toLowerCase();
+  return {text, path, brandMatch: findBrandToken(path), ...countLureWords(text)};
 }
 
 export function hashPath({text, path}: PathEvidence): number[] {
@@ -46,23 +37,25 @@ export function hashPath({text, path}: PathEvidence): number[] {
     return [];
   }
   // A trailing slash tells the training sources apart, not phishing from benign pages.
-  const lowerText = text.toLowerCase().replace(/\/$/, '');
+  const trimmedText = text.replace(/\/$/, '');
   const segments = path.split('/').filter(Boolean);
-  const words = lowerText.split(/[^a-z0-9]+/).filter(Boolean);
-  const structure = [
+  const shapes = segments.map(segment =>
+    coarsenShape(getShape(segment)).slice(0, MAX_SHAPE_LENGTH),
+  );
+  const words = trimmedText.split(/[^a-z0-9]+/).filter(Boolean);
+  const structure = new Set([
     `depth ${segments.length}`,
-    `first ${segments[0]?.toLowerCase()}`,
-    `last ${segments[segments.length - 1]?.toLowerCase()}`,
-    `shapes ${segments.map(getShape).join('/')}`,
-    ...segments.map(segment => `shape ${getShape(segment)} ${Math.min(segment.length, 41)}`),
+    `first ${segments[0]}`,
+    `last ${segments[segments.length - 1]}`,
+    `shapes ${shapes.join('/')}`,
+    ...segments.map((segment, index) => `shape ${shapes[index]} ${Math.min(segment.length, 41)}`),
     ...words.map(word => `word ${word}`),
-  ];
-  return [
-    ...new Set([
-      ...hashCharacterNgrams(`/${lowerText.replace(/\d/g, '0')}/`, PATH_NGRAMS, NAMESPACES.path),
-      ...structure.map(feature => hashFeature(feature, NAMESPACES.pathStructure)),
-    ]),
-  ];
+  ]);
+  const structureHashes = [...structure].map(text => hashFeature(text, NAMESPACES.pathStructure));
+  const ngramText = `/${trimmedText.replace(/\d/g, '0')}/`;
+  const ngramHashes = new Set(hashCharacterNgrams(ngramText, PATH_NGRAMS, NAMESPACES.path));
+  // As in `hashHost`, words and shapes count twice.
+  return [...ngramHashes, ...structureHashes, ...structureHashes];
 }
 
 export function getPathFeatures(
@@ -74,11 +67,21 @@ export function getPathFeatures(
   return {
     pathLength: Math.min(path.length, 89),
     pathDepth: Math.min(segments.length, 10),
-    hasQuery: Number(text.length > path.length),
+    firstSegmentLength: Math.min(segments[0]?.length ?? 0, 89),
+    lastSegmentLength: Math.min(segments[segments.length - 1]?.length ?? 0, 89),
+    queryLength: Math.min(text.length - path.length, 89),
+    parameterCount: Math.min(countMatches(text, /=/g), 10),
+    longestTokenLength: Math.min(measureLongestMatch(text, /[a-z0-9]+/g), 89),
+    pathDigitCount: Math.min(countMatches(path, /\d/g), 40),
+    letterDigitPairCount: Math.min(countMatches(text, /[a-z]\d/g), 20),
+    hasYear: Number(YEAR_PATTERN.test(path)),
+    isStaticFile: Number(STATIC_FILE_PATTERN.test(path)),
+    isPhpPage: Number(path.endsWith('.php')),
+    isHtmlPage: Number(/\.html?$/.test(path)),
     pathBrandStrength: getMatchStrength(evidence.brandMatch),
     pathActionWordCount: evidence.actionWordCount,
     pathServiceWordCount: evidence.serviceWordCount,
-    pathSurprisal: measureSurprisal(trigramCosts, path.toLowerCase()),
+    pathSurprisal: measureSurprisal(trigramCosts, path),
     pathSeparatorCount: Math.min(path.split(/[-_]/).length, 10),
   };
 }

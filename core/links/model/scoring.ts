@@ -1,15 +1,13 @@
 import type {BloomFilter} from '../../models/bloomFilter';
-import {scoreLinearModel, type LinearModel} from '../../models/linearModel';
-import type {TreeEnsemble} from '../../models/treeEnsemble';
 import {
-  getHostFeatures,
-  hashHost,
-  hashSubdomainApart,
-  listHostHashes,
-  type HostEvidence,
-  type HostHashes,
-  type HostScorers,
-} from './hostFeatures';
+  getFeatureValue,
+  scoreLinearModel,
+  summarizeWeights,
+  type LinearModel,
+} from '../../models/linearModel';
+import type {TreeEnsemble} from '../../models/treeEnsemble';
+import {getHostFeatures, type HostEvidence, type HostScorers} from './hostFeatures';
+import {hashHost, hashSubdomainNgrams, listHostHashes, type HostHashes} from './hostHashes';
 import {getPathFeatures, hashPath, type PathEvidence} from './pathFeatures';
 
 /** The inputs of a tree ensemble, in key order. */
@@ -52,7 +50,7 @@ interface LinkHashes {
 export function hashLink(evidence: Pick<LinkEvidence, 'host' | 'path'>): LinkHashes {
   const host = hashHost(evidence.host);
   const path = hashPath(evidence.path);
-  return {host, path, link: listHostHashes(host).concat(hashSubdomainApart(evidence.host), path)};
+  return {host, path, link: listHostHashes(host).concat(hashSubdomainNgrams(evidence.host), path)};
 }
 
 /** The link features start with the host features, so both ensembles can read them. */
@@ -62,10 +60,13 @@ export function getLinkFeatures(
   evidence: LinkEvidence,
 ): Features {
   const hashes = hashLink(evidence);
+  const pathWeights = summarizeWeights(linkScorers.path, hashes.path);
   return {
     ...getHostFeatures(hostScorers, evidence.host, hashes.host),
     ...getPathFeatures(hostScorers.trigramCosts, evidence.path),
-    pathScore: hashes.path.length === 0 ? 0 : scoreLinearModel(linkScorers.path, hashes.path),
+    pathScore: pathWeights.sum * getFeatureValue(hashes.path.length),
+    minPathWeight: pathWeights.min,
+    maxPathWeight: pathWeights.max,
     linkScore: scoreLinearModel(linkScorers.link, hashes.link),
     isWellKnown: Number(evidence.isWellKnown),
   };

@@ -1,5 +1,6 @@
 import {createBloomFilter, hasBloomFilterKey} from '../bloomFilter';
 import {hashCharacterNgrams, hashFeature} from '../featureHashing';
+import {summarizeWeights, ZERO_WEIGHT_CODE} from '../linearModel';
 
 const createKeys = (prefix: string) =>
   Array.from({length: 5000}, (_, index) => `${prefix}${index}.com`);
@@ -15,6 +16,16 @@ describe('Bloom filter', () => {
     expect(createKeys('other').filter(key => hasBloomFilterKey(filter, key)).length).toBeLessThan(
       25,
     );
+  });
+});
+
+it('summarizes the weights of the given hashes', () => {
+  const weights = String.fromCharCode(...[-2, 3, 1, 9].map(level => ZERO_WEIGHT_CODE + level));
+
+  expect(summarizeWeights({weights, scale: 0.5, bias: 0}, [0, 1, 6])).toEqual({
+    sum: 1,
+    min: -1,
+    max: 1.5,
   });
 });
 

@@ -15,9 +15,14 @@ const MESSAGE_PATH_TEMPLATES = `
   /receipts/* /invoices/*/pay /tickets/* /events/register?id=* /rsvp/* /track?number=*
   /password/reset?token=* /verify-email?token=* /portal/messages/* /invite/* /share/* /review?ref=*
   /login /signin /my-account/ /account/login /members/login /pay-bill /index.php /contact.php
-`
-  .trim()
-  .split(/\s+/);
+`;
+/** Model-written paths that common site software serves. Phishing kits hide in its directories. */
+const SOFTWARE_PATH_TEMPLATES = `
+  /wp-login.php /wp-admin/ /wp-admin/admin-ajax.php /wp-admin/admin-ajax.php?action=* /wp-json/wp/v2/*
+  /wp-content/uploads/2024/05/*.pdf /wp-content/uploads/2023/11/*.jpg /files/*.pdf /images/*.jpg
+  /api/v1/* /viewtopic.php?t=* /news.php?id=* /cart.php /index.php?option=com_content&id=*
+`;
+const PATH_TEMPLATES = `${MESSAGE_PATH_TEMPLATES} ${SOFTWARE_PATH_TEMPLATES}`.trim().split(/\s+/);
 const TOKEN_ALPHABETS = [
   '0123456789',
   '0123456789abcdef',
@@ -61,7 +66,7 @@ export function createSmallSiteExamples(data: LinkData): LinkExample[] {
         moveToSite(url, sitesByFold[pathFoldIndex]!),
       ),
     ),
-    ...MESSAGE_PATH_TEMPLATES.flatMap(template =>
+    ...PATH_TEMPLATES.flatMap(template =>
       Array.from({length: TEMPLATE_COPY_COUNT}, () =>
         moveToSite(fillTemplate(template, random), sites),
       ),

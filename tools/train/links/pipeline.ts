@@ -1,4 +1,4 @@
-import type {LinkModels} from '@porchlight/core/links/judgeLink';
+import type {LinkModels} from '@porchlight/core/links/getLinkVerdict';
 import type {Risk} from '@porchlight/core/schemas/risk';
 import {findThreshold} from '../metrics';
 import {AUGMENTED_SOURCE, createSmallSiteExamples} from './augmentation';
@@ -15,11 +15,14 @@ import {
 } from './stacking';
 import {createRankingFilter} from './wellKnownFilter';
 
-/** The cross-validated false-positive rates at which the thresholds are set. */
-const CALIBRATION_RATES = {block: 0.00038, high: 0.0011, medium: 0.0105, low: 0.02};
+/**
+ * The cross-validated false-positive rates at which the thresholds are set. The final models train
+ * on more rows than those of the cross-validation, so their rates are usually lower.
+ */
+const CALIBRATION_RATES = {block: 0.00048, high: 0.0012, medium: 0.0105, low: 0.02};
 /** The host trees run on every unknown DNS name, so they are few. */
-const HOST_TREES: TreeShape = {treeCount: 45, depth: 6, learningRate: 0.18};
-const LINK_TREES: TreeShape = {treeCount: 120, depth: 6, learningRate: 0.08};
+const HOST_TREES: TreeShape = {treeCount: 60, depth: 5, learningRate: 0.16};
+const LINK_TREES: TreeShape = {treeCount: 180, depth: 6, learningRate: 0.08};
 
 /** Returns a function that sets a threshold on scores from trees that never saw the example. */
 function createCalibrator(data: StackedData, shape: TreeShape) {

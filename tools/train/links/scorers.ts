@@ -1,10 +1,6 @@
 import {removeWwwPrefix, splitHost} from '@porchlight/core/links/host';
-import {
-  collectHostEvidence,
-  hashHost,
-  listHostHashes,
-  type HostScorers,
-} from '@porchlight/core/links/model/hostFeatures';
+import {collectHostEvidence, type HostScorers} from '@porchlight/core/links/model/hostFeatures';
+import {hashHost, listHostHashes} from '@porchlight/core/links/model/hostHashes';
 import {collectPathEvidence} from '@porchlight/core/links/model/pathFeatures';
 import {hashLink, type LinkScorers} from '@porchlight/core/links/model/scoring';
 import {isWellKnownIn} from '@porchlight/core/links/wellKnownDomains';
@@ -17,15 +13,23 @@ import {trainTrigramCosts} from './trigramCosts';
 
 const REGRESSION = {epochCount: 3, l2Penalty: 0, initialAccumulator: 0.01, seed: 1};
 const REGRESSIONS = {
-  host: {...REGRESSION, bucketCount: 430_007, learningRate: 0.35},
+  host: {...REGRESSION, bucketCount: 419_999, learningRate: 0.35, initialAccumulator: 0.003},
   suffix: {...REGRESSION, bucketCount: 20_011, learningRate: 0.35, initialAccumulator: 1},
   path: {...REGRESSION, bucketCount: 160_001, learningRate: 0.5},
-  link: {...REGRESSION, bucketCount: 200_003, learningRate: 0.5},
+  link: {...REGRESSION, bucketCount: 240_007, learningRate: 0.5},
 };
-/** A phishing page under a path is often on a hacked site, whose name is innocent. */
+/** A phishing page under a path is often on a hacked site, whose name is benign. */
 const HACKED_HOST_WEIGHT = 0.5;
 
 type ScorerName = keyof typeof REGRESSIONS;
+
+/** The thresholds lie in the tail of the benign scores, so benign examples weigh more. */
+const PHISHING_WEIGHTS: Record<ScorerName, number> = {
+  host: 1 / 6,
+  suffix: 1,
+  path: 1 / 3,
+  link: 1 / 3,
+};
 
 export interface Scorers {
   host: HostScorers;
@@ -51,7 +55,7 @@ function hashExamples(data: LinkData, wellKnownDomains: BloomFilter) {
       hashes: new Int32Array(hashes),
       isPositive: example.isPositive,
       foldIndex,
-      weight,
+      weight: example.isPositive ? weight * PHISHING_WEIGHTS[name] : weight,
     });
   }
 

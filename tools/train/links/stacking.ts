@@ -39,6 +39,8 @@ type Assess = (wellKnownDomains: BloomFilter, scorers: Scorers, example: LinkExa
 /** The score never falls as one of these grows. */
 const INCREASING_FEATURE_PATTERN = /^(?:(?:host|path|link|suffix)Score|.*[aA]ctionWordCount)$/;
 const BOOSTING = {l2Penalty: 10, minLeafHessian: 5, sampleRate: 0.5, seed: 1};
+/** The thresholds lie in the tail of the benign scores, so the trees fit that tail first. */
+const BENIGN_WEIGHT = 3;
 
 export const assessHostExample: Assess = (wellKnownDomains, scorers, {url}) => {
   const assessment = assessHost(wellKnownDomains, url.host);
@@ -74,7 +76,7 @@ export function stackExamples(
     return {
       features: Object.values(features),
       isPositive,
-      weight,
+      weight: isPositive ? weight : weight * BENIGN_WEIGHT,
       source,
       foldIndex,
       ruleRisk,

@@ -1,40 +1,12 @@
 import {classifyHostWithModel} from '@porchlight/core/links/hostRules';
-import {judgeLink} from '@porchlight/core/links/judgeLink';
+import {getLinkVerdict} from '@porchlight/core/links/getLinkVerdict';
 import {compareRisks, type Risk} from '@porchlight/core/schemas/risk';
 import {getFoldIndex} from '../dataset';
 import {trainBaseline} from '../links/baseline';
 import {readLinkData, type LinkData, type LinkExample} from '../links/examples';
 import {trainModels} from '../links/pipeline';
+import {PART_COUNT, VALIDATION_RUNS, type ValidationRun} from '../links/validationRuns';
 import {formatPercent, measureRates, measureRecallAt} from '../metrics';
-
-const PART_COUNT = 3;
-
-/** Each run tests on its own third of the campaigns, and trains without the listed sources. */
-const UNSEEN_SOURCES_BY_RUN: readonly (readonly string[])[] = [
-  [],
-  [
-    'tweetfeed',
-    'durablenapkin',
-    'majestic-tail',
-    'oxcgrt',
-    'kagi-bangs',
-    'justdeleteme',
-    'alltheplaces',
-    'simple-icons',
-  ],
-  [
-    'validin',
-    'phishdestroy',
-    'phishing-database-backlog',
-    'umbrella-tail',
-    'free-programming-books',
-    'hannousse',
-    'datenanfragen',
-    'kagi-smallweb',
-    'wikidata-official',
-    '2fa-directory',
-  ],
-];
 
 interface Prediction {
   example: LinkExample;
@@ -83,9 +55,10 @@ function printSummary(
   });
 }
 
-function runValidation(data: LinkData, unseenSources: readonly string[], partIndex: number): void {
+function runValidation(data: LinkData, run: ValidationRun, runIndex: number): void {
+  const {seed, partIndex, unseenSources} = run;
   const isTestRow = (row: LinkExample) =>
-    getFoldIndex(`test ${row.campaignKey}`, PART_COUNT) === partIndex;
+    getFoldIndex(`${seed} ${row.campaignKey}`, PART_COUNT) === partIndex;
   const isTrainingRow = (row: LinkExample) =>
     !isTestRow(row) && !unseenSources.includes(row.source);
   const training = {
@@ -98,7 +71,7 @@ function runValidation(data: LinkData, unseenSources: readonly string[], partInd
   const scoreHostBaseline = trainBaseline(training.hosts);
   const links = data.urls.filter(isTestRow).map(example => ({
     example,
-    risk: judgeLink(models, example.url, {}).risk,
+    risk: getLinkVerdict(models, example.url, {}).risk,
     baselineScore: scoreLinkBaseline(example),
   }));
   const hosts = data.hosts.filter(isTestRow).map((example): Prediction => ({
@@ -107,9 +80,7 @@ function runValidation(data: LinkData, unseenSources: readonly string[], partInd
     baselineScore: scoreHostBaseline(example),
   }));
 
-  console.log(
-    `\nRun ${partIndex + 1}, trained without: ${unseenSources.join(', ') || 'no source'}`,
-  );
+  console.log(`\nRun ${runIndex + 1}, trained without: ${unseenSources.join(', ') || 'no source'}`);
   printSummary('All sources', links, hosts, () => true);
   if (unseenSources.length > 0) {
     printSummary('Unseen sources only', links, hosts, row => unseenSources.includes(row.source));
@@ -126,7 +97,5 @@ function runValidation(data: LinkData, unseenSources: readonly string[], partInd
 /** Repeats the whole training, thresholds included, on parts of the data. It writes no file. */
 export function train(dataDirectory: string): void {
   const data = readLinkData(dataDirectory);
-  UNSEEN_SOURCES_BY_RUN.forEach((unseenSources, partIndex) =>
-    runValidation(data, unseenSources, partIndex),
-  );
+  VALIDATION_RUNS.forEach((run, runIndex) => runValidation(data, run, runIndex));
 }

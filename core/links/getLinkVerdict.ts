@@ -60,7 +60,11 @@ function getCategory(host: string, reasons: readonly LinkReason[]): BlockCategor
   return isBankImitation(host) ? 'fake_bank' : 'phishing';
 }
 
-function judgeHop(models: LinkModels, {url, role}: RedirectHop, options: LinkOptions): LinkVerdict {
+function getHopVerdict(
+  models: LinkModels,
+  {url, role}: RedirectHop,
+  options: LinkOptions,
+): LinkVerdict {
   const findings: LinkFinding[] = [];
   const listedCategory = options.lookupBlocklist?.(url) ?? null;
   if (listedCategory !== null) {
@@ -91,21 +95,25 @@ function judgeHop(models: LinkModels, {url, role}: RedirectHop, options: LinkOpt
   };
 }
 
-/** Judges `url` and each address that it forwards to, and returns the riskiest verdict. */
-export function judgeLink(models: LinkModels, url: ParsedUrl, options: LinkOptions): LinkVerdict {
+/** Analyzes `url` and each address that it forwards to, and returns the riskiest verdict. */
+export function getLinkVerdict(
+  models: LinkModels,
+  url: ParsedUrl,
+  options: LinkOptions,
+): LinkVerdict {
   const hops = listRedirectChain(url);
-  const verdicts = hops.map(hop => judgeHop(models, hop, options));
-  const riskiest = verdicts.reduce((worst, verdict) =>
-    compareRisks(verdict.risk, worst.risk) > 0 ? verdict : worst,
+  const verdicts = hops.map(hop => getHopVerdict(models, hop, options));
+  const highestRiskVerdict = verdicts.reduce((highest, verdict) =>
+    compareRisks(verdict.risk, highest.risk) > 0 ? verdict : highest,
   );
-  if (riskiest.risk !== 'none') {
+  if (highestRiskVerdict.risk !== 'none') {
     const redirect: LinkReason[] =
-      riskiest === verdicts[0] ? [] : [{code: 'redirect', host: riskiest.host}];
-    return {...riskiest, reasons: [...riskiest.reasons, ...redirect]};
+      highestRiskVerdict === verdicts[0] ? [] : [{code: 'redirect', host: highestRiskVerdict.host}];
+    return {...highestRiskVerdict, reasons: [...highestRiskVerdict.reasons, ...redirect]};
   }
   const pages = verdicts.filter((_, index) => hops[index]?.role !== 'wrapper');
-  const [firstPage = riskiest] = pages;
-  // A brand does not vouch for the stranger's site to which its open redirect leads.
-  const isVouchedFor = pages.every(page => page.officialBrand === firstPage.officialBrand);
-  return isVouchedFor ? firstPage : {...firstPage, officialBrand: null};
+  const [firstPage = highestRiskVerdict] = pages;
+  // A brand does not control the third-party site to which its open redirect leads.
+  const isOfficialOnEveryHop = pages.every(page => page.officialBrand === firstPage.officialBrand);
+  return isOfficialOnEveryHop ? firstPage : {...firstPage, officialBrand: null};
 }
