@@ -25,6 +25,8 @@ const START_PATTERN = new RegExp(
 /** White space, quotes, CJK punctuation, emoji, or the separator before another link. */
 const END_PATTERN =
   /[\s<>"`\u2018-\u201f\u2026\u2600-\u27bf\u3000-\u303f\ud83c-\ud83e]|\]\(|[,;|]https?:/gi;
+/** Every link has a dot or colon that ends no clause, or a character that may stand for one. */
+const LINK_HINT_PATTERN = /[.:](?! \S|$)|[[({\u0080-\uffff]/;
 const SCHEME_PATTERN = new RegExp(`^${SCHEME}+`, 'i');
 const AUTHORITY_END_PATTERN = /[/\\?#]/;
 const TEXT_AFTER_HOST_PATTERN = /[,;!|*)'(]|\.\./;
@@ -75,7 +77,7 @@ function isBareHostLink(candidate: string): boolean {
   }
   const lastLabel = candidate.slice(candidate.lastIndexOf('.') + 1);
   const startsSentence = /^(?!Com|Net|Org)[A-Z][a-z]/.test(lastLabel);
-  const isPlainWordPair = /^(?!www\.)(?:[a-z]+|\d+)(?:\.[a-z]+)+$/i.test(candidate);
+  const isPlainWordPair = /^(?!www\.)(?:[a-z]+|\d+(?:\.\d+)?)(?:\.[a-z]+)+$/i.test(candidate);
   return !isPlainWordPair || !(startsSentence || WORD_SUFFIXES.has(lastLabel.toLowerCase()));
 }
 
@@ -185,6 +187,9 @@ function isLink(url: string, hasProse: boolean): boolean {
  * without a scheme, defanged links and links that are wrapped over lines.
  */
 export function extractLinks(source: string): ExtractedLink[] {
+  if (!LINK_HINT_PATTERN.test(source)) {
+    return [];
+  }
   const {text, offsets} = cleanLinkText(source);
   const hasProse = /[ \t\u00a0]/.test(text.trim());
   const links: ExtractedLink[] = [];

@@ -84,6 +84,7 @@ it.each([
   'Write to ann.lee@example.com please',
   'I am home.Call me when you can',
   'ok.so what now',
+  'You paid 5000.00.Report it if this was not you',
   'Open report.pdf and notes.zip',
   'Version 1.2.3.4 is out',
   'and/or 24/7',
