@@ -22,7 +22,7 @@ import {recordScan} from '../src/email-security/recordScan';
 import {createFamily} from '../src/family/__tests__/fixtures';
 import {acceptInvitation, createInvitation} from '../src/family/invitations';
 import {handleAlertChange} from '../src/family/relativeEvents';
-import {sendQueuedNotice} from '../src/shared/notices';
+import {sendNotice, sendQueuedNotice} from '../src/shared/notices';
 import {createReportedFinding, readUserCollection} from './fixtures';
 
 jest.mock('firebase-functions/logger');
@@ -215,6 +215,20 @@ it('sends only the last of a deleted account’s queued notices', async () => {
   dependencies.clock.advance(1);
   failNextMail();
   await requestDeletion(dependencies, {userId: dependencies.enqueuedTasks[0].payload.user_id});
+
+  await runQueuedTasks();
+
+  expect(dependencies.sentMail).toMatchObject([{subject: 'Your Porchlight data is being deleted'}]);
+});
+
+it('drops a notice whose first attempt fails after the deletion request', async () => {
+  const {userId, email} = await prepareScenario(createTestUser);
+  jest.spyOn(dependencies.mailer, 'send').mockImplementationOnce(async () => {
+    dependencies.clock.advance(1);
+    await requestDeletion(dependencies, {userId});
+    throw new Error('Timeout');
+  });
+  await sendNotice(dependencies, {id: userId, email}, {subject: '', heading: '', paragraphs: []});
 
   await runQueuedTasks();
 

@@ -26,10 +26,12 @@ export async function sendNotice(
   user: Pick<User, 'id' | 'email'>,
   content: MailContent,
 ): Promise<boolean> {
+  // Read before the attempt, because deletion can be requested while the SMTP server times out.
+  const payload = {user_id: user.id, queued_at: clock.now(), content};
   try {
     await mailer.send({to: user.email, ...renderMail(content)}).catch((error: unknown) => {
       logger.warn('notice_deferred', {userId: user.id, code: getErrorCode(error)});
-      return tasks.enqueue(noticeQueue, {user_id: user.id, queued_at: clock.now(), content});
+      return tasks.enqueue(noticeQueue, payload);
     });
     return true;
   } catch (error) {
