@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {initializeApp} from 'firebase-admin/app';
 import {getFirestore, type Firestore} from 'firebase-admin/firestore';
 import type {SendMailOptions} from 'nodemailer';
 import {getDependencies, type Dependencies} from '../../functions/src/shared/dependencies';
@@ -22,8 +23,18 @@ export function isolateDatabase(): void {
 }
 
 /**
+ * Returns a client of the default database whose transactions really overlap. It suits handlers that
+ * never write a document that another has read, since the emulator resolves that only by a timeout.
+ */
+export function createConcurrentFirestore(): Firestore {
+  const firestore = getFirestore(initializeApp(undefined, randomUUID()));
+  retryClosedTransactions(firestore);
+  return firestore;
+}
+
+/**
  * For calling handlers in process: the emulators' Firestore and Auth, a clock that moves only when
- * told, and a mailer and task client that record what they are given.
+ * told, and a mailer and task client that record what they are given. Transactions run one at a time.
  */
 export function createTestDependencies(): TestDependencies {
   const {firestore} = getDependencies();

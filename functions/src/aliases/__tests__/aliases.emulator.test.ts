@@ -2,7 +2,10 @@ import {randomUUID} from 'node:crypto';
 import {createFictionalNumber} from '../../../../dev/aliases/settings';
 import {createTestAlias, createUserWithNumber, readAlias} from '../../../../dev/testing/aliases';
 import {createSignedInClient} from '../../../../dev/testing/clients';
-import {createTestDependencies} from '../../../../dev/testing/dependencies';
+import {
+  createConcurrentFirestore,
+  createTestDependencies,
+} from '../../../../dev/testing/dependencies';
 import {createTestUser} from '../../../../dev/testing/users';
 import {runCallable} from '../../../__tests__/runCallable';
 import {markAccountDeleted} from '../../account/deletion';
@@ -25,12 +28,14 @@ const LIMIT_ERROR = {details: {reason: 'alias_limit'}};
 const setState = (user, alias, state) =>
   changeAlias(dependencies, user, {alias_id: alias.id, state});
 
-async function createConcurrently(user, type, count) {
+async function createConcurrently(user, type, count, overrides = {}) {
   const results = await Promise.allSettled(
-    Array.from({length: count}, () => createTestAlias(user, type)),
+    Array.from({length: count}, () =>
+      addAlias({...dependencies, ...overrides}, user, {alias_id: randomUUID(), type, label: null}),
+    ),
   );
   return {
-    aliases: results.flatMap(({value}) => value ?? []),
+    aliases: results.flatMap(({value}) => value?.alias ?? []),
     reasons: results.flatMap(({reason}) => (reason ? (reason.details?.reason ?? reason) : [])),
   };
 }
@@ -51,7 +56,7 @@ describe('the email limit', () => {
 
   beforeAll(async () => {
     user = await createTestUser();
-    result = await createConcurrently(user, 'email', 30);
+    result = await createConcurrently(user, 'email', 30, {firestore: createConcurrentFirestore()});
   });
 
   it('admits exactly 10 of 30 concurrent requests', async () => {
