@@ -22,7 +22,7 @@ async function sendText() {
 const listAcceptedRequests = () => answeredRequests.filter(request => request.status === 200);
 
 beforeEach(async () => {
-  jest.spyOn(console, 'error').mockImplementation();
+  jest.spyOn(console, 'error').mockClear().mockImplementation();
   [status, answeredRequests, nowMs] = [200, [], Date.now()];
   webhook = createServer(async (request, response) => {
     const {url, headers} = request;
@@ -89,6 +89,15 @@ it('delivers past a corrupt file', async () => {
   await sendText();
 
   expect(listAcceptedRequests()).toHaveLength(1);
+});
+
+it.each([400, 503])('logs neither a number nor a sender after status %d', async errorStatus => {
+  status = errorStatus;
+
+  await sendText();
+
+  expect(console.error).toHaveBeenCalled();
+  expect(console.error.mock.calls.join()).not.toMatch(/Shop|\+1202/);
 });
 
 it('answers 503 when it cannot store a request, so that Kannel retries', async () => {
