@@ -60,7 +60,7 @@ export const STATE_CHIPS: Record<AliasState, ChipProps> = {
 };
 
 export const INVALID_NUMBER_MESSAGE =
-  'Enter the whole number. For another country, start with + and its code.';
+  'Enter the whole mobile number. For another country, start with + and its code.';
 
 export const describeAliasError = createErrorDescriber<AliasErrorReason>({
   alias_limit: 'You have reached the limit for this kind of alias. Delete one, then try again.',

@@ -10,7 +10,7 @@ import {Touchable} from '../../../shared/components/Touchable';
 import {formatCount} from '../../../shared/format/count';
 import {useAppNavigation} from '../../../shared/navigation/routes';
 import {SPACING} from '../../../shared/theme/metrics';
-import {createStylesHook} from '../../../shared/theme/theme';
+import {createStylesHook, useTheme} from '../../../shared/theme/theme';
 import type {AliasControls} from '../hooks/useAliasControls';
 import {formatContact, getAliasTitle, STATE_CHIPS} from '../wording';
 import {getAliasButtons} from '../aliasButtons';
@@ -23,6 +23,7 @@ interface AliasCardProps {
 
 export function AliasCard({alias, controls, nowMs}: AliasCardProps): ReactElement {
   const styles = useStyles();
+  const {isStacked} = useTheme();
   const navigation = useAppNavigation();
   const {copy, toggle, remove} = getAliasButtons(alias, controls);
   const title = getAliasTitle(alias);
@@ -47,7 +48,7 @@ export function AliasCard({alias, controls, nowMs}: AliasCardProps): ReactElemen
         <Text>{formatContact(alias.type, alias.value)}</Text>
         <View style={styles.countsRow}>
           <Text variant="secondary" style={styles.counts}>
-            {counts.join(' · ')}
+            {counts.join(isStacked ? '\n' : ' · ')}
           </Text>
           <Icon name="chevron-right" tone="neutral" />
         </View>

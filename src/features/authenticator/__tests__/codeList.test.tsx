@@ -37,7 +37,8 @@ it('shows the next code in the last seconds, and switches to it without a gap', 
 
   tickAt(app, 60_000);
   expect(screen.getByText('359 152')).toBeVisible();
-  await act(async () => {});
+  // The card generates a further code, which must not arrive outside act().
+  screen.unmount();
 });
 
 it('renders no card of a 200-account list when a second passes', async () => {

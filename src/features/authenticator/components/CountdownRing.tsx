@@ -4,6 +4,7 @@ import {useEffect, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Circle} from 'react-native-progress';
 import Animated, {
+  clamp,
   useAnimatedStyle,
   useSharedValue,
   withSequence,
@@ -38,10 +39,15 @@ export function CountdownRing({period, isExpiring}: CountdownRingProps): ReactEl
     Math.ceil(getRemainingMs(period, nowMs) / SECOND_MS),
   );
   const scale = useSharedValue(1);
-  const pulse = useAnimatedStyle(() => ({transform: [{scale: scale.get()}]}));
+  // A timing animation extrapolates without bound if its clock is set back.
+  const pulse = useAnimatedStyle(() => ({
+    transform: [{scale: clamp(scale.get(), 1, PULSE_SCALE)}],
+  }));
   useEffect(() => {
     if (isExpiring) {
       scale.set(withSequence(withTiming(PULSE_SCALE, PULSE_TIMING), withTiming(1, PULSE_TIMING)));
+    } else {
+      scale.set(1);
     }
   }, [isExpiring, scale, seconds]);
 

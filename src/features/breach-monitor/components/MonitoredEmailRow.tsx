@@ -5,6 +5,7 @@ import type {ButtonProps} from '../../../shared/components/Button';
 import {Dialog} from '../../../shared/components/Dialog';
 import {ListRow} from '../../../shared/components/ListRow';
 import {Notice} from '../../../shared/components/Notice';
+import {insertLineBreakPoints} from '../../../shared/format/lineBreaks';
 import {formatTimeAgo} from '../../../shared/format/time';
 import {useAsyncAction} from '../../../shared/hooks/useAsyncAction';
 import {useSession} from '../../../shared/hooks/useSession';
@@ -67,7 +68,8 @@ export function MonitoredEmailRow({email, nowMs}: MonitoredEmailRowProps): React
       <ListRow
         icon={icon}
         tone={email.verified ? 'primary' : 'warning'}
-        title={email.address}
+        // The chip leaves less width than `Text` assumes, so even a short address can need to wrap.
+        title={insertLineBreakPoints(email.address, 0)}
         subtitle={lastCheck}
         aria-label={`${email.address}, ${statusLabel}, ${lastCheck}`}
         chip={{label: statusLabel, tone: email.verified ? 'success' : 'warning'}}

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import {useStore} from 'zustand';
 import {getLoadedItems} from '../../../services/cachedQuery';
 import {getUser} from '../../../services/user';
@@ -25,9 +26,12 @@ export function SignInAddressOffer(): ReactElement | null {
   }
   return (
     <Card>
-      <Text isCentered>
-        Start with <Text variant="strong">{address}</Text>
-      </Text>
+      <View>
+        <Text isCentered>Start with</Text>
+        <Text variant="strong" isCentered>
+          {address}
+        </Text>
+      </View>
       <Button
         icon="email-search"
         label="Check this address"

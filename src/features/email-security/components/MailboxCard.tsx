@@ -7,6 +7,7 @@ import {ListGroupItem} from '../../../shared/components/ListGroup';
 import {ListRow} from '../../../shared/components/ListRow';
 import {Notice} from '../../../shared/components/Notice';
 import {formatCount} from '../../../shared/format/count';
+import {insertLineBreakPoints} from '../../../shared/format/lineBreaks';
 import {useSession} from '../../../shared/hooks/useSession';
 import {RADIUS, SPACING} from '../../../shared/theme/metrics';
 import {useMailboxConnection} from '../hooks/useMailboxConnection';
@@ -108,7 +109,8 @@ export function MailboxCard({
     <ListGroupItem isFirst isLast>
       <ListRow
         icon={PROVIDER_TEXTS[mailbox.provider].icon}
-        title={mailbox.address}
+        // The chip leaves less width than `Text` assumes, so even a short address can need to wrap.
+        title={insertLineBreakPoints(mailbox.address, 0)}
         subtitle={statusLines}
         chip={chip}
         aria-label={[mailbox.address, chip.label, ...statusLines].join(', ')}

@@ -20,8 +20,8 @@ export function OtherProviderScreen(): ReactElement {
       <StateView
         isCompact
         icon="email-search"
-        title="We can’t connect to it yet"
-        message="Only Gmail and Outlook connect. You can still check any email yourself."
+        title="Only Gmail and Outlook connect"
+        message="You can still check any email yourself."
       />
       <Card>
         <Steps steps={STEPS} />
