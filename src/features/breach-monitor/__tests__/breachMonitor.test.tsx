@@ -35,6 +35,18 @@ it('offers no sixth address', async () => {
   expect(screen.queryByRole('button', {name: 'Add email'})).toBeNull();
 });
 
+it('shows further resolved breaches on request', async () => {
+  const breaches = Array.from({length: 11}, (_, index) =>
+    createBreach({id: `breach-${index}`, resolved: true}),
+  );
+  await renderMonitor([createEmail()], breaches);
+  expect(await screen.findAllByText('Test Shop')).toHaveLength(10);
+
+  await pressButton('Show more');
+
+  expect(screen.getAllByText('Test Shop')).toHaveLength(11);
+});
+
 it('resolves a breach and its alert while offline, and undoes it', async () => {
   const alert = {id: 'alert', user_id: 'test-user', device_id: null, source: 'breach', at: 1};
   await seedCachedQuery('unread_warnings', [

@@ -20,13 +20,17 @@ import {getMonitorStatus} from '../monitorStatus';
 import {describeBreachDate, describeBreachError} from '../wording';
 import {AddEmailButton} from './AddEmailButton';
 
+/** These rows are in the list's footer, which is not virtualized. */
+const RESOLVED_PAGE_SIZE = 10;
+
 function ResolvedBreaches({breaches}: {breaches: Breach[]}): ReactElement {
   const navigation = useAppNavigation();
+  const [shownCount, setShownCount] = useState(RESOLVED_PAGE_SIZE);
   return (
     <>
       <SectionLabel>Resolved</SectionLabel>
       <ListGroup>
-        {breaches.map(breach => (
+        {breaches.slice(0, shownCount).map(breach => (
           <ListRow
             key={breach.id}
             icon="database-check"
@@ -37,6 +41,13 @@ function ResolvedBreaches({breaches}: {breaches: Breach[]}): ReactElement {
           />
         ))}
       </ListGroup>
+      {breaches.length > shownCount && (
+        <Button
+          variant="text"
+          label="Show more"
+          onPress={() => setShownCount(shownCount + RESOLVED_PAGE_SIZE)}
+        />
+      )}
     </>
   );
 }
