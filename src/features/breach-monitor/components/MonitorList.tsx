@@ -26,18 +26,11 @@ const RESOLVED_PAGE_SIZE = 10;
 function ResolvedBreaches({breaches}: {breaches: Breach[]}): ReactElement {
   const navigation = useAppNavigation();
   const [shownCount, setShownCount] = useState(RESOLVED_PAGE_SIZE);
-/** The list's footer is not virtualized, so it draws the resolved breaches a page at a time. */
-const RESOLVED_PAGE_SIZE = 20;
-
-function ResolvedBreaches({breaches}: {breaches: Breach[]}): ReactElement {
-  const navigation = useAppNavigation();
-  const [rowCount, setRowCount] = useState(RESOLVED_PAGE_SIZE);
   return (
     <>
       <SectionLabel>Resolved</SectionLabel>
       <ListGroup>
         {breaches.slice(0, shownCount).map(breach => (
-        {breaches.slice(0, rowCount).map(breach => (
           <ListRow
             key={breach.id}
             icon="database-check"
@@ -47,9 +40,6 @@ function ResolvedBreaches({breaches}: {breaches: Breach[]}): ReactElement {
             onPress={() => navigation.navigate('Breach', {breachId: breach.id})}
           />
         ))}
-        {breaches.length > rowCount && (
-          <ListRow title="Show more" onPress={() => setRowCount(rowCount + RESOLVED_PAGE_SIZE)} />
-        )}
       </ListGroup>
       {breaches.length > shownCount && (
         <Button
