@@ -166,5 +166,7 @@ it('applies 500 actions once each, in order, through failures, lost replies and 
   }
 
   const compareByDocument = (first: number, second: number) => (first % 10) - (second % 10);
-  expect([...appliedByKey.values()].sort(compareByDocument)).toEqual(payloads.sort(byDocument));
+  expect([...appliedByKey.values()].sort(compareByDocument)).toEqual(
+    payloads.sort(compareByDocument),
+  );
 });
