@@ -24,7 +24,7 @@ const SECTIONS = {
     emptyState: {
       icon: 'account-heart',
       title: 'No helper yet',
-      message: 'We tell someone you trust when you may need help.',
+      message: 'Choose someone to be told when you may need help.',
     },
     button: {label: 'Invite a helper', icon: 'account-plus'},
     routeName: 'InviteHelper',

@@ -12,7 +12,7 @@ import {WARNING_SIGNS} from '../warningSigns';
 const CAUTIOUS_STEPS = [
   'Don’t pay today. A real bill can wait until tomorrow.',
   'Hang up. Look up the company’s number yourself, and call it.',
-  'Met them online, or promised a profit? Talk to someone you trust first.',
+  'Talk to someone you trust first. Take extra care if you met online, or they promise a profit.',
 ];
 
 export function RequestAdviceScreen({
