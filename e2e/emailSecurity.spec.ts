@@ -68,9 +68,9 @@ test('lets no body text or token reach a request or a stored value', async ({pho
   const {firestore} = createTestDependencies();
   const {docs} = await firestore.collectionGroup('email_findings').get();
   const serverText = JSON.stringify(docs.map(snapshot => snapshot.data()));
-  const everything = JSON.stringify([outputs, phoneEntries, serverText]);
+  const allOutputText = JSON.stringify([outputs, phoneEntries, serverText]);
   expect(outputs.join()).toContain('Confirm your password');
-  expect(everything).not.toContain(bodyWord);
+  expect(allOutputText).not.toContain(bodyWord);
 
   const {refreshTokens} = await mailbox.sendCommand({type: 'inspect'});
   const tokenEntries = phoneEntries.filter(([, value]) => value.includes(refreshTokens[0]));

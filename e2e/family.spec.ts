@@ -1,6 +1,6 @@
 import {readMail} from '../dev/testing/mail';
 import {waitUntil} from '../dev/testing/waitUntil';
-import {enterInvitation, makeInvitation, openFamily} from './support/family';
+import {enterInvitation, createInvitation, openFamily} from './support/family';
 import {expect, test} from './support/fixtures';
 import {holdButton, visitWebsite} from './support/safeMode';
 
@@ -27,7 +27,7 @@ test('a helper linked in set-up hears of an override, and loses access when unli
 
   await test.step('link the accounts', async () => {
     await relative.getButton(/^Invite a helper/).click();
-    const code = await makeInvitation(relative);
+    const code = await createInvitation(relative);
     await openFamily(helper);
     await helper.getButton('Enter an invitation').click();
     await enterInvitation(helper, code.toLowerCase());

@@ -15,11 +15,15 @@ export interface NetworkNamespace {
   directory: string;
   commandPrefix: string[];
   /** Runs a shell script to its end, and returns its output. Rejects if a command fails. */
-  run(script: string): Promise<string>;
+  runScript(script: string): Promise<string>;
   /** Starts a program that runs until `destroy`. */
-  start(command: string[], environment?: Record<string, string>): ChildProcess;
+  startProgram(command: string[], environment?: Record<string, string>): ChildProcess;
   /** Joins a socat address inside to one in the test's own namespace, through a Unix socket. */
-  bridge(insideAddress: string, outsideAddress: string, socketOptions?: string): Promise<void>;
+  bridgeSockets(
+    insideAddress: string,
+    outsideAddress: string,
+    socketOptions?: string,
+  ): Promise<void>;
   destroy(): Promise<void>;
 }
 
@@ -45,7 +49,7 @@ export async function createNetworkNamespace(): Promise<NetworkNamespace> {
   ];
   const outsideProcesses: ChildProcess[] = [];
 
-  function start(command: string[], environment: Record<string, string> = {}): ChildProcess {
+  function startProgram(command: string[], environment: Record<string, string> = {}): ChildProcess {
     return spawn('nsenter', [...nsenterArgs, ...command], {env: {...process.env, ...environment}});
   }
 
@@ -53,15 +57,15 @@ export async function createNetworkNamespace(): Promise<NetworkNamespace> {
     processId: init.pid,
     directory,
     commandPrefix: ['nsenter', ...nsenterArgs],
-    run: async script =>
+    runScript: async script =>
       (await promisify(execFile)('nsenter', [...nsenterArgs, 'sh', '-ec', script])).stdout.trim(),
-    start,
-    async bridge(insideAddress, outsideAddress, socketOptions = '') {
+    startProgram,
+    async bridgeSockets(insideAddress, outsideAddress, socketOptions = '') {
       const socketPath = path.join(directory, randomUUID().slice(0, 8));
       const listenAddress = `UNIX-LISTEN:${socketPath},fork${socketOptions}`;
       outsideProcesses.push(spawn('socat', [listenAddress, outsideAddress], {stdio: 'ignore'}));
       await waitUntil(() => existsSync(socketPath));
-      start(['socat', insideAddress, `UNIX-CONNECT:${socketPath}${socketOptions}`]);
+      startProgram(['socat', insideAddress, `UNIX-CONNECT:${socketPath}${socketOptions}`]);
     },
     async destroy() {
       init.stdin.end();

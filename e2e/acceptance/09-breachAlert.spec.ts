@@ -1,7 +1,7 @@
 import {createTestUser, createUniqueEmail} from '../../dev/testing/users';
 import {getDependencies} from '../../functions/src/shared/dependencies';
 import {getUserCollection} from '../../functions/src/shared/documents';
-import {leakAddress, monitorAddress} from '../support/breaches';
+import {addAddressToBreach, monitorAddress} from '../support/breaches';
 import {expect, test} from '../support/fixtures';
 
 test('9. A breached address gets one card and one critical alert', async ({phone}) => {
@@ -11,7 +11,7 @@ test('9. A breached address gets one card and one critical alert', async ({phone
   await phone.getTile('Breach Monitor').click();
   await monitorAddress(phone, address);
   await expect(phone.getHeading('No leaks found')).toBeVisible();
-  await leakAddress(phone, address);
+  await addAddressToBreach(phone, address);
 
   await phone.getButton('Check now').click();
   await expect(phone.getText('Leaked on 14 March 2026')).toBeVisible();

@@ -1,6 +1,6 @@
 import {addMonitoredEmailCallable} from '@porchlight/core/api/breaches';
 import {createSignedInClient} from '../../dev/testing/clients';
-import {leakAddress, requestMonitoringCode} from '../support/breaches';
+import {addAddressToBreach, requestMonitoringCode} from '../support/breaches';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 
@@ -14,13 +14,13 @@ test('breach monitor', async ({phone}) => {
   await expect(phone.getHeading('No leaks found')).toBeVisible();
   await captureScreen(phone, 'breach-monitor-clear');
 
-  await leakAddress(phone, email);
+  await addAddressToBreach(phone, email);
   await phone.pressControl('Run the daily leak check');
   await expect(phone.getText('Leaked on 14 March 2026')).toBeVisible();
   await expect(phone.getText('Tap to see more')).not.toBeInViewport();
   await captureScreen(phone, 'breach-monitor-leak');
 
-  await leakAddress(phone, email, 'Harbor Cruises');
+  await addAddressToBreach(phone, email, 'Harbor Cruises');
   await phone.getButton('Check now').click();
   await expect(phone.getText('Leaked on 2 August 2025')).toBeVisible();
   await phone.getButton('Mark resolved, Garden Supply Club').click();

@@ -1,7 +1,7 @@
 import {INVITATION_LIFETIME_MINUTES} from '@porchlight/core/family/invitationCode';
 import {MINUTE_MS} from '@porchlight/core/time';
 import {captureScreen} from '../support/captureScreen';
-import {enterInvitation, makeInvitation, openFamily} from '../support/family';
+import {enterInvitation, createInvitation, openFamily} from '../support/family';
 import {expect, test} from '../support/fixtures';
 
 test('inviting a helper', async ({phone}) => {
@@ -10,7 +10,7 @@ test('inviting a helper', async ({phone}) => {
   await captureScreen(phone, 'family-empty');
   await phone.getButton('Invite a helper').click();
   await captureScreen(phone, 'family-invite');
-  const code = await makeInvitation(phone);
+  const code = await createInvitation(phone);
   await captureScreen(phone, 'family-invitation');
   await phone.panel.getByLabel('Code on the phone’s screen').fill(code);
   await phone.pressControl('A sample helper enters it');
@@ -30,7 +30,7 @@ test('an invitation runs out', async ({phone}) => {
   await phone.signIn();
   await openFamily(phone);
   await phone.getButton('Invite a helper').click();
-  await makeInvitation(phone);
+  await createInvitation(phone);
   await phone.page.clock.setSystemTime(Date.now() + INVITATION_LIFETIME_MINUTES * MINUTE_MS);
   await expect(phone.getHeading('This invitation has run out')).toBeVisible();
   await captureScreen(phone, 'family-invitation-expired');

@@ -3,7 +3,11 @@ import {readMailedCode} from '../../dev/testing/mail';
 import type {Preview} from './preview';
 
 /** Lists `address` in a sample breach of the stand-in source. */
-export async function leakAddress(phone: Preview, address: string, title = 'Garden Supply Club') {
+export async function addAddressToBreach(
+  phone: Preview,
+  address: string,
+  title = 'Garden Supply Club',
+) {
   await phone.selectControl('Sample leak', title);
   await phone.panel.getByLabel('Address to leak').fill(address);
   const response = phone.page.waitForResponse(

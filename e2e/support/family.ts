@@ -5,7 +5,7 @@ export async function openFamily(phone: Preview) {
 }
 
 /** Starts on the Invite screen, and returns the code as it is shown. */
-export async function makeInvitation(phone: Preview) {
+export async function createInvitation(phone: Preview) {
   await phone.getButton('Make an invitation').click();
   return phone.getHeading(/^Invitation code/).innerText();
 }

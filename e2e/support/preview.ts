@@ -85,7 +85,7 @@ export class Preview {
     return email;
   }
 
-  /** Signs in to an account with lived-in data. Parallel tests must each have their own address. */
+  /** Signs in to an account with sample data. Parallel tests must each have their own address. */
   async openSampleAccount(email = createUniqueEmail()) {
     await this.page.route('**/sample-account', route =>
       route.continue({postData: {...route.request().postDataJSON(), email}}),

@@ -59,16 +59,16 @@ async function createConfig() {
 /** socat passes each IP packet of the device as one datagram. */
 async function createTunDevice() {
   await once(packetSocket.bind(0, '127.0.0.1'), 'listening');
-  await phone.bridge(
+  await phone.bridgeSockets(
     `TUN:${FILTER_MODE.ipv4Address}/32,tun-name=tun0,iff-no-pi,iff-up`,
     `UDP:127.0.0.1:${packetSocket.address().port}`,
     ',type=5', // SOCK_SEQPACKET, which keeps packet boundaries
   );
   const routeScript = `ip route add ${FILTER_MODE.dnsAddress} dev tun0; echo added`;
-  await waitUntil(() => phone.run(routeScript).catch(() => null));
+  await waitUntil(() => phone.runScript(routeScript).catch(() => null));
 }
 
-function dig(...args) {
+function queryWithDig(...args) {
   return runDig([`@${FILTER_MODE.dnsAddress}`, ...args], phone.commandPrefix);
 }
 
@@ -100,7 +100,7 @@ afterAll(async () => {
 
 describe.each(['+notcp', '+tcp'])('dig %s through a TUN device', transportOption => {
   it('is blocked for a listed domain', async () => {
-    expect(await dig(transportOption, PHISHING_DOMAIN)).toEqual(BLOCKED_RESULT);
+    expect(await queryWithDig(transportOption, PHISHING_DOMAIN)).toEqual(BLOCKED_RESULT);
     expect(await waitUntil(async () => (await host.readBlockEvents())[0])).toMatchObject({
       domain: PHISHING_DOMAIN,
       category: 'phishing',
@@ -108,28 +108,30 @@ describe.each(['+notcp', '+tcp'])('dig %s through a TUN device', transportOption
   });
 
   it('is answered for an unlisted domain', async () => {
-    expect(await dig(transportOption, SAFE_EXAMPLE_DOMAIN)).toEqual(ANSWERED_RESULT);
+    expect(await queryWithDig(transportOption, SAFE_EXAMPLE_DOMAIN)).toEqual(ANSWERED_RESULT);
   });
 
   it('gets the whole of a large answer', async () => {
-    expect((await dig(transportOption, LARGE_DOMAIN)).addresses).toHaveLength(LARGE_ADDRESS_COUNT);
+    expect((await queryWithDig(transportOption, LARGE_DOMAIN)).addresses).toHaveLength(
+      LARGE_ADDRESS_COUNT,
+    );
   });
 });
 
 it('answers dig for a blocked domain once it is overridden', async () => {
-  expect(await dig(SCAM_DOMAIN)).toEqual(BLOCKED_RESULT);
+  expect(await queryWithDig(SCAM_DOMAIN)).toEqual(BLOCKED_RESULT);
 
   await host.applyConfig({
     ...config,
     overrides: [{domain: SCAM_DOMAIN, expires_at: Date.now() + HOUR_MS}],
   });
 
-  expect(await dig(SCAM_DOMAIN)).toEqual(ANSWERED_RESULT);
-  expect(await dig(PHISHING_DOMAIN)).toEqual(BLOCKED_RESULT);
+  expect(await queryWithDig(SCAM_DOMAIN)).toEqual(ANSWERED_RESULT);
+  expect(await queryWithDig(PHISHING_DOMAIN)).toEqual(BLOCKED_RESULT);
 });
 
 it('refuses DNS over TLS at once', async () => {
-  const connection = phone.run(
+  const connection = phone.runScript(
     `socat -u TCP:${FILTER_MODE.dnsAddress}:853,connect-timeout=5 STDOUT`,
   );
 

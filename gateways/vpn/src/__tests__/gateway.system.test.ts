@@ -61,7 +61,7 @@ async function connectPhone(address) {
 /** Uses the phone's own client, over a TCP connection from inside its namespace. */
 function syncPhone(phone, settings = {}) {
   function exchangeTcp({localAddress, host, port}, request) {
-    const socat = phone.start([
+    const socat = phone.startProgram([
       'socat',
       '-t0',
       'STDIO',
@@ -77,7 +77,7 @@ function syncPhone(phone, settings = {}) {
   });
 }
 
-function dig(machine, ...args) {
+function queryWithDig(machine, ...args) {
   return runDig([`@${GATEWAY_ADDRESS}`, '+time=3', ...args], machine.commandPrefix);
 }
 
@@ -104,14 +104,15 @@ it('changes the visible IP to the one that it reports', async () => {
 
 describe('DNS inside the tunnel', () => {
   it.each(['+notcp', '+tcp'])('is filtered with %s', async transportOption => {
-    expect(await dig(ann, transportOption, PHISHING_DOMAIN)).toEqual(BLOCKED_RESULT);
-    expect(await dig(ann, transportOption, SAFE_EXAMPLE_DOMAIN)).toEqual(ANSWERED_RESULT);
+    expect(await queryWithDig(ann, transportOption, PHISHING_DOMAIN)).toEqual(BLOCKED_RESULT);
+    expect(await queryWithDig(ann, transportOption, SAFE_EXAMPLE_DOMAIN)).toEqual(ANSWERED_RESULT);
   });
 
   it('uses the cloud check', async () => {
     // The first check starts the emulated function, and times out.
     await waitUntil(
-      async () => (await dig(ann, CLOUD_ONLY_EXAMPLE_DOMAIN.domain)).addresses.length === 0,
+      async () =>
+        (await queryWithDig(ann, CLOUD_ONLY_EXAMPLE_DOMAIN.domain)).addresses.length === 0,
       50_000,
     );
 
@@ -126,27 +127,27 @@ describe('DNS inside the tunnel', () => {
       overrides: [{domain: PHISHING_DOMAIN, expires_at: Date.now() + HOUR_MS}],
     });
 
-    expect(await dig(bob, PHISHING_DOMAIN)).toEqual(ANSWERED_RESULT);
-    expect(await dig(ann, PHISHING_DOMAIN)).toEqual(BLOCKED_RESULT);
+    expect(await queryWithDig(bob, PHISHING_DOMAIN)).toEqual(ANSWERED_RESULT);
+    expect(await queryWithDig(ann, PHISHING_DOMAIN)).toEqual(BLOCKED_RESULT);
   });
 
   it('only resolves without Safe Mode', async () => {
     await syncPhone(bob, {safe_mode_on: false});
 
-    expect(await dig(bob, PHISHING_DOMAIN)).toEqual(ANSWERED_RESULT);
+    expect(await queryWithDig(bob, PHISHING_DOMAIN)).toEqual(ANSWERED_RESULT);
   });
 
   it('gives a block event only to the peer that caused it', async () => {
     const event = expect.objectContaining({domain: SCAM_DOMAIN});
 
-    await dig(bob, SCAM_DOMAIN);
+    await queryWithDig(bob, SCAM_DOMAIN);
 
     expect((await syncPhone(bob)).events).toContainEqual(event);
     expect((await syncPhone(ann)).events).not.toContainEqual(event);
   });
 
   it('is not logged', async () => {
-    await Promise.all([dig(ann, PHISHING_DOMAIN), dig(ann, SAFE_EXAMPLE_DOMAIN)]);
+    await Promise.all([queryWithDig(ann, PHISHING_DOMAIN), queryWithDig(ann, SAFE_EXAMPLE_DOMAIN)]);
 
     expect(getGatewayLog()).toContain('gateway_started');
     expect(getGatewayLog()).not.toContain('.example');
@@ -167,7 +168,7 @@ describe('the firewall', () => {
   });
 
   it('returns after the ruleset is flushed', async () => {
-    await gateway.run('nft flush ruleset');
+    await gateway.runScript('nft flush ruleset');
 
     await waitUntil(() => getGatewayLog().includes('firewall_restored'));
 
@@ -176,7 +177,7 @@ describe('the firewall', () => {
   });
 
   it('closes the tunnel address to the uplink', async () => {
-    await network.router.run(`ip route add ${GATEWAY_ADDRESS} via ${GATEWAY_IP}`);
+    await network.router.runScript(`ip route add ${GATEWAY_ADDRESS} via ${GATEWAY_IP}`);
 
     expect(await getVisibleIp(network.router, GATEWAY_ADDRESS)).toBeNull();
     expect(await getVisibleIp(network.router, GATEWAY_IP)).not.toBeNull();
@@ -189,6 +190,6 @@ it('cuts off a removed peer and no other', async () => {
   await phone.client.call(removeVpnPeerCallable, {device_id: phone.client.deviceId});
 
   await waitUntil(async () => (await getVisibleIp(phone, WEBSITE_IP)) === null);
-  expect((await dig(phone, SAFE_EXAMPLE_DOMAIN)).status).toBe('TIMEOUT');
+  expect((await queryWithDig(phone, SAFE_EXAMPLE_DOMAIN)).status).toBe('TIMEOUT');
   expect(await getVisibleIp(ann, WEBSITE_IP)).toBe(GATEWAY_IP);
 });

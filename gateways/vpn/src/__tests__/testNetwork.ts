@@ -15,7 +15,11 @@ const DEPLOY_DIRECTORY = path.resolve(__dirname, '../../deploy');
 
 /** Starts a TCP server that replies with its client's address. */
 export function startEchoServer(namespace, port) {
-  namespace.start(['socat', `TCP-LISTEN:${port},fork,reuseaddr`, 'SYSTEM:echo $SOCAT_PEERADDR']);
+  namespace.startProgram([
+    'socat',
+    `TCP-LISTEN:${port},fork,reuseaddr`,
+    'SYSTEM:echo $SOCAT_PEERADDR',
+  ]);
 }
 
 /**
@@ -24,7 +28,7 @@ export function startEchoServer(namespace, port) {
  */
 export function getVisibleIp(namespace, address, port = 8000) {
   return namespace
-    .run(`socat -u -T 10 TCP:${address}:${port},connect-timeout=2 STDOUT`)
+    .runScript(`socat -u -T 10 TCP:${address}:${port},connect-timeout=2 STDOUT`)
     .catch(() => null);
 }
 
@@ -35,12 +39,15 @@ export async function createTestNetwork() {
   const resolver = await startDnsServer({address: '127.0.0.1', port: 0}, () => ({
     resolveQuery: async query => encodeAnswer(query),
   }));
-  await router.run(`
+  await router.runScript(`
     sysctl -w net.ipv4.ip_forward=1
     ip address add ${WEBSITE_IP}/32 dev lo
     ip address add ${PRIVATE_SERVER_IP}/32 dev lo`);
   [25, 8000].forEach(port => startEchoServer(router, port));
-  await router.bridge(`UDP-RECVFROM:53,bind=${WEBSITE_IP},fork`, `UDP:127.0.0.1:${resolver.port}`);
+  await router.bridgeSockets(
+    `UDP-RECVFROM:53,bind=${WEBSITE_IP},fork`,
+    `UDP:127.0.0.1:${resolver.port}`,
+  );
 
   /** `address` is the second host of a /30, whose first is the router. */
   async function addMachine(address) {
@@ -58,8 +65,10 @@ export async function createTestNetwork() {
       'veth',
       ...peerArgs,
     ]);
-    await router.run(`ip address add ${routerAddress}/30 dev ${link}; ip link set ${link} up`);
-    await machine.run(`
+    await router.runScript(
+      `ip address add ${routerAddress}/30 dev ${link}; ip link set ${link} up`,
+    );
+    await machine.runScript(`
       ip address add ${address}/30 dev uplink
       ip link set uplink up
       ip route add default via ${routerAddress}`);
@@ -78,7 +87,9 @@ export async function createTestNetwork() {
 
 export async function generateKeyPair(machine) {
   const privateKeyPath = path.join(machine.directory, 'private.key');
-  const publicKey = await machine.run(`umask 077; wg genkey | tee ${privateKeyPath} | wg pubkey`);
+  const publicKey = await machine.runScript(
+    `umask 077; wg genkey | tee ${privateKeyPath} | wg pubkey`,
+  );
   return {privateKeyPath, publicKey};
 }
 
@@ -86,7 +97,7 @@ async function startWireGuard(machine, config) {
   const configPath = path.join(machine.directory, 'wg0.conf');
   await writeFile(configPath, config, {mode: 0o600});
   // wireguard-go, the fallback without the kernel module, would keep the output pipes open.
-  await machine.run(
+  await machine.runScript(
     `wg-quick up ${configPath} >${configPath}.log 2>&1 || { cat ${configPath}.log >&2; false; }`,
   );
 }
@@ -105,7 +116,7 @@ export async function startGateway(machine, {privateKeyPath, token}) {
       .replace('/etc/wireguard/wg0.key', privateKeyPath),
   );
   const port = DEV_PORTS.functions;
-  await machine.bridge(`TCP-LISTEN:${port},bind=127.0.0.1,fork`, `TCP:127.0.0.1:${port}`);
+  await machine.bridgeSockets(`TCP-LISTEN:${port},bind=127.0.0.1,fork`, `TCP:127.0.0.1:${port}`);
 
   const outfile = path.join(machine.directory, 'gateway.js');
   await build({
@@ -114,7 +125,7 @@ export async function startGateway(machine, {privateKeyPath, token}) {
     platform: 'node',
     outfile,
   });
-  const gateway = machine.start([process.execPath, outfile], {
+  const gateway = machine.startProgram([process.execPath, outfile], {
     FUNCTIONS_URL,
     GATEWAY_TOKEN: token,
     PUBLIC_IP: GATEWAY_IP,
