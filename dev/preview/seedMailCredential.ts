@@ -1,9 +1,9 @@
-import {getCredentialStore} from '../../src/features/email-security/store/credentials';
+import {getCredentialStore} from '../../src/features/email-security/credentials';
 import {
   getMailboxesQuery,
   listMailboxes,
   MAILBOXES_COLLECTION,
-} from '../../src/features/email-security/store/queries';
+} from '../../src/features/email-security/queries';
 import {queueDocumentUpdate} from '../../src/services/backendActions';
 import type {Session} from '../../src/services/session';
 import {getAccountPath, type AccountSnapshot} from '../mail-providers/commands';

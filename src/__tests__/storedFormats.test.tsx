@@ -11,7 +11,7 @@ import {decryptBackup} from '@porchlight/core/otp/backup';
 import {parseImportFile} from '@porchlight/core/otp/import/importFile';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {readVault} from '../features/authenticator/vaultStorage';
-import {getCredentialStore} from '../features/email-security/store/credentials';
+import {getCredentialStore} from '../features/email-security/credentials';
 import {FEATURES} from '../navigation/features';
 import {openStorage} from '../services/storage';
 import {createTestServices} from './support/createTestServices';

@@ -1,8 +1,8 @@
 import type {Mailbox} from '@porchlight/core/schemas/mailbox';
 import {useState, type ReactElement} from 'react';
 import {useStore} from 'zustand';
-import {getMailboxesQuery} from '../../../src/features/email-security/store/queries';
-import {getScanner} from '../../../src/features/email-security/store/scanner';
+import {getMailboxesQuery} from '../../../src/features/email-security/queries';
+import {getScanner} from '../../../src/features/email-security/scanning/scanner';
 import {getLoadedItems} from '../../../src/services/cachedQuery';
 import type {Session} from '../../../src/services/session';
 import {

@@ -6,16 +6,16 @@ import {FindingScreen} from './screens/FindingScreen';
 import {MailboxScreen} from './screens/MailboxScreen';
 import {MailConsentScreen} from './screens/MailConsentScreen';
 import {OtherProviderScreen} from './screens/OtherProviderScreen';
-import {clearMailCredentials, disconnectionHandler} from './store/actions';
+import {clearMailCredentials, disconnectionHandler} from './actions';
 import {
   getFindingsQuery,
   getMailboxesQuery,
   listFindings,
   listMailboxes,
   loadFinding,
-} from './store/queries';
-import {getScanner} from './store/scanner';
-import {runBackgroundScan, startScanSchedule} from './store/scanSchedule';
+} from './queries';
+import {getScanner} from './scanning/scanner';
+import {runBackgroundScan, startScanSchedule} from './scanning/scanSchedule';
 
 declare global {
   interface AppRoutes {

@@ -1,7 +1,7 @@
 import type {Mailbox} from '@porchlight/core/schemas/mailbox';
 import {DAY_MS} from '@porchlight/core/time';
 import type {ScanState} from './scanning/scanState';
-import type {ScanActivity} from './store/scanner';
+import type {ScanActivity} from './scanning/scanner';
 
 /** Background runs can stop without notice, and an older scan no longer protects the user. */
 const STALE_SCAN_AGE_MS = DAY_MS;

@@ -2,7 +2,7 @@ import type {EmailFinding} from '@porchlight/core/schemas/emailFinding';
 import type {Mailbox} from '@porchlight/core/schemas/mailbox';
 import type {Concern, ProtectionSummary} from '../../services/feature';
 import {isScanStale} from './mailboxStatus';
-import type {ScanActivity} from './store/scanner';
+import type {ScanActivity} from './scanning/scanner';
 
 interface SummaryInputs {
   mailboxes: Mailbox[];

@@ -5,10 +5,10 @@ import {
   seedCachedQuery,
 } from '../../../__tests__/support/createTestServices';
 import {GOOGLE_NETWORK_ERROR_CODE} from '../../../native/mailConsent';
-import {clearMailCredentials, disconnectionHandler} from '../store/actions';
-import {getCredentialStore} from '../store/credentials';
-import {getMailboxesQuery} from '../store/queries';
-import {getScanner} from '../store/scanner';
+import {clearMailCredentials, disconnectionHandler} from '../actions';
+import {getCredentialStore} from '../credentials';
+import {getMailboxesQuery} from '../queries';
+import {getScanner} from '../scanning/scanner';
 import {createMailbox} from './fixtures';
 
 /** Opens a session that holds a Gmail grant for mailbox-1, while the server lists `mailboxes`. */

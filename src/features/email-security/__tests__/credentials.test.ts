@@ -1,5 +1,5 @@
 import {createSecureStoreStandIn} from '../../../../dev/stand-ins/secureStore';
-import {getCredentialStore} from '../store/credentials';
+import {getCredentialStore} from '../credentials';
 
 const CREDENTIALS = {
   'mailbox-1': {

@@ -13,7 +13,7 @@ import {RADIUS, SPACING} from '../../../shared/theme/metrics';
 import {useMailboxConnection} from '../hooks/useMailboxConnection';
 import {useMailboxStatus} from '../hooks/useMailboxStatus';
 import type {MailboxStatus} from '../mailboxStatus';
-import {startScan} from '../store/scanSchedule';
+import {startScan} from '../scanning/scanSchedule';
 import {
   describeMailError,
   listStatusLines,

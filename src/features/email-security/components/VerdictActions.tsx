@@ -9,8 +9,8 @@ import {useAsyncAction} from '../../../shared/hooks/useAsyncAction';
 import {useSession} from '../../../shared/hooks/useSession';
 import {SCAM_LABEL_NAME} from '../providers/mailClient';
 import {hasMarkChanges} from '../scanning/messageMarks';
-import {setVerdict} from '../store/actions';
-import {getMarkRecords} from '../store/localState';
+import {setVerdict} from '../actions';
+import {getMarkRecords} from '../localState';
 import {PROVIDER_TEXTS} from '../wording/mailboxWording';
 
 interface VerdictActionsProps {

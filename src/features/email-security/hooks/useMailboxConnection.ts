@@ -3,7 +3,7 @@ import {getNotificationPermission} from '../../../services/notificationPermissio
 import {showBanner} from '../../../shared/components/Banner';
 import {useAsyncAction, type AsyncAction} from '../../../shared/hooks/useAsyncAction';
 import {useSession} from '../../../shared/hooks/useSession';
-import {connectMailbox} from '../store/actions';
+import {connectMailbox} from '../actions';
 import {describeMailError} from '../wording/mailboxWording';
 
 interface ConnectionOptions {

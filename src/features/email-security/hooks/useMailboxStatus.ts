@@ -4,8 +4,8 @@ import {useStore} from 'zustand';
 import {useNow} from '../../../shared/hooks/useNow';
 import {useSession} from '../../../shared/hooks/useSession';
 import {getMailboxStatus, type MailboxStatus} from '../mailboxStatus';
-import {getScanStates} from '../store/localState';
-import {getScanner} from '../store/scanner';
+import {getScanStates} from '../localState';
+import {getScanner} from '../scanning/scanner';
 
 export function useMailboxStatus(mailbox: Mailbox): {
   status: MailboxStatus;

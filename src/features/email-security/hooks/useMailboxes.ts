@@ -3,8 +3,8 @@ import {useStore} from 'zustand';
 import {getActionQueue} from '../../../services/actionQueue';
 import {getLoadedItems} from '../../../services/cachedQuery';
 import {useSession} from '../../../shared/hooks/useSession';
-import {listDisconnectingIds} from '../store/actions';
-import {getMailboxesQuery} from '../store/queries';
+import {listDisconnectingIds} from '../actions';
+import {getMailboxesQuery} from '../queries';
 
 /** Returns the user's mailboxes, oldest first, without those whose disconnection is queued. */
 export function useMailboxes(): Mailbox[] {

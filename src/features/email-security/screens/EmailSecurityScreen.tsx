@@ -17,8 +17,8 @@ import {FindingCard} from '../components/FindingCard';
 import {MailboxCard} from '../components/MailboxCard';
 import {useMailboxes} from '../hooks/useMailboxes';
 import {useMarkWarningsRead} from '../hooks/useMarkWarningsRead';
-import {getFindingsQuery, getMailboxesQuery} from '../store/queries';
-import {refreshEmailSecurity} from '../store/scanSchedule';
+import {getFindingsQuery, getMailboxesQuery} from '../queries';
+import {refreshEmailSecurity} from '../scanning/scanSchedule';
 import {LIMIT_MESSAGE} from '../wording/mailboxWording';
 
 const TITLE = 'Email Security';

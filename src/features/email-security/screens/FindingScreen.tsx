@@ -15,7 +15,7 @@ import {FindingSummary} from '../components/FindingSummary';
 import {VerdictActions} from '../components/VerdictActions';
 import {useMailboxes} from '../hooks/useMailboxes';
 import {useMarkWarningsRead} from '../hooks/useMarkWarningsRead';
-import {getFindingsQuery} from '../store/queries';
+import {getFindingsQuery} from '../queries';
 import {getHeaderTexts, listAdvice} from '../wording/findingWording';
 
 const TITLE = 'Flagged message';

@@ -3,7 +3,7 @@ import {ScreenFrame} from '../../../shared/components/ScreenFrame';
 import {StateView} from '../../../shared/components/StateView';
 import {useServices} from '../../../shared/hooks/useRuntime';
 import type {ScreenProps} from '../../../shared/navigation/routes';
-import {finishEmbeddedConsent, pendingConsentStore} from '../store/embeddedConsent';
+import {finishEmbeddedConsent, pendingConsentStore} from '../embeddedConsent';
 
 /** Microsoft's own sign-in page. Leaving the screen in any way cancels the consent. */
 export function MailConsentScreen({navigation}: ScreenProps<'MailConsent'>): ReactElement {

@@ -13,8 +13,8 @@ import {MailboxCard} from '../components/MailboxCard';
 import {PrivacyCard} from '../components/PrivacyCard';
 import {useMailboxConnection} from '../hooks/useMailboxConnection';
 import {useMailboxes} from '../hooks/useMailboxes';
-import {disconnectMailbox} from '../store/actions';
-import {refreshEmailSecurity} from '../store/scanSchedule';
+import {disconnectMailbox} from '../actions';
+import {refreshEmailSecurity} from '../scanning/scanSchedule';
 
 const DISCONNECTION_TEXT =
   'Porchlight stops checking it and forgets its flagged messages. Your mail stays as it is.';

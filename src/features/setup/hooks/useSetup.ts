@@ -7,7 +7,7 @@ import {getTunnelManager} from '../../../services/tunnel/tunnelManager';
 import {showErrorBanner} from '../../../shared/components/Banner';
 import {useSession} from '../../../shared/hooks/useSession';
 import {getMonitoredEmailsQuery} from '../../breach-monitor/queries';
-import {getMailboxesQuery} from '../../email-security/store/queries';
+import {getMailboxesQuery} from '../../email-security/queries';
 import {useFamilyLinks} from '../../family/familyLinks';
 import {getSetupProgress, type SetupProgress, type SetupStep} from '../setupProgress';
 

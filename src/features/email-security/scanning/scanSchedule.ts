@@ -4,7 +4,7 @@ import {getUnreadAlertsQuery} from '../../../services/alerts';
 import {runDetached} from '../../../services/log';
 import type {Session} from '../../../services/session';
 import {syncMessageMarks} from './markSync';
-import {getFindingsQuery, getMailboxesQuery, listScannableMailboxes} from './queries';
+import {getFindingsQuery, getMailboxesQuery, listScannableMailboxes} from '../queries';
 import {getScanner} from './scanner';
 
 const FOREGROUND_SCAN_INTERVAL_MS = 5 * MINUTE_MS;

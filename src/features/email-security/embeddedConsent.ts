@@ -1,6 +1,6 @@
 import {createStore} from 'zustand';
-import type {ConsentRequest} from '../../../native/mailConsent';
-import {openRoute} from '../../../shared/navigation/openRoute';
+import type {ConsentRequest} from '../../native/mailConsent';
+import {openRoute} from '../../shared/navigation/openRoute';
 
 interface PendingConsent {
   request: ConsentRequest;

@@ -1,10 +1,10 @@
 import type {MailProvider} from '@porchlight/core/schemas/mailbox';
-import {memoizeByObject} from '../../../services/memoize';
-import type {Session} from '../../../services/session';
-import {createAccessTokenSource, type AccessTokenSource} from '../providers/accessTokenSource';
-import type {MailClient} from '../providers/mailClient';
-import {MailError} from '../providers/mailError';
-import {createMailProviderAdapters, type MailProviderAdapter} from '../providers/mailProviders';
+import {memoizeByObject} from '../../services/memoize';
+import type {Session} from '../../services/session';
+import {createAccessTokenSource, type AccessTokenSource} from './providers/accessTokenSource';
+import type {MailClient} from './providers/mailClient';
+import {MailError} from './providers/mailError';
+import {createMailProviderAdapters, type MailProviderAdapter} from './providers/mailProviders';
 import {getCredentialStore} from './credentials';
 import {openEmbeddedConsent} from './embeddedConsent';
 

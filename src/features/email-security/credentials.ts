@@ -2,9 +2,9 @@ import {timestampSchema} from '@porchlight/core/schemas/fields';
 import {mailProviderSchema} from '@porchlight/core/schemas/mailbox';
 import {createSerialQueue} from '@porchlight/core/serialQueue';
 import {z} from 'zod';
-import {logFailure} from '../../../services/log';
-import {memoizeByObject} from '../../../services/memoize';
-import type {Session} from '../../../services/session';
+import {logFailure} from '../../services/log';
+import {memoizeByObject} from '../../services/memoize';
+import type {Session} from '../../services/session';
 
 const SECRET_NAME = 'mail-credentials';
 const FORMAT_VERSION = 1;

@@ -6,10 +6,10 @@ import {memoizeByObject} from '../../../services/memoize';
 import type {Session} from '../../../services/session';
 import type {ReadonlyStore} from '../../../services/store';
 import {isMailError} from '../providers/mailError';
-import {getCredentialStore} from './credentials';
-import {deleteLocalMailboxData, revokeCredential} from './localState';
+import {getCredentialStore} from '../credentials';
+import {deleteLocalMailboxData, revokeCredential} from '../localState';
 import {syncMessageMarks} from './markSync';
-import {getMailboxesQuery, listMailboxes, listScannableMailboxes} from './queries';
+import {getMailboxesQuery, listMailboxes, listScannableMailboxes} from '../queries';
 import {scanMailbox} from './scanMailbox';
 
 export type ScanActivity = {type: 'idle'} | {type: 'scanning'} | {type: 'failed'; error: unknown};

@@ -4,17 +4,17 @@ import type {Mailbox} from '@porchlight/core/schemas/mailbox';
 import {runDetached} from '../../../services/log';
 import type {Session} from '../../../services/session';
 import {isMailError} from '../providers/mailError';
-import {runScanPass, type ScanPassOptions} from '../scanning/runScanPass';
-import {INITIAL_SCAN_STATE} from '../scanning/scanState';
-import {createMailboxClient} from './clients';
-import {getScanStates} from './localState';
+import {runScanPass, type ScanPassOptions} from './runScanPass';
+import {INITIAL_SCAN_STATE} from './scanState';
+import {createMailboxClient} from '../clients';
+import {getScanStates} from '../localState';
 import {syncMessageMarks, trackFindings} from './markSync';
 
 /** The parser, the models and the blocklist load with the first message, never at start-up. */
 function createLazyAnalyzer(session: Session, mailbox: Mailbox): ScanPassOptions['analyzeMessage'] {
   let analyzer: Promise<ScanPassOptions['analyzeMessage']> | undefined;
   return async rawMessage => {
-    analyzer ??= import('../scanning/analyzeMessage').then(({createMessageAnalyzer}) =>
+    analyzer ??= import('./analyzeMessage').then(({createMessageAnalyzer}) =>
       createMessageAnalyzer(session, mailbox.provider),
     );
     return (await analyzer)(rawMessage);

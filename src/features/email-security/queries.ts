@@ -1,7 +1,7 @@
 import {emailFindingSchema, type EmailFinding} from '@porchlight/core/schemas/emailFinding';
 import {mailboxSchema, type Mailbox} from '@porchlight/core/schemas/mailbox';
-import {defineCachedQuery, getLoadedItems} from '../../../services/cachedQuery';
-import type {Session} from '../../../services/session';
+import {defineCachedQuery, getLoadedItems} from '../../services/cachedQuery';
+import type {Session} from '../../services/session';
 
 export const MAILBOXES_COLLECTION = 'mailboxes';
 export const FINDINGS_COLLECTION = 'email_findings';

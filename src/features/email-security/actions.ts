@@ -3,12 +3,12 @@ import type {EmailFinding, UserVerdict} from '@porchlight/core/schemas/emailFind
 import {idSchema} from '@porchlight/core/schemas/fields';
 import type {MailProvider} from '@porchlight/core/schemas/mailbox';
 import {z} from 'zod';
-import {getActionQueue, type ActionHandler, type QueuedAction} from '../../../services/actionQueue';
-import {queueDocumentUpdate} from '../../../services/backendActions';
-import {runDetached} from '../../../services/log';
-import type {Session} from '../../../services/session';
-import {createAccessTokenSource} from '../providers/accessTokenSource';
-import {MailError} from '../providers/mailError';
+import {getActionQueue, type ActionHandler, type QueuedAction} from '../../services/actionQueue';
+import {queueDocumentUpdate} from '../../services/backendActions';
+import {runDetached} from '../../services/log';
+import type {Session} from '../../services/session';
+import {createAccessTokenSource} from './providers/accessTokenSource';
+import {MailError} from './providers/mailError';
 import {discardAccessToken, getProviderAdapter} from './clients';
 import {getCredentialStore} from './credentials';
 import {deleteLocalMailboxData, revokeCredential} from './localState';
@@ -18,7 +18,7 @@ import {
   listMailboxes,
   MAILBOXES_COLLECTION,
 } from './queries';
-import {getScanner} from './scanner';
+import {getScanner} from './scanning/scanner';
 
 export const disconnectionHandler: ActionHandler<{mailboxId: string}> = {
   kind: 'disconnect_mailbox',

@@ -1,11 +1,11 @@
 import {idSchema, timestampSchema} from '@porchlight/core/schemas/fields';
 import {z} from 'zod';
-import {logFailure} from '../../../services/log';
-import type {Session} from '../../../services/session';
-import {defineStoredValue} from '../../../services/storage';
-import {isMailError} from '../providers/mailError';
-import {markTargetSchema, messageMarksSchema} from '../scanning/messageMarks';
-import {scanStateSchema} from '../scanning/scanState';
+import {logFailure} from '../../services/log';
+import type {Session} from '../../services/session';
+import {defineStoredValue} from '../../services/storage';
+import {isMailError} from './providers/mailError';
+import {markTargetSchema, messageMarksSchema} from './scanning/messageMarks';
+import {scanStateSchema} from './scanning/scanState';
 import {discardAccessToken, getProviderAdapter} from './clients';
 import {getCredentialStore, type MailCredential} from './credentials';
 

@@ -5,10 +5,10 @@ import {logFailure} from '../../../services/log';
 import {memoizeByObject} from '../../../services/memoize';
 import type {Session} from '../../../services/session';
 import {isMailError} from '../providers/mailError';
-import {applyMessageMarks, hasMarkChanges, type MessageMarks} from '../scanning/messageMarks';
-import {createMailboxClient} from './clients';
-import {filterRecord, getMarkRecords, type MarkRecord} from './localState';
-import {listFindings, listScannableMailboxes} from './queries';
+import {applyMessageMarks, hasMarkChanges, type MessageMarks} from './messageMarks';
+import {createMailboxClient} from '../clients';
+import {filterRecord, getMarkRecords, type MarkRecord} from '../localState';
+import {listFindings, listScannableMailboxes} from '../queries';
 
 /** Longer than the server keeps a finding, including the day that its deletion can take. */
 const RECORD_LIFETIME_MS = (FINDING_RETENTION_DAYS + 2) * DAY_MS;
