@@ -2,7 +2,7 @@ import type {LinkOptions} from '../links/analyzeLink';
 import type {LinkVerdict} from '../links/linkVerdict';
 import {collectMessageEvidence} from './messageEvidence';
 import {listMessageReasons} from './messageReasons';
-import {MAX_MESSAGE_LENGTH, type MessageVerdict} from './messageVerdict';
+import {assertMessageLength, type MessageVerdict} from './messageVerdict';
 import {getMessageRisk, scoreMessage} from './scoreMessage';
 import {TEXT_WORDING_MODEL} from './textWording.generated';
 
@@ -13,11 +13,7 @@ export interface MessageAnalysis extends MessageVerdict {
 
 /** Judges a pasted text or chat. Throws a `RangeError` past `MAX_MESSAGE_LENGTH`. */
 export function analyzeMessage(text: string, options: LinkOptions = {}): MessageAnalysis {
-  if (text.length > MAX_MESSAGE_LENGTH) {
-    throw new RangeError(
-      `text length must be at most ${MAX_MESSAGE_LENGTH}, received ${text.length}`,
-    );
-  }
+  assertMessageLength(text);
   const evidence = collectMessageEvidence(text, options);
   const {links, patterns} = evidence;
   const risk = getMessageRisk(scoreMessage(evidence, TEXT_WORDING_MODEL));

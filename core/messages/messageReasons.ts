@@ -40,7 +40,7 @@ export function listMessageReasons(evidence: MessageEvidence): MessageReason[] {
     unexpected_charge: kinds.includes('fake_invoice'),
     relative_in_trouble: kinds.includes('family_emergency') && concepts.has('personal_trouble'),
     blackmail: kinds.includes('extortion'),
-    risky_link: evidence.linkTrust === 'risky',
+    risky_link: evidence.links.some(link => link.risk !== 'none'),
     brand_link_mismatch: evidence.hasBrandLinkMismatch,
     disguised_spelling: evidence.hasDisguisedSpelling,
   };

@@ -3,6 +3,14 @@ import type {Risk} from '../schemas/risk';
 /** In UTF-16 code units. */
 export const MAX_MESSAGE_LENGTH = 100 * 1024;
 
+export function assertMessageLength(text: string): void {
+  if (text.length > MAX_MESSAGE_LENGTH) {
+    throw new RangeError(
+      `text length must be at most ${MAX_MESSAGE_LENGTH}, received ${text.length}`,
+    );
+  }
+}
+
 export const SCAM_KINDS = [
   'delivery_fee',
   'toll_fee',

@@ -1,3 +1,4 @@
+import type {LinkReason, LinkVerdict} from '../links/linkVerdict';
 import {scoreLinearModel, type LinearModel} from '../models/linearModel';
 import type {Risk} from '../schemas/risk';
 import {hasAnyConcept, type Concept} from './findConcepts';
@@ -7,6 +8,18 @@ import type {MessageEvidence} from './messageEvidence';
 export const MEDIUM_MESSAGE_SCORE = 0.25;
 const LOW_MESSAGE_SCORE = 0;
 const HIGH_MESSAGE_SCORE = 4;
+const MIN_SCORES_BY_RISK: Record<Risk, number> = {
+  none: -Infinity,
+  low: LOW_MESSAGE_SCORE,
+  medium: MEDIUM_MESSAGE_SCORE,
+  high: HIGH_MESSAGE_SCORE,
+};
+/** Genuine senders' own short domains and click counters get these reasons too. */
+const WEAK_LINK_REASONS: readonly LinkReason['code'][] = [
+  'suspicious_pattern',
+  'click_tracker',
+  'redirect',
+];
 
 // Points are on the wording model's log-odds scale. They are set by judgement, because the links
 // in the training texts are substitutes and genuine texts with links are scarce.
@@ -117,24 +130,31 @@ function getFormPoints(evidence: MessageEvidence): number {
   );
 }
 
-export function scoreMessage(evidence: MessageEvidence, wordingModel: LinearModel): number {
-  const {linkTrust, patterns} = evidence;
+function scoreContent(evidence: MessageEvidence, wordingModel: LinearModel): number {
+  const {patterns} = evidence;
   const score =
     scoreLinearModel(wordingModel, evidence.wordingHashes) +
     getPatternPoints(evidence) +
     getChannelPoints(evidence) +
     getFormPoints(evidence);
 
-  if (patterns[0]?.strength === 'conclusive' || evidence.links.some(link => link.risk === 'high')) {
+  if (patterns[0]?.strength === 'conclusive') {
     return Math.max(score, HIGH_MESSAGE_SCORE);
   }
   if (patterns[0]?.strength === 'strong') {
     return Math.max(score + STRONG_PATTERN_POINTS, MEDIUM_MESSAGE_SCORE);
   }
-  if (isConversation(evidence)) {
-    return Math.min(score, LOW_MESSAGE_SCORE);
-  }
-  return linkTrust === 'risky' ? Math.max(score, LOW_MESSAGE_SCORE) : score;
+  return isConversation(evidence) ? Math.min(score, LOW_MESSAGE_SCORE) : score;
+}
+
+/** A message is as risky as its link, except that a medium risk from weak reasons implies low. */
+function getMinScore({risk, reasons}: LinkVerdict): number {
+  const isWeak = risk === 'medium' && reasons.every(({code}) => WEAK_LINK_REASONS.includes(code));
+  return MIN_SCORES_BY_RISK[isWeak ? 'low' : risk];
+}
+
+export function scoreMessage(evidence: MessageEvidence, wordingModel: LinearModel): number {
+  return Math.max(scoreContent(evidence, wordingModel), ...evidence.links.map(getMinScore));
 }
 
 export function getMessageRisk(score: number): Risk {

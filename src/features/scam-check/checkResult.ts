@@ -1,16 +1,9 @@
-import type {LinkVerdict} from '@porchlight/core/links/linkVerdict';
-import type {MessageVerdict} from '@porchlight/core/messages/messageVerdict';
-import type {Risk} from '@porchlight/core/schemas/risk';
+import type {InputVerdict} from '@porchlight/core/messages/analyzeInput';
 
 /** Which blocklist could not be consulted for the links. */
 export type ListGap = 'local_list' | 'cloud' | null;
 
-export interface CheckResult {
-  risk: Risk;
-  /** Null when the input holds only links. */
-  message: MessageVerdict | null;
-  /** The riskiest first. */
-  links: LinkVerdict[];
+export interface CheckResult extends InputVerdict {
   listGap: ListGap;
 }
 

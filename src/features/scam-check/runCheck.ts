@@ -2,10 +2,11 @@ import {isSharedHost, servesUserContent} from '@porchlight/core/links/host';
 import {formatCanonicalUrl, type ParsedUrl} from '@porchlight/core/links/url';
 import {isWellKnownHost} from '@porchlight/core/links/wellKnownDomains';
 import type {CloudVerdict} from '@porchlight/core/dns/cloudChecker';
+import {analyzeInput} from '@porchlight/core/messages/analyzeInput';
 import {getCloudChecker, loadBlocklistLookup} from '../../services/blocklist';
 import type {Session} from '../../services/session';
-import {analyzeInput, findRefusal} from './analyzeInput';
 import type {CheckOptions, CheckOutcome} from './checkResult';
+import {findRefusal} from './findRefusal';
 
 const MAX_CLOUD_LOOKUP_COUNT = 10;
 
@@ -44,9 +45,11 @@ export async function runCheck(
   }
   const lookupLocalList = await loadBlocklistLookup(session, isAdultFilterOn);
   const seenUrls = new Map<string, ParsedUrl>();
-  const localResult = analyzeInput(text, url => {
-    seenUrls.set(formatCanonicalUrl(url), url);
-    return lookupLocalList?.(url) ?? null;
+  const localResult = analyzeInput(text, {
+    lookupBlocklist(url) {
+      seenUrls.set(formatCanonicalUrl(url), url);
+      return lookupLocalList?.(url) ?? null;
+    },
   });
   if (localResult.risk === 'high' || seenUrls.size === 0) {
     return {status: 'done', result: {...localResult, listGap: null}};
@@ -59,9 +62,11 @@ export async function runCheck(
   );
   const cloudStates = new Set([...cloudVerdicts.values()].map(verdict => verdict.state));
   if (cloudStates.has('listed')) {
-    const result = analyzeInput(text, url => {
-      const verdict = cloudVerdicts.get(formatCanonicalUrl(url));
-      return verdict?.state === 'listed' ? verdict.category : null;
+    const result = analyzeInput(text, {
+      lookupBlocklist(url) {
+        const verdict = cloudVerdicts.get(formatCanonicalUrl(url));
+        return verdict?.state === 'listed' ? verdict.category : null;
+      },
     });
     return {status: 'done', result: {...result, listGap: null}};
   }

@@ -1,9 +1,11 @@
-import {analyzeMessage} from '@porchlight/core/messages/analyzeMessage';
+import {analyzeInput} from '@porchlight/core/messages/analyzeInput';
 import {z} from 'zod';
 import type {Classification} from '../classifier';
 
 const recordSchema = z.object({text: z.string()});
 
+/** Gives the Check tab's verdict. A `text` that holds only links has the riskiest link's reasons. */
 export function classify(record: unknown): Classification {
-  return analyzeMessage(recordSchema.parse(record).text);
+  const {risk, message, links} = analyzeInput(recordSchema.parse(record).text);
+  return {risk, reasons: message?.reasons ?? links[0]?.reasons.map(reason => reason.code) ?? []};
 }

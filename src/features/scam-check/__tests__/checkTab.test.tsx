@@ -1,10 +1,10 @@
+import * as inputAnalysis from '@porchlight/core/messages/analyzeInput';
 import {MAX_MESSAGE_LENGTH} from '@porchlight/core/messages/messageVerdict';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {SAMPLE_MESSAGES} from '../../../../dev/sample-data/scamMessages';
 import {createTestServices} from '../../../__tests__/support/createTestServices';
 import {pressButton} from '../../../__tests__/support/pressButton';
 import {renderApp} from '../../../__tests__/support/renderApp';
-import * as inputAnalysis from '../analyzeInput';
 
 const MODEL_LOAD_TIMEOUT = {timeout: 30_000};
 

@@ -23,8 +23,6 @@ export interface VerdictPresentation {
 
 const MAX_LINE_COUNT = 4;
 const MAX_LINK_LINE_COUNT_IN_MESSAGE = 2;
-/** Message reasons that the link's own reasons state more exactly. */
-const LINK_SUMMARY_REASONS: readonly MessageReason[] = ['risky_link', 'brand_link_mismatch'];
 
 export const RISK_APPEARANCE: Record<
   Risk,
@@ -76,6 +74,11 @@ function describeHarmlessLink({host, officialBrand}: LinkVerdict): IconLine {
   };
 }
 
+/** True when the link's own reasons state `reason` more exactly. */
+function isStatedByLink(reason: MessageReason, link: LinkVerdict | undefined): boolean {
+  return reason === 'risky_link' || (reason === 'brand_link_mismatch' && link?.category != null);
+}
+
 function listLines({risk, message, links}: CheckResult): IconLine[] {
   const [riskiestLink] = links;
   if (risk === 'none') {
@@ -83,7 +86,7 @@ function listLines({risk, message, links}: CheckResult): IconLine[] {
   }
   const linkLines = (riskiestLink?.reasons ?? []).map(describeLinkReason);
   const messageLines = (message?.reasons ?? [])
-    .filter(reason => riskiestLink?.category == null || !LINK_SUMMARY_REASONS.includes(reason))
+    .filter(reason => !isStatedByLink(reason, riskiestLink))
     .map(reason => MESSAGE_REASON_LINES[reason]);
   const linkLineCount = Math.min(
     MAX_LINK_LINE_COUNT_IN_MESSAGE,
