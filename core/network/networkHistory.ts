@@ -128,9 +128,10 @@ function checkWifi(history: NetworkHistory, wifi: WifiFacts, context: CheckConte
   let outcomes = getOutcomes(facts, baseline);
   // Matching a baseline that this visit created proves nothing, but departing from it still counts.
   if (baseline?.first_check_id === id) {
+    const isOtherGateway = outcomes.gateway === 'changed' || outcomes.gateway === 'multi_site';
     outcomes = {
       ...outcomes,
-      gateway: outcomes.gateway === 'changed' ? 'changed' : 'first_visit',
+      gateway: isOtherGateway ? outcomes.gateway : 'first_visit',
       downgrade: outcomes.downgrade === 'weaker' ? 'weaker' : 'first_visit',
     };
   }
@@ -181,10 +182,17 @@ export function acceptCurrentNetwork(history: NetworkHistory): NetworkHistory {
     : history;
 }
 
-/** Stops warning about other routers on the current SSID. Weaker security still warns. */
-export function markCurrentNetworkMultiSite(history: NetworkHistory): NetworkHistory {
+export function isCurrentNetworkMultiSite({current, baselines}: NetworkHistory): boolean {
+  return baselines.some(baseline => baseline.ssid === current?.ssid && baseline.is_multi_site);
+}
+
+/** While `isMultiSite`, other routers on the current SSID raise no warning. Weaker security does. */
+export function setCurrentNetworkMultiSite(
+  history: NetworkHistory,
+  isMultiSite: boolean,
+): NetworkHistory {
   const baselines = history.baselines.map(baseline =>
-    baseline.ssid === history.current?.ssid ? {...baseline, is_multi_site: true} : baseline,
+    baseline.ssid === history.current?.ssid ? {...baseline, is_multi_site: isMultiSite} : baseline,
   );
   return {...history, baselines};
 }

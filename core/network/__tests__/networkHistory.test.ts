@@ -5,9 +5,9 @@ import {
   acceptCurrentNetwork,
   EMPTY_NETWORK_HISTORY,
   getActiveFinding,
-  markCurrentNetworkMultiSite,
   networkHistorySchema,
   recordNetwork,
+  setCurrentNetworkMultiSite,
 } from '../networkHistory';
 
 const CONTEXT = {deviceId: 'd1', nowMs: 0, createId: randomUUID, hasLocationAccess: true};
@@ -85,13 +85,23 @@ it.each([OTHER_ROUTER, {}])('passes both routers once the user accepts the secon
 
 describe('after the user marks an SSID as multi-site', () => {
   const THIRD_ROUTER = {gateway: {ip_address: '10.9.0.1', mac_address: '00:00:5e:00:53:77'}};
-  const history = markCurrentNetworkMultiSite(visitHome({}, OTHER_ROUTER));
+  const history = setCurrentNetworkMultiSite(visitHome({}, OTHER_ROUTER), true);
 
   it.each([
     [THIRD_ROUTER, []],
     [{...THIRD_ROUTER, security: 'open'}, ['security_downgrade', 'open']],
   ])('a visit with %j finds %j', (change, findings) => {
     expect(record(history, {...HOME_WIFI, ...change}).current.findings).toEqual(findings);
+  });
+
+  it('does not trust a router that appears during the first visit', () => {
+    const visit = {...HOME_WIFI, connectionId: 'first'};
+    const facts = {...visit, ...THIRD_ROUTER};
+    const changed = record(record(EMPTY_NETWORK_HISTORY, visit), facts);
+
+    const marked = record(setCurrentNetworkMultiSite(changed, true), facts);
+
+    expect(marked.baselines[0].gateways).toEqual([HOME_WIFI.gateway]);
   });
 
   it('does not pass an unknown router when it is checked twice', () => {

@@ -3,9 +3,9 @@ import {
   acceptCurrentNetwork,
   EMPTY_NETWORK_HISTORY,
   getActiveFinding,
-  markCurrentNetworkMultiSite,
   networkHistorySchema,
   recordNetwork,
+  setCurrentNetworkMultiSite,
 } from '@porchlight/core/network/networkHistory';
 import type {DeviceAlertKind} from '@porchlight/core/schemas/alert';
 import type {NetworkCheck, NetworkFinding} from '@porchlight/core/schemas/networkCheck';
@@ -36,8 +36,8 @@ export interface NetworkMonitor {
   checkNetwork: () => Promise<void>;
   /** Accepts a changed router or security type as normal for the current SSID. */
   acceptChange: () => Promise<void>;
-  /** Accepts that the current SSID has a different router at each site. */
-  markMultiSite: () => Promise<void>;
+  /** Sets whether the current SSID has a different router at each site. */
+  setMultiSite: (isMultiSite: boolean) => Promise<void>;
 }
 
 export const getNetworkHistory = defineStoredValue({
@@ -105,8 +105,8 @@ export const getNetworkMonitor = memoizeByObject((session: Session): NetworkMoni
       await history.update(acceptCurrentNetwork);
       await checkNetwork();
     },
-    async markMultiSite() {
-      await history.update(markCurrentNetworkMultiSite);
+    async setMultiSite(isMultiSite) {
+      await history.update(value => setCurrentNetworkMultiSite(value, isMultiSite));
       await checkNetwork();
     },
   };

@@ -134,3 +134,13 @@ it.each(['I’m at another branch', 'The router is new'])(
     expect(await screen.findByText('No problems found.')).toBeOnTheScreen();
   },
 );
+
+it('restores the router warning when the user undoes "another branch"', async () => {
+  const {services} = await visitNetworks('Home', 'Home, other router');
+  await renderApp({services, route: {name: 'NetworkSecurity'}});
+  await pressButton('I’m at another branch');
+
+  await pressButton('Warn me again');
+
+  expect(await screen.findByText(/^This Wi-Fi has a different router/)).toBeOnTheScreen();
+});

@@ -12,7 +12,7 @@ import {getNetworkMonitor} from '../networkMonitor';
 export function NetworkChangeCard({check}: {check: NetworkCheck}): ReactElement {
   const monitor = getNetworkMonitor(useSession());
   const acceptChange = useAsyncAction(monitor.acceptChange);
-  const markMultiSite = useAsyncAction(monitor.markMultiSite);
+  const markMultiSite = useAsyncAction(() => monitor.setMultiSite(true));
   const isWeaker = check.findings.includes('security_downgrade');
   return (
     <Card>

@@ -1,4 +1,8 @@
-import {differsFromBaseline, getActiveFinding} from '@porchlight/core/network/networkHistory';
+import {
+  differsFromBaseline,
+  getActiveFinding,
+  isCurrentNetworkMultiSite,
+} from '@porchlight/core/network/networkHistory';
 import type {NetworkCheck} from '@porchlight/core/schemas/networkCheck';
 import {useEffect, type ReactElement} from 'react';
 import {useStore} from 'zustand';
@@ -12,7 +16,7 @@ import {useSession} from '../../../shared/hooks/useSession';
 import {openRoute} from '../../../shared/navigation/openRoute';
 import {CheckList} from './CheckList';
 import {NetworkChangeCard} from './NetworkChangeCard';
-import {getNetworkMonitor} from '../networkMonitor';
+import {getNetworkHistory, getNetworkMonitor} from '../networkMonitor';
 import {FINDING_MESSAGES, getNetworkName} from '../wording';
 import {CONNECT_VPN_ROUTE, getIsVpnConnected} from '../vpn';
 
@@ -60,6 +64,8 @@ interface WifiReportProps {
 export function WifiReport({check, locationAccess}: WifiReportProps): ReactElement {
   const session = useSession();
   const monitor = getNetworkMonitor(session);
+  const isMultiSite = useStore(getNetworkHistory(session), isCurrentNetworkMultiSite);
+  const clearMultiSite = useAsyncAction(() => monitor.setMultiSite(false));
   const requestLocation = useAsyncAction(async () => {
     await session.services.wifi.requestLocationAccess();
     await monitor.checkNetwork();
@@ -84,6 +90,14 @@ export function WifiReport({check, locationAccess}: WifiReportProps): ReactEleme
           title="See this Wi-Fi’s name"
           message="The name helps us spot fakes. Your phone shares it only if you allow precise location. We never look at where you are."
           action={{label: LOCATION_ACTION_LABELS[locationAccess], onPress: requestLocation.run}}
+        />
+      )}
+      {isMultiSite && (
+        <Notice
+          icon="store"
+          title="You said this Wi-Fi has branches"
+          message="We don’t warn you when its router is different."
+          action={{label: 'Warn me again', variant: 'outlined', onPress: clearMultiSite.run}}
         />
       )}
       <CheckList check={check} />
