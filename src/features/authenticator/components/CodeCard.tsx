@@ -30,6 +30,8 @@ export const CodeCard = memo(function CodeCard({account}: {account: AuthAccount}
   const {currentCode, nextCode, isExpiring} = useCodes(account);
   const tone = isExpiring ? 'warning' : 'primary';
   const subtitle = getAccountSubtitle(account);
+  // In large text the next code has a line of its own, which would otherwise be blank.
+  const isNextCodeShown = isExpiring || isStacked;
   const placeholder = '\u2007'.repeat(account.digits);
 
   const copyCode = useAsyncAction(async () => {
@@ -67,8 +69,8 @@ export const CodeCard = memo(function CodeCard({account}: {account: AuthAccount}
           <Text
             variant="secondaryStrong"
             tone="neutral"
-            style={[styles.digits, !isExpiring && styles.hidden]}>
-            Next {formatCode((isExpiring && nextCode) || placeholder)}
+            style={[styles.digits, !isNextCodeShown && styles.hidden]}>
+            Next {formatCode((isNextCodeShown && nextCode) || placeholder)}
           </Text>
         </View>
       </View>
