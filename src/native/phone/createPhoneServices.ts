@@ -6,6 +6,7 @@ import type {MailSettings} from '../../config/mailProviders';
 import {createBackend, getFunctionUrl} from '../../services/backend';
 import {createFirestorePushGateway} from '../../services/pushGateway';
 import type {Services} from '../../services/services';
+import {openStorage} from '../../services/storage';
 import {createPhoneAppInventory} from './appInventory';
 import {createPhoneAppState} from './appState';
 import {createPhoneCamera} from './camera';
@@ -52,7 +53,11 @@ export function createPhoneServices(
     notifications: phoneNotifications,
     screenPrivacy: createPhoneScreenPrivacy(),
     secureStore: createPhoneSecureStore(files.privateDirectory),
-    serverClock: createPhoneServerClock(probeUrl, {appState, connectivity, getNowMs: Date.now}),
+    serverClock: createPhoneServerClock(probeUrl, openStorage('phone'), {
+      appState,
+      connectivity,
+      getNowMs: Date.now,
+    }),
     sharedText: phoneSharedText,
     tunnel: createPhoneTunnel(),
     wifi: createPhoneWifi(probeUrl),
