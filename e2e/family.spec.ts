@@ -57,7 +57,7 @@ test('a helper linked in set-up hears of an override, and loses access when unli
     await relative.getButton('Remove this helper').click();
     await relative.getButton('Yes, remove them').click();
     await expect(relative.getHeading('Sharing has stopped')).toBeVisible();
-    await expect(helper.getButton(/^A relative ended your family link, Family/)).toBeVisible();
+    await expect(helper.getButton(/^A relative removed you as their helper, Family/)).toBeVisible();
     await helper.openTab('Home');
     await expect(helper.getButton(/^Look out for each other/)).toBeVisible();
     await expect(helper.getButton(/^You help /)).toHaveCount(0);

@@ -42,13 +42,14 @@ export const FAMILY_EVENTS = {
   },
   relativeUnlinked: {
     severity: 'warn',
-    title: 'A relative ended your family link',
+    title: 'A relative removed you as their helper',
     advice: 'You get no more alerts about them. If this is a surprise, call them.',
   },
   relativeDeleted: {
     severity: 'warn',
     title: 'A relative is deleting their Porchlight data',
-    advice: 'Their protection and your link end with it. If this is a surprise, call them.',
+    advice:
+      'Their protection ends, and so do your alerts about them. If this is a surprise, call them.',
   },
   linkConfirmed: {
     severity: 'info',
@@ -64,11 +65,11 @@ export const FAMILY_EVENTS = {
   helperAdded: {
     severity: 'info',
     title: 'You added a family helper',
-    advice: 'You can see what is shared, or end the link, under Family in the app.',
+    advice: 'You can see what is shared, or remove them, under Family in the app.',
   },
   helperUnlinked: {
     severity: 'warn',
-    title: 'A family helper is no longer linked to you',
+    title: 'A family helper has stopped helping you',
     advice: 'They get no more alerts about you. You can invite someone under Family in the app.',
   },
 } as const satisfies Record<string, FamilyEventDefinition>;

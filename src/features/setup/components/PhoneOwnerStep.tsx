@@ -21,7 +21,7 @@ const ACCOUNT_LINES = [
   {
     icon: 'eye-outline',
     tone: 'warning',
-    text: 'On one account, you both see each other’s alerts, flagged emails, leaks, aliases and family links. Either of you can delete it all.',
+    text: 'On one account, you both see each other’s alerts, flagged emails, leaks, aliases and helpers. Either of you can delete it all.',
   },
   {
     icon: 'link-variant',
