@@ -20,12 +20,12 @@ export function NetworkChangeCard({check}: {check: NetworkCheck}): ReactElement 
       <Text variant="secondary">
         {isWeaker
           ? 'If not, leave this Wi-Fi and use mobile data.'
-          : 'Shops and hotels often use one Wi-Fi name in every branch.'}
+          : 'A shop’s branches often share one Wi-Fi name. If you are not sure, use mobile data.'}
       </Text>
       {!isWeaker && (
         <Button
           isCompact
-          variant="tonal"
+          variant="outlined"
           label="I’m at another branch"
           onPress={markMultiSite.run}
         />
