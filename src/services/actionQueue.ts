@@ -47,6 +47,8 @@ export class ActionRefusedError extends Error {
 export interface ActionHandler<Payload = unknown> {
   kind: string;
   payloadSchema: z.ZodType<Payload>;
+  /** Set when a server rule spans documents, as a limit on their count does. */
+  isOrderedByCollection?: boolean;
   /** May run again after a crash or a lost reply, so it must be idempotent for the key. */
   apply(session: Session, payload: Payload, idempotencyKey: string): Promise<void>;
 }
@@ -68,17 +70,24 @@ export interface ActionQueue {
   flush(): Promise<void>;
 }
 
+function findHandler(session: Session, action: QueuedAction): ActionHandler | undefined {
+  return session.features
+    .flatMap(feature => feature.actions ?? [])
+    .find(({kind}) => kind === action.kind);
+}
+
 /** Actions that share a key apply in order. A slow or failing one delays no other key. */
-function listOrderingKeys({kind, patch}: QueuedAction): string[] {
-  return patch
-    ? [patch.id, ...(patch.other_ids ?? [])].map(id => `${patch.collection}/${id}`)
-    : [kind];
+function listOrderingKeys(session: Session, action: QueuedAction): string[] {
+  const {kind, patch} = action;
+  if (!patch) {
+    return [kind];
+  }
+  const keys = [patch.id, ...(patch.other_ids ?? [])].map(id => `${patch.collection}/${id}`);
+  return findHandler(session, action)?.isOrderedByCollection ? [...keys, patch.collection] : keys;
 }
 
 async function applyAction(session: Session, action: QueuedAction): Promise<void> {
-  const handler = session.features
-    .flatMap(feature => feature.actions ?? [])
-    .find(({kind}) => kind === action.kind);
+  const handler = findHandler(session, action);
   const payload = handler?.payloadSchema.safeParse(action.payload);
   if (!handler || !payload?.success) {
     throw new ActionRefusedError(`No handler accepts the payload of action kind "${action.kind}"`);
@@ -146,7 +155,7 @@ export const getActionQueue = memoizeByObject((session: Session): ActionQueue =>
       if (attempts.size >= MAX_CONCURRENT_ACTION_COUNT) {
         return;
       }
-      const keys = listOrderingKeys(action);
+      const keys = listOrderingKeys(session, action);
       const isFirst = !keys.some(key => earlierKeys.has(key));
       keys.forEach(key => earlierKeys.add(key));
       if (isFirst && !attempts.has(action) && !failedActions.has(action)) {

@@ -36,6 +36,8 @@ const callSchema = z.object({name: z.string(), request: fieldsSchema});
 const callHandler: ActionHandler<z.infer<typeof callSchema>> = {
   kind: 'call_function',
   payloadSchema: callSchema,
+  // At the alias limit, resuming one alias is refused unless the pause of another arrived first.
+  isOrderedByCollection: true,
   async apply(session, {name, request}, idempotencyKey) {
     await session.call(
       {name, requestSchema: fieldsSchema, responseSchema: z.unknown()},

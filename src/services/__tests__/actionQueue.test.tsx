@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {updateAliasCallable} from '@porchlight/core/api/aliases';
 import {waitFor} from '@testing-library/react-native';
 import fc from 'fast-check';
 import {z} from 'zod';
 import {createTestServices, openTestSession} from '../../__tests__/support/createTestServices';
 import {ActionRefusedError, getActionQueue} from '../actionQueue';
 import {REQUEST_TIMEOUT_MS} from '../backend';
+import {BACKEND_ACTION_HANDLERS, queueCall} from '../backendActions';
 
 async function openQueue(apply = jest.fn(), services = createTestServices()) {
   const handler = {kind: 'test', payloadSchema: z.number(), apply};
@@ -83,6 +85,21 @@ it('holds an action on several documents behind an earlier action on any of them
   await goOnline();
 
   expect(listAppliedPayloads()).toEqual([1]);
+});
+
+it('holds a call behind an earlier call on the same collection', async () => {
+  const services = createTestServices();
+  const session = await openTestSession(services, [{actions: BACKEND_ACTION_HANDLERS}]);
+  const call = jest.spyOn(session, 'call').mockRejectedValue({code: 'unavailable'});
+  for (const [id, state] of Object.entries({first: 'paused', second: 'active'})) {
+    const patch = {collection: 'aliases', id, fields: {state}};
+    await queueCall(session, updateAliasCallable, {alias_id: id, state}, patch);
+  }
+
+  services.connectivity.setState({isOnline: true});
+  await getActionQueue(session).flush();
+
+  expect(call.mock.calls.map(([, request]) => request.alias_id)).toEqual(['first']);
 });
 
 it('retries a failed action by itself', async () => {
