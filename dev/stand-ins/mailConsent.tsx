@@ -24,7 +24,12 @@ function listenForRedirect(redirectUri: string, listener: (url: string) => void)
   return () => window.removeEventListener('message', handleMessage);
 }
 
-function ConsentView({authorizationUrl, redirectUri, onRedirect}: ConsentViewProps): ReactElement {
+function ConsentView(props: ConsentViewProps): ReactElement {
+  const {authorizationUrl, redirectUri, onRedirect, onLoadError} = props;
+  useEffect(() => {
+    // A frame reports no load error, so a second request tests whether the server answers.
+    fetch(new URL(authorizationUrl).origin, {method: 'HEAD', mode: 'no-cors'}).catch(onLoadError);
+  }, [authorizationUrl, onLoadError]);
   useEffect(() => listenForRedirect(redirectUri, onRedirect), [onRedirect, redirectUri]);
   return <iframe title={FRAME_TITLE} src={authorizationUrl} style={{flex: 1, border: 0}} />;
 }

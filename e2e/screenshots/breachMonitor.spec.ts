@@ -1,5 +1,7 @@
 import {addMonitoredEmailCallable} from '@porchlight/core/api/breaches';
 import {createSignedInClient} from '../../dev/testing/clients';
+import {createTestDependencies} from '../../dev/testing/dependencies';
+import {getBreachCards, getMonitoredEmails} from '../../functions/src/breach-monitor/documents';
 import {addAddressToBreach, requestMonitoringCode} from '../support/breaches';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
@@ -49,4 +51,30 @@ test('five addresses', async ({phone}) => {
   await phone.getTile('Breach Monitor').click();
   await expect(phone.getText('You can watch up to 5 addresses')).toBeVisible();
   await captureScreen(phone, 'breach-monitor-limit');
+});
+
+test('many resolved leaks', async ({phone}) => {
+  const {userId, email} = await createSignedInClient();
+  const {firestore} = createTestDependencies();
+  await phone.signIn(email);
+  await phone.getTile('Breach Monitor').click();
+  await phone.getButton('Check this address').click();
+  await expect(phone.getHeading('No leaks found')).toBeVisible();
+  const [monitoredEmail] = await getMonitoredEmails(firestore, userId).listDocuments();
+  for (let year = 2015; year <= 2026; year++) {
+    const id = `leak-${year}`;
+    await getBreachCards(firestore, userId)
+      .doc(id)
+      .set({
+        id,
+        monitored_email_id: monitoredEmail.id,
+        name: `Garden Show ${year}`,
+        breach_date: `${year}-03-14`,
+        data_classes: ['Email addresses'],
+        resolved: true,
+        found_at: Date.now(),
+      });
+  }
+  await expect(phone.getButton('Show more')).toBeVisible();
+  await captureScreen(phone, 'breach-monitor-show-more', {height: 1500});
 });

@@ -50,6 +50,18 @@ test('connecting a mailbox', async ({phone}) => {
   await captureScreen(phone, 'email-no-findings');
 });
 
+test('the Outlook sign-in page does not load', async ({phone}) => {
+  await phone.signIn();
+  await phone.getTile('Email Security').click();
+  await phone.getButton('Connect mailbox').click();
+  await phone.page.route('**/*', route =>
+    route.request().method() === 'HEAD' ? route.abort() : route.fallback(),
+  );
+  await phone.getButton(/^Outlook/).click();
+  await expect(phone.getHeading('We couldn’t open the sign-in page')).toBeVisible();
+  await captureScreen(phone, 'email-consent-failed');
+});
+
 test('flagged messages', async ({phone}) => {
   const mailbox = new TestMailbox('outlook', await phone.openSampleAccount('ruth.h@mail.example'));
   await phone.getTile('Email Security').click();

@@ -1,5 +1,10 @@
+import {randomUUID} from 'node:crypto';
 import {INVITATION_LIFETIME_MINUTES} from '@porchlight/core/family/invitationCode';
+import {MAX_HELPER_COUNT, MAX_RELATIVE_COUNT} from '@porchlight/core/schemas/familyLink';
 import {MINUTE_MS} from '@porchlight/core/time';
+import {createTestDependencies} from '../../dev/testing/dependencies';
+import {createTestUser} from '../../dev/testing/users';
+import {writeLink} from '../../functions/src/family/documents';
 import {captureScreen} from '../support/captureScreen';
 import {enterInvitation, createInvitation, openFamily} from '../support/family';
 import {expect, test} from '../support/fixtures';
@@ -76,4 +81,35 @@ test('helping a relative', async ({phone}) => {
   await phone.getHeading('Porchlight').scrollIntoViewIfNeeded();
   await expect(phone.getHeading('Protected')).toBeVisible();
   await captureScreen(phone, 'family-home-concern');
+});
+
+test('a full family', async ({phone}) => {
+  const {userId, email} = await createTestUser();
+  const {firestore} = createTestDependencies();
+  const user = {id: userId, email};
+  const createMembers = (role: string, length: number) =>
+    Array.from({length}, (_, index) => ({
+      id: randomUUID(),
+      email: `${role}${index + 1}@mail.example`,
+    }));
+  const pairs = [
+    ...createMembers('helper', MAX_HELPER_COUNT).map(helper => ({helper, relative: user})),
+    ...createMembers('relative', MAX_RELATIVE_COUNT).map(relative => ({helper: user, relative})),
+  ];
+  const summary = {status: 'protected', protections: {}, last_contact_at: Date.now()} as const;
+  await firestore.runTransaction(async transaction => {
+    for (const pair of pairs) {
+      writeLink(firestore, transaction, {
+        ...pair,
+        id: randomUUID(),
+        created_at: Date.now(),
+        summary,
+      });
+    }
+  });
+  await phone.signIn(email);
+  await phone.openTab('Settings');
+  await phone.getButton(/^Family helpers/).click();
+  await expect(phone.getText(/To add another, stop helping one/)).toBeVisible();
+  await captureScreen(phone, 'family-limits', {height: 1400});
 });

@@ -35,6 +35,17 @@ test('network security', async ({phone}) => {
   await captureScreen(phone, 'network-security-earlier');
 });
 
+test('network security at another branch', async ({phone}) => {
+  await phone.signIn();
+  await phone.getTile('Network Security').click();
+  await expect(phone.getText('No problems found.')).toBeVisible();
+  await phone.selectControl('App is in the', 'Background');
+  await phone.selectControl('Network', NETWORKS['other-router']);
+  await phone.getButton('I’m at another branch').click();
+  await expect(phone.getButton('Warn me again')).toBeVisible();
+  await captureScreen(phone, 'network-security-branch');
+});
+
 test('network security with the VPN on', async ({phone}) => {
   await phone.selectControl('Network', 'Open cafe');
   await phone.signIn();

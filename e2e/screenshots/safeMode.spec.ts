@@ -1,3 +1,10 @@
+import {randomBytes} from 'node:crypto';
+import {
+  MAX_VPN_PEERS_PER_USER,
+  listVpnRegionsCallable,
+  registerVpnPeerCallable,
+} from '@porchlight/core/api/vpn';
+import {createSignedInClient} from '../../dev/testing/clients';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {holdButton, visitWebsite} from '../support/safeMode';
@@ -28,6 +35,10 @@ test('Safe Mode on a new account', async ({phone}) => {
   await expect(phone.getText('Safe Mode is not working')).toBeVisible();
   await captureScreen(phone, 'safe-mode-bypassed');
   await phone.selectControl('Strict Private DNS', 'Off');
+  await phone.selectControl('Block connections without VPN', 'On');
+  await expect(phone.getText('A phone setting is blocking your internet')).toBeVisible();
+  await captureScreen(phone, 'safe-mode-lockdown');
+  await phone.selectControl('Block connections without VPN', 'Off');
   await phone.pressControl('Revoke permission');
   await expect(phone.getText('Safe Mode was turned off')).toBeVisible();
   await captureScreen(phone, 'safe-mode-revoked');
@@ -94,4 +105,22 @@ test('VPN', async ({phone}) => {
   await captureScreen(phone, 'vpn-connecting');
   await expect(phone.getText('The VPN server stopped answering')).toBeVisible({timeout: 60_000});
   await captureScreen(phone, 'vpn-failed');
+});
+
+test('VPN on too many phones', async ({phone}) => {
+  const email = await phone.signIn();
+  for (let index = 0; index < MAX_VPN_PEERS_PER_USER; index++) {
+    const otherPhone = await createSignedInClient({email});
+    const {regions} = await otherPhone.call(listVpnRegionsCallable, {});
+    await otherPhone.call(registerVpnPeerCallable, {
+      device_id: otherPhone.deviceId,
+      region_id: regions[0].id,
+      public_key: randomBytes(32).toString('base64'),
+    });
+  }
+  await phone.getTile('VPN').click();
+  await phone.getButton('Connect').click();
+  await phone.getButton('Continue').click();
+  await expect(phone.getText(/^The VPN is already on/)).toBeVisible();
+  await captureScreen(phone, 'vpn-limit');
 });
