@@ -14,12 +14,16 @@ const FAKE_SMSC_GROUP = `\ngroup = smsc\nsmsc = fake\nsmsc-id = carrier\nport = 
 /** In starting order. */
 const BOX_PORTS = {bearerbox: 13001, smsbox: 13013};
 
-const findListener = (machine, port) => machine.run(`ss -Hltn 'sport = :${port}'`);
+const findListener = (machine, port) => machine.runScript(`ss -Hltn 'sport = :${port}'`);
 
 /** Makes the namespace's sendsms port reachable from the test, through a Unix socket. */
 async function publishSendsmsPort(machine) {
   const socketPath = path.join(machine.directory, 'sendsms');
-  machine.start(['socat', `UNIX-LISTEN:${socketPath},fork`, `TCP:127.0.0.1:${BOX_PORTS.smsbox}`]);
+  machine.startProgram([
+    'socat',
+    `UNIX-LISTEN:${socketPath},fork`,
+    `TCP:127.0.0.1:${BOX_PORTS.smsbox}`,
+  ]);
   const server = createServer(client => client.pipe(connect(socketPath)).pipe(client)).unref();
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return server.address().port;
@@ -34,7 +38,7 @@ export async function startKannel(machine, relayPort, webhookSecret) {
   const configPath = path.join(machine.directory, 'kannel.conf');
   await Promise.all(['store', 'dlr'].map(name => mkdir(path.join(machine.directory, name))));
   await writeFile(configPath, config + FAKE_SMSC_GROUP);
-  await machine.bridge(
+  await machine.bridgeSockets(
     `TCP-LISTEN:${RELAY_PORT},bind=127.0.0.1,fork`,
     `TCP:127.0.0.1:${relayPort}`,
   );
@@ -43,8 +47,8 @@ export async function startKannel(machine, relayPort, webhookSecret) {
   const receivedLines = [];
   const getPidPath = name => path.join(machine.directory, `${name}.pid`);
   const startProgram = (name, command) =>
-    machine.start(['sh', '-c', `echo $$ >${getPidPath(name)}; exec "$@"`, 'sh', ...command]);
-  const killProgram = name => machine.run(`kill -KILL $(cat ${getPidPath(name)})`);
+    machine.startProgram(['sh', '-c', `echo $$ >${getPidPath(name)}; exec "$@"`, 'sh', ...command]);
+  const killProgram = name => machine.runScript(`kill -KILL $(cat ${getPidPath(name)})`);
 
   async function startBoxes() {
     for (const [name, port] of Object.entries(BOX_PORTS)) {
@@ -71,7 +75,7 @@ export async function startKannel(machine, relayPort, webhookSecret) {
     },
     async disconnectCarrier() {
       await killProgram('carrier');
-      await waitUntil(async () => !(await machine.run(`ss -Htn 'sport = :${CARRIER_PORT}'`)));
+      await waitUntil(async () => !(await machine.runScript(`ss -Htn 'sport = :${CARRIER_PORT}'`)));
     },
     /** Kills Kannel as a power failure would, starts it again, and reconnects the carrier. */
     async crashAndRestart() {
