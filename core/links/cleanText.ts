@@ -1,9 +1,10 @@
 import {removeInvisibleCharacters} from './invisibleCharacters';
 
-/** Text with link obfuscation undone. `offsets[index]` is the source index of `text[index]`. */
+/** Text with link obfuscation undone. */
 export interface CleanText {
   text: string;
-  offsets: number[];
+  /** `offsets[index]` is the source index of `text[index]`. Null if `text` is the source. */
+  offsets: number[] | null;
 }
 
 const DEFANGED_DOT = / ?[[({] ?(?:\.|dot) ?[\])}] ?/;
@@ -44,6 +45,9 @@ function getReplacement(match: RegExpExecArray, source: string): string {
 
 /** Undoes `hxxp`, `[.]`, full-width forms and invisible characters. */
 export function cleanLinkText(source: string): CleanText {
+  if (source.search(OBFUSCATION_PATTERN) < 0) {
+    return {text: source, offsets: null};
+  }
   const segments: string[] = [];
   const offsets: number[] = [];
   let sourceIndex = 0;

@@ -27,6 +27,8 @@ const END_PATTERN =
   /[\s<>"`\u2018-\u201f\u2026\u2600-\u27bf\u3000-\u303f\ud83c-\ud83e]|\]\(|[,;|]https?:/gi;
 /** Every link has a dot or colon that ends no clause, or a character that may stand for one. */
 const LINK_HINT_PATTERN = /[.:](?! \S|$)|[[({\u0080-\uffff]/;
+/** A link's first word has a dot or colon inside it, or ends its line. */
+const ANCHOR_PATTERN = /[.:]\S|[ \t]{0,2}\r?\n/g;
 const SCHEME_PATTERN = new RegExp(`^${SCHEME}+`, 'i');
 const AUTHORITY_END_PATTERN = /[/\\?#]/;
 const TEXT_AFTER_HOST_PATTERN = /[,;!|*)'(]|\.\./;
@@ -48,6 +50,19 @@ const WORD_SUFFIXES = parseWordSet(`
 function findEnd(text: string, startIndex: number): number {
   END_PATTERN.lastIndex = startIndex;
   return END_PATTERN.exec(text)?.index ?? text.length;
+}
+
+function findAnchor(text: string, startIndex: number): number {
+  ANCHOR_PATTERN.lastIndex = startIndex;
+  return ANCHOR_PATTERN.exec(text)?.index ?? -1;
+}
+
+function findWordStart(text: string, index: number, minIndex: number): number {
+  let startIndex = index;
+  while (startIndex > minIndex && text[startIndex - 1] !== ' ') {
+    startIndex--;
+  }
+  return startIndex;
 }
 
 /** Returns the scheme and the authority of `candidate`. */
@@ -90,18 +105,19 @@ function trimTrailingText(candidate: string): string {
   const hostStart = origin.lastIndexOf('@') + 1;
   const textIndex = origin.slice(hostStart).search(TEXT_AFTER_HOST_PATTERN);
   const link = textIndex < 0 ? candidate : candidate.slice(0, hostStart + textIndex);
-  const unmatchedCounts = new Map(
-    Object.entries(OPENING_BRACKETS).map(([closing, opening]) => [
-      closing,
-      countCharacter(link, closing) - countCharacter(link, opening),
-    ]),
-  );
+  const unmatchedCounts: Record<string, number> = {};
   let length = link.length;
   for (; length > 0; length--) {
     const character = link.charAt(length - 1);
-    const unmatchedCount = unmatchedCounts.get(character) ?? 0;
-    if (unmatchedCount > 0) {
-      unmatchedCounts.set(character, unmatchedCount - 1);
+    const opening = OPENING_BRACKETS[character];
+    if (opening !== undefined) {
+      const unmatchedCount =
+        unmatchedCounts[character] ??
+        countCharacter(link, character) - countCharacter(link, opening);
+      if (unmatchedCount <= 0) {
+        break;
+      }
+      unmatchedCounts[character] = unmatchedCount - 1;
     } else if (!TRAILING_PUNCTUATION.includes(character)) {
       break;
     }
@@ -193,16 +209,32 @@ export function extractLinks(source: string): ExtractedLink[] {
   const {text, offsets} = cleanLinkText(source);
   const hasProse = /[ \t\u00a0]/.test(text.trim());
   const links: ExtractedLink[] = [];
-  START_PATTERN.lastIndex = 0;
-  for (let match = START_PATTERN.exec(text); match !== null; match = START_PATTERN.exec(text)) {
+  let index = 0;
+  let anchorIndex = -1;
+  for (;;) {
+    if (anchorIndex < index) {
+      anchorIndex = findAnchor(text, index);
+      if (anchorIndex < 0) {
+        return links;
+      }
+      index = findWordStart(text, anchorIndex, index);
+    }
+    START_PATTERN.lastIndex = index;
+    const match = START_PATTERN.exec(text);
+    if (match === null) {
+      return links;
+    }
     const {candidate, end} = readCandidate(text, match, hasProse);
     const url = /[.:]/.test(candidate) ? trimTrailingText(candidate) : '';
     const urlEnd = end - (candidate.length - url.length);
     const isAccepted = url !== '' && isLink(url, hasProse);
     if (isAccepted) {
-      links.push({url, start: offsets[match.index] ?? 0, end: offsets[urlEnd] ?? source.length});
+      links.push({
+        url,
+        start: offsets?.[match.index] ?? match.index,
+        end: offsets?.[urlEnd] ?? urlEnd,
+      });
     }
-    START_PATTERN.lastIndex = isAccepted && /[,;|]/.test(text.charAt(urlEnd)) ? urlEnd : end;
+    index = isAccepted && /[,;|]/.test(text.charAt(urlEnd)) ? urlEnd : end;
   }
-  return links;
 }

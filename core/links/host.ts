@@ -14,6 +14,7 @@ const MAX_HOST_LENGTH = 253;
 const MAX_RAW_HOST_LENGTH = 1024;
 const VALID_HOST_PATTERN = /^[a-z0-9_-]{1,63}(?:\.[a-z0-9_-]{1,63})*$/;
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+const EXTRA_DOTS_PATTERN = /^\.+|\.(?=\.|$)/g;
 const NUMERIC_LAST_LABEL_PATTERN = /(?:^|\.)(?:\d+|0x[0-9a-f]*)$/;
 /** Blogger serves every blog under each country's suffix too. */
 const BLOGGER_SUFFIX_PATTERN = /^blogspot\.(?:com?\.)?[a-z]{2}$/;
@@ -51,7 +52,7 @@ export function normalizeHost(rawHost: string): string | null {
   if (rawHost.length > MAX_RAW_HOST_LENGTH) {
     return null;
   }
-  const host = convertToAscii(rawHost.trim()).split('.').filter(Boolean).join('.');
+  const host = convertToAscii(rawHost.trim()).replace(EXTRA_DOTS_PATTERN, '');
   if (isIpv6Literal(host)) {
     return host;
   }
