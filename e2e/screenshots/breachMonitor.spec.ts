@@ -1,7 +1,7 @@
 import {addMonitoredEmailCallable} from '@porchlight/core/api/breaches';
 import {createSignedInClient} from '../../dev/testing/clients';
 import {createTestDependencies} from '../../dev/testing/dependencies';
-import {getBreachCards, getMonitoredEmails} from '../../functions/src/breach-monitor/documents';
+import {getBreachCards, getMonitoredEmails} from '../../functions/src/breaches/documents';
 import {addAddressToBreach, requestMonitoringCode} from '../support/breaches';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
