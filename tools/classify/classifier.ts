@@ -8,5 +8,5 @@ export interface Classification {
 /** Each file in `kinds/` exports this. */
 export interface Classifier {
   /** `record` is one parsed input line. Throws when the record is invalid. */
-  classify(record: unknown): Classification | Promise<Classification>;
+  classifyInput(record: unknown): Classification | Promise<Classification>;
 }

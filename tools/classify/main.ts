@@ -29,7 +29,7 @@ runCommand(async () => {
       continue;
     }
     try {
-      const {risk, reasons} = await classifier.classify(JSON.parse(json));
+      const {risk, reasons} = await classifier.classifyInput(JSON.parse(json));
       console.log(JSON.stringify({risk, reasons}));
     } catch (error) {
       throw new Error(`Input line ${lineNumber}: ${describeError(error)}`, {cause: error});

@@ -3,7 +3,7 @@ import {importModule, listModuleNames, runCommand} from '../commandModules';
 
 /** Each file in `models/` exports this. */
 interface ModelTrainer {
-  train(dataDirectory: string): void | Promise<void>;
+  trainModel(dataDirectory: string): void | Promise<void>;
 }
 
 const MODELS_DIRECTORY = join(__dirname, 'models');
@@ -15,5 +15,5 @@ runCommand(async () => {
     throw new Error(`Usage: npm run train -- <${modelNames.join('|')}> <data directory>`);
   }
   const trainer = await importModule<ModelTrainer>(MODELS_DIRECTORY, modelName);
-  await trainer.train(resolve(dataDirectory));
+  await trainer.trainModel(resolve(dataDirectory));
 });

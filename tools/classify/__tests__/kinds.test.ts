@@ -1,6 +1,6 @@
 import {MAX_MESSAGE_LENGTH} from '@porchlight/core/messages/messageVerdict';
-import {classify as classifyHostRecord} from '../kinds/hosts';
-import {classify as classifyLinkRecord} from '../kinds/links';
+import {classifyInput as classifyHostRecord} from '../kinds/hosts';
+import {classifyInput as classifyLinkRecord} from '../kinds/links';
 
 it('reports the riskiest of several links', () => {
   expect(classifyLinkRecord({url: 'usps.com/track paypa1.example'}).risk).toBe('high');

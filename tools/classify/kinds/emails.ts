@@ -4,7 +4,7 @@ import type {Classification} from '../classifier';
 
 const recordSchema = z.object({rawMessage: z.string()});
 
-export function classify(record: unknown): Promise<Classification> {
+export function classifyInput(record: unknown): Promise<Classification> {
   const rawMessage = new TextEncoder().encode(recordSchema.parse(record).rawMessage);
   // The receiving provider is unknown here, so the topmost Authentication-Results is trusted.
   return analyzeEmail(rawMessage, {authservId: null});

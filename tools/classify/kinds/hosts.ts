@@ -7,7 +7,7 @@ import type {Classification} from '../classifier';
 const recordSchema = z.object({host: z.string()});
 
 /** `high` means that the DNS filter blocks the host, and the reason is the block's category. */
-export function classify(record: unknown): Classification {
+export function classifyInput(record: unknown): Classification {
   const host = normalizeHost(cleanLinkText(recordSchema.parse(record).host).text);
   if (host === null) {
     return {risk: 'none', reasons: ['not_a_host']};

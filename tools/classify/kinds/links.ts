@@ -8,7 +8,7 @@ import type {Classification} from '../classifier';
 const recordSchema = z.object({url: z.string().max(MAX_MESSAGE_LENGTH)});
 
 /** Reads `url` as the Check tab does. With several links, the riskiest decides. */
-export function classify(record: unknown): Classification {
+export function classifyInput(record: unknown): Classification {
   const {url} = recordSchema.parse(record);
   const extractedUrls = extractLinks(url).map(link => link.url);
   const [verdict] = (extractedUrls.length > 0 ? extractedUrls : [url])

@@ -71,7 +71,7 @@ function trainWordingModel(examples: EmailExample[], extraBodies: HashedExample[
   return trainLogisticRegression([...publicBodies, ...extraBodies], WORDING_OPTIONS);
 }
 
-export async function train(dataDirectory: string): Promise<void> {
+export async function trainModel(dataDirectory: string): Promise<void> {
   const publicExamples = await prepareExamples(readEmailCorpus(dataDirectory));
   const extraBodies = readExtraBodies(dataDirectory);
   writeGeneratedModule('core/email/emailWording.generated.ts', {

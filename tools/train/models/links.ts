@@ -3,7 +3,7 @@ import {readLinkData} from '../links/examples';
 import {trainModels} from '../links/pipeline';
 import {createShippedFilter} from '../links/wellKnownFilter';
 
-export function train(dataDirectory: string): void {
+export function trainModel(dataDirectory: string): void {
   const data = readLinkData(dataDirectory);
   const {host, link} = trainModels(data);
   const {scorers, trees, blockThreshold} = host;

@@ -95,7 +95,7 @@ function runValidation(data: LinkData, run: ValidationRun, runIndex: number): vo
 }
 
 /** Repeats the whole training, thresholds included, on parts of the data. It writes no file. */
-export function train(dataDirectory: string): void {
+export function trainModel(dataDirectory: string): void {
   const data = readLinkData(dataDirectory);
   VALIDATION_RUNS.forEach((run, runIndex) => runValidation(data, run, runIndex));
 }

@@ -7,7 +7,7 @@ import {readLinkData} from '../links/examples';
 const INFRASTRUCTURE_SOURCE = 'umbrella-head';
 
 /** Writes the built-in allowlist of the blocklist builder, as sorted big-endian 32-bit hashes. */
-export function train(dataDirectory: string): void {
+export function trainModel(dataDirectory: string): void {
   const {popular, hosts, officialDomains} = readLinkData(dataDirectory);
   const rows = [...popular, ...hosts.filter(row => row.source === INFRASTRUCTURE_SOURCE)];
   const domains = [...rows.map(row => row.registrableDomain), ...officialDomains].filter(

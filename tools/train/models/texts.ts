@@ -93,7 +93,7 @@ function trainWordingModel(examples: TextExample[]): LinearModel {
   return trainLogisticRegression(balanceLabels(weightedExamples), TEXT_WORDING_OPTIONS);
 }
 
-export function train(dataDirectory: string): void {
+export function trainModel(dataDirectory: string): void {
   const publicExamples = readTextCorpus(dataDirectory).map(prepareExample);
   const writtenExamples = readWrittenExamples('texts-train').map(prepareExample);
   writeGeneratedModule('core/messages/textWording.generated.ts', {

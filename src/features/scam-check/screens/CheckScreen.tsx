@@ -18,7 +18,7 @@ import {getCheckTabStore} from '../checkStore';
 import {CheckProgressView} from '../components/CheckProgressView';
 import {getFieldError} from '../wording/refusalWording';
 
-const WAYS_TO_CHECK: readonly IconLine[] = [
+const CHECK_METHODS: readonly IconLine[] = [
   {icon: 'content-copy', text: 'Press and hold the message, choose Copy, then tap Paste here.'},
   {icon: 'share-variant-outline', text: 'Or choose Share in the other app, then Porchlight.'},
   {
@@ -95,7 +95,7 @@ export function CheckScreen({navigation}: ScreenProps<'Check'>): ReactElement {
         <>
           <SectionLabel>How to check</SectionLabel>
           <Card>
-            <IconLines lines={WAYS_TO_CHECK} />
+            <IconLines lines={CHECK_METHODS} />
           </Card>
         </>
       )}
