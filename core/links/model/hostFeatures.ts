@@ -2,6 +2,7 @@ import {matchBrandInHost, type BrandImitation} from '../../brands/imitation';
 import {getMatchStrength} from '../../brands/tokenMatching';
 import {
   getFeatureValue,
+  scoreLinearModel,
   summarizeWeights,
   sumWeights,
   type LinearModel,
@@ -20,6 +21,8 @@ export interface HostEvidence extends LureWordCounts {
 export interface HostScorers {
   host: LinearModel;
   suffix: LinearModel;
+  /** Naive Bayes over long n-grams, whose errors differ from the regression's. */
+  hostBayes: LinearModel;
   trigramCosts: string;
 }
 
@@ -49,6 +52,7 @@ export function getHostFeatures(
     subdomainScore: subdomainWeights.sum * getFeatureValue(hashes.subdomain.length),
     structureScore: structureSum * getFeatureValue(hashes.structure.length),
     suffixScore: sumWeights(scorers.suffix, hashes.suffix),
+    hostBayesScore: scoreLinearModel(scorers.hostBayes, hashes.longNgrams),
     minLabelWeight: labelWeights.min,
     maxLabelWeight: labelWeights.max,
     minSubdomainWeight: subdomainWeights.min,

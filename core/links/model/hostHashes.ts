@@ -15,17 +15,20 @@ export interface HostHashes {
   subdomain: number[];
   structure: number[];
   suffix: number[];
+  /** The 5-grams of the subdomain and the label together. */
+  longNgrams: number[];
 }
 
 const NAME_NGRAMS = {minLength: 3, maxLength: 4};
+const LONG_NGRAMS = {minLength: 5, maxLength: 5};
 /** Bounds the time of a DNS decision. A lure stands at the start, where people read. */
 const MAX_HASHED_SUBDOMAIN_LENGTH = 40;
 const VOWEL_PATTERN_LENGTH = 8;
 const VOWEL_SHARE_LEVEL_COUNT = 5;
 
 /** Each n-gram counts once, or the padding of an encoded name (`aaaaaa`) would decide the score. */
-function hashName(name: string, namespace: number): number[] {
-  return [...new Set(hashCharacterNgrams(`.${name}.`, NAME_NGRAMS, namespace))];
+function hashName(name: string, namespace: number, range = NAME_NGRAMS): number[] {
+  return [...new Set(hashCharacterNgrams(`.${name}.`, range, namespace))];
 }
 
 /** Describes how pronounceable `label` is, which tells generated names from chosen ones. */
@@ -83,6 +86,7 @@ export function hashHost({parts, imitation}: HostEvidence): HostHashes {
       hashDescriptions(detailDescriptions, NAMESPACES.firstDetailDescription),
     ),
     suffix: [hashFeature(suffix, NAMESPACES.word)],
+    longNgrams: hashName([...subdomainLabels, label].join('.'), NAMESPACES.name, LONG_NGRAMS),
   };
 }
 

@@ -1,5 +1,5 @@
 import {findBrandToken, getMatchStrength, type TokenMatch} from '../../brands/tokenMatching';
-import {hashCharacterNgrams, hashFeature} from '../../models/featureHashing';
+import {hashCharacterNgrams, hashFeature, type NgramRange} from '../../models/featureHashing';
 import {countLureWords, type LureWordCounts} from '../lureWords';
 import type {ParsedUrl} from '../url';
 import {measureSurprisal} from './characterModel';
@@ -15,6 +15,7 @@ export interface PathEvidence extends LureWordCounts {
 
 const MAX_TEXT_LENGTH = 200;
 const PATH_NGRAMS = {minLength: 3, maxLength: 4};
+const LONG_NGRAMS = {minLength: 6, maxLength: 6};
 const MAX_SHAPE_LENGTH = 8;
 const STATIC_FILE_PATTERN = /\.(?:csv|docx?|gif|jpe?g|json|pdf|png|svg|txt|xlsx?|xml)$/;
 const YEAR_PATTERN = /(?:^|[^a-z0-9])(?:19|20)\d\d(?![a-z])/;
@@ -32,17 +33,25 @@ export function collectPathEvidence(url: ParsedUrl): PathEvidence {
   return {text, path, brandMatch: findBrandToken(path), ...countLureWords(text)};
 }
 
+function hashNgrams(text: string, range: NgramRange): number[] {
+  // A trailing slash tells the training sources apart, not phishing from benign pages.
+  const normalizedText = text.replace(/\/$/, '').replace(/\d/g, '0');
+  return [...new Set(hashCharacterNgrams(`/${normalizedText}/`, range, NAMESPACES.path))];
+}
+
+export function hashLongPathNgrams({text}: PathEvidence): number[] {
+  return hashNgrams(text, LONG_NGRAMS);
+}
+
 export function hashPath({text, path}: PathEvidence): number[] {
   if (text === '') {
     return [];
   }
-  // A trailing slash tells the training sources apart, not phishing from benign pages.
-  const trimmedText = text.replace(/\/$/, '');
   const segments = path.split('/').filter(Boolean);
   const shapes = segments.map(segment =>
     coarsenShape(getShape(segment)).slice(0, MAX_SHAPE_LENGTH),
   );
-  const words = trimmedText.split(/[^a-z0-9]+/).filter(Boolean);
+  const words = text.split(/[^a-z0-9]+/).filter(Boolean);
   const structure = new Set([
     `depth ${segments.length}`,
     `first ${segments[0]}`,
@@ -52,10 +61,8 @@ export function hashPath({text, path}: PathEvidence): number[] {
     ...words.map(word => `word ${word}`),
   ]);
   const structureHashes = [...structure].map(text => hashFeature(text, NAMESPACES.pathStructure));
-  const ngramText = `/${trimmedText.replace(/\d/g, '0')}/`;
-  const ngramHashes = new Set(hashCharacterNgrams(ngramText, PATH_NGRAMS, NAMESPACES.path));
   // As in `hashHost`, words and shapes count twice.
-  return [...ngramHashes, ...structureHashes, ...structureHashes];
+  return [...hashNgrams(text, PATH_NGRAMS), ...structureHashes, ...structureHashes];
 }
 
 export function getPathFeatures(

@@ -8,7 +8,7 @@ import {
 import type {TreeEnsemble} from '../../models/treeEnsemble';
 import {getHostFeatures, type HostEvidence, type HostScorers} from './hostFeatures';
 import {hashHost, hashSubdomainNgrams, listHostHashes, type HostHashes} from './hostHashes';
-import {getPathFeatures, hashPath, type PathEvidence} from './pathFeatures';
+import {getPathFeatures, hashLongPathNgrams, hashPath, type PathEvidence} from './pathFeatures';
 
 /** The inputs of a tree ensemble, in key order. */
 export type Features = Record<string, number>;
@@ -23,6 +23,7 @@ export interface HostModel {
 
 export interface LinkScorers {
   path: LinearModel;
+  pathBayes: LinearModel;
   /** Trained on the host and the path together, from links only. */
   link: LinearModel;
 }
@@ -65,6 +66,7 @@ export function getLinkFeatures(
     ...getHostFeatures(hostScorers, evidence.host, hashes.host),
     ...getPathFeatures(hostScorers.trigramCosts, evidence.path),
     pathScore: pathWeights.sum * getFeatureValue(hashes.path.length),
+    pathBayesScore: scoreLinearModel(linkScorers.pathBayes, hashLongPathNgrams(evidence.path)),
     minPathWeight: pathWeights.min,
     maxPathWeight: pathWeights.max,
     linkScore: scoreLinearModel(linkScorers.link, hashes.link),

@@ -1,9 +1,11 @@
 import {hashFeature} from '@porchlight/core/models/featureHashing';
-import {scoreLinearModel} from '@porchlight/core/models/linearModel';
+import {scoreLinearModel, sumWeights} from '@porchlight/core/models/linearModel';
 import {scoreTreeEnsemble} from '@porchlight/core/models/treeEnsemble';
 import {trainTreeEnsemble} from '../gradientBoosting';
+import {selectFrequentHashes} from '../hashedExamples';
 import {trainLogisticRegression} from '../logisticRegression';
 import {findThreshold, measureRates} from '../metrics';
+import {trainNaiveBayes} from '../naiveBayes';
 import {createRandom} from '../random';
 
 describe('trainLogisticRegression', () => {
@@ -31,6 +33,40 @@ describe('trainLogisticRegression', () => {
       trainLogisticRegression(examples, options),
     );
   });
+
+  it('separates the classes further with a margin', () => {
+    const [plainScore, marginScore] = [0, 2].map(margin =>
+      scoreLinearModel(trainLogisticRegression(examples, {...options, margin}), examples[0].hashes),
+    );
+
+    expect(marginScore).toBeGreaterThan(plainScore);
+  });
+
+  it('leaves the weight of a rare feature at zero', () => {
+    const model = trainLogisticRegression(examples, {...options, minExampleCount: 2});
+
+    expect(sumWeights(model, [hashFeature('scam', 0)])).toBe(0);
+  });
+});
+
+it('counts a hash once per example when it selects frequent hashes', () => {
+  const examples = [
+    [1, 1, 2],
+    [2, 3],
+  ].map(hashes => ({hashes, isPositive: true}));
+
+  expect(selectFrequentHashes(examples, 2).map(hashes => Array.from(hashes))).toEqual([[2], [2]]);
+});
+
+it('gives naive Bayes weights the sign of the class in which a feature is more frequent', () => {
+  const examples = [
+    {hashes: [1, 3], isPositive: true},
+    {hashes: [2, 3], isPositive: false, weight: 5},
+  ];
+
+  const model = trainNaiveBayes(examples, {bucketCount: 7, minExampleCount: 1, smoothingCount: 1});
+
+  expect([1, 2, 3].map(hash => Math.sign(sumWeights(model, [hash])))).toEqual([1, -1, 0]);
 });
 
 describe('trainTreeEnsemble', () => {

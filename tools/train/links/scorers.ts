@@ -1,27 +1,56 @@
 import {removeWwwPrefix, splitHost} from '@porchlight/core/links/host';
 import {collectHostEvidence, type HostScorers} from '@porchlight/core/links/model/hostFeatures';
 import {hashHost, listHostHashes} from '@porchlight/core/links/model/hostHashes';
-import {collectPathEvidence} from '@porchlight/core/links/model/pathFeatures';
+import {collectPathEvidence, hashLongPathNgrams} from '@porchlight/core/links/model/pathFeatures';
 import {hashLink, type LinkScorers} from '@porchlight/core/links/model/scoring';
 import {isWellKnownIn} from '@porchlight/core/links/wellKnownDomains';
 import type {BloomFilter} from '@porchlight/core/models/bloomFilter';
 import type {LinearModel} from '@porchlight/core/models/linearModel';
-import {trainLogisticRegression, type HashedExample} from '../logisticRegression';
+import type {HashedExample} from '../hashedExamples';
+import {trainLogisticRegression} from '../logisticRegression';
+import {trainNaiveBayes} from '../naiveBayes';
 import {AUGMENTED_SOURCE} from './augmentation';
 import type {LinkData, LinkExample} from './examples';
 import {trainTrigramCosts} from './trigramCosts';
 
-const REGRESSION = {epochCount: 3, l2Penalty: 0, initialAccumulator: 0.01, seed: 1};
-const REGRESSIONS = {
-  host: {...REGRESSION, bucketCount: 419_999, learningRate: 0.35, initialAccumulator: 0.003},
-  suffix: {...REGRESSION, bucketCount: 20_011, learningRate: 0.35, initialAccumulator: 1},
-  path: {...REGRESSION, bucketCount: 160_001, learningRate: 0.5},
-  link: {...REGRESSION, bucketCount: 240_007, learningRate: 0.5},
+const REGRESSION = {
+  epochCount: 3,
+  learningRate: 0.5,
+  l2Penalty: 0.0001,
+  initialAccumulator: 0.01,
+  margin: 1.5,
+  minExampleCount: 4,
+  seed: 1,
 };
+const NAIVE_BAYES = {minExampleCount: 3, smoothingCount: 2};
+const TRAINERS = {
+  host: examples =>
+    trainLogisticRegression(examples, {
+      ...REGRESSION,
+      bucketCount: 290_011,
+      learningRate: 0.35,
+      initialAccumulator: 0.003,
+    }),
+  suffix: examples =>
+    trainLogisticRegression(examples, {
+      bucketCount: 20_011,
+      epochCount: 3,
+      learningRate: 0.35,
+      l2Penalty: 0,
+      initialAccumulator: 1,
+      seed: 1,
+    }),
+  path: examples => trainLogisticRegression(examples, {...REGRESSION, bucketCount: 160_001}),
+  link: examples => trainLogisticRegression(examples, {...REGRESSION, bucketCount: 240_007}),
+  hostBayes: examples => trainNaiveBayes(examples, {...NAIVE_BAYES, bucketCount: 125_003}),
+  pathBayes: examples => trainNaiveBayes(examples, {...NAIVE_BAYES, bucketCount: 80_021}),
+} satisfies Record<string, (examples: readonly HashedExample[]) => LinearModel>;
 /** A phishing page under a path is often on a hacked site, whose name is benign. */
 const HACKED_HOST_WEIGHT = 0.5;
 
-type ScorerName = keyof typeof REGRESSIONS;
+type ScorerName = keyof typeof TRAINERS;
+
+const PATH_SCORER_NAMES: readonly ScorerName[] = ['path', 'link', 'pathBayes'];
 
 /** The thresholds lie in the tail of the benign scores, so benign examples weigh more. */
 const PHISHING_WEIGHTS: Record<ScorerName, number> = {
@@ -29,6 +58,8 @@ const PHISHING_WEIGHTS: Record<ScorerName, number> = {
   suffix: 1,
   path: 1 / 3,
   link: 1 / 3,
+  hostBayes: 1,
+  pathBayes: 1,
 };
 
 export interface Scorers {
@@ -42,6 +73,8 @@ function hashExamples(data: LinkData, wellKnownDomains: BloomFilter) {
     suffix: [],
     path: [],
     link: [],
+    hostBayes: [],
+    pathBayes: [],
   };
   function addExample(
     name: ScorerName,
@@ -49,8 +82,7 @@ function hashExamples(data: LinkData, wellKnownDomains: BloomFilter) {
     hashes: number[],
     weight: number,
   ): void {
-    const foldIndex =
-      name === 'path' || name === 'link' ? example.pathFoldIndex : example.foldIndex;
+    const foldIndex = PATH_SCORER_NAMES.includes(name) ? example.pathFoldIndex : example.foldIndex;
     examples[name].push({
       hashes: new Int32Array(hashes),
       isPositive: example.isPositive,
@@ -73,14 +105,17 @@ function hashExamples(data: LinkData, wellKnownDomains: BloomFilter) {
       const weight = example.isPositive && example.url.path !== '/' ? HACKED_HOST_WEIGHT : 1;
       addExample('host', example, listHostHashes(hashes), weight);
       addExample('suffix', example, hashes.suffix, weight);
+      addExample('hostBayes', example, hashes.longNgrams, weight);
     }
   }
   for (const example of data.urls) {
     const host = collectHostEvidence(splitHost(removeWwwPrefix(example.url.host)));
-    const hashes = hashLink({host, path: collectPathEvidence(example.url)});
+    const path = collectPathEvidence(example.url);
+    const hashes = hashLink({host, path});
     addExample('link', example, hashes.link, example.weight);
     if (hashes.path.length > 0 && example.source !== AUGMENTED_SOURCE) {
       addExample('path', example, hashes.path, example.weight);
+      addExample('pathBayes', example, hashLongPathNgrams(path), example.weight);
     }
   }
   return examples;
@@ -96,11 +131,20 @@ export function createScorerTrainer(
   return excludedFoldIndex => {
     function trainScorer(name: ScorerName): LinearModel {
       const included = examples[name].filter(example => example.foldIndex !== excludedFoldIndex);
-      return trainLogisticRegression(included, REGRESSIONS[name]);
+      return TRAINERS[name](included);
     }
     return {
-      host: {host: trainScorer('host'), suffix: trainScorer('suffix'), trigramCosts},
-      link: {path: trainScorer('path'), link: trainScorer('link')},
+      host: {
+        host: trainScorer('host'),
+        suffix: trainScorer('suffix'),
+        hostBayes: trainScorer('hostBayes'),
+        trigramCosts,
+      },
+      link: {
+        path: trainScorer('path'),
+        pathBayes: trainScorer('pathBayes'),
+        link: trainScorer('link'),
+      },
     };
   };
 }

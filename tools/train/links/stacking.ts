@@ -37,7 +37,8 @@ export interface TreeShape {
 type Assess = (wellKnownDomains: BloomFilter, scorers: Scorers, example: LinkExample) => Assessment;
 
 /** The score never falls as one of these grows. */
-const INCREASING_FEATURE_PATTERN = /^(?:(?:host|path|link|suffix)Score|.*[aA]ctionWordCount)$/;
+const INCREASING_FEATURE_PATTERN =
+  /^(?:(?:host|path|link|suffix)(?:Bayes)?Score|.*[aA]ctionWordCount)$/;
 const BOOSTING = {l2Penalty: 10, minLeafHessian: 5, sampleRate: 0.5, seed: 1};
 /** The thresholds lie in the tail of the benign scores, so the trees fit that tail first. */
 const BENIGN_WEIGHT = 3;

@@ -3,7 +3,8 @@ import {MEDIUM_EMAIL_SCORE, scoreEmail} from '@porchlight/core/email/scoreEmail'
 import {collectMessageEvidence} from '@porchlight/core/messages/messageEvidence';
 import type {LinearModel} from '@porchlight/core/models/linearModel';
 import {writeGeneratedModule} from '../generatedModule';
-import {trainLogisticRegression, type HashedExample} from '../logisticRegression';
+import type {HashedExample} from '../hashedExamples';
+import {trainLogisticRegression} from '../logisticRegression';
 import {
   readEmailCorpus,
   readTextCorpus,

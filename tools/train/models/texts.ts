@@ -11,7 +11,8 @@ import {
 import type {LinearModel} from '@porchlight/core/models/linearModel';
 import {getFoldIndex} from '../dataset';
 import {writeGeneratedModule} from '../generatedModule';
-import {trainLogisticRegression, type HashedExample} from '../logisticRegression';
+import type {HashedExample} from '../hashedExamples';
+import {trainLogisticRegression} from '../logisticRegression';
 import {readTextCorpus, readWrittenExamples, type LabelledMessage} from '../messages/corpus';
 import {
   hashBaselineFeatures,
