@@ -97,7 +97,7 @@ export function WifiReport({check, locationAccess}: WifiReportProps): ReactEleme
           icon="store"
           title="You said this Wi-Fi has branches"
           message="We don’t warn you when its router is different."
-          action={{label: 'Warn me again', variant: 'outlined', onPress: clearMultiSite.run}}
+          action={{label: 'Warn me again', onPress: clearMultiSite.run}}
         />
       )}
       <CheckList check={check} />
